@@ -1,0 +1,30 @@
+/** `Map.groupBy`, which Node 20 and Hermes lack. */
+export function groupBy<Item, Key>(
+  items: Iterable<Item>,
+  getKey: (item: Item) => Key,
+): Map<Key, Item[]> {
+  const groups = new Map<Key, Item[]>();
+  for (const item of items) {
+    const key = getKey(item);
+    const group = groups.get(key);
+    if (group) group.push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+}
+
+export function splitIntoChunks<Item>(items: readonly Item[], chunkSize: number): Item[][] {
+  const chunks: Item[][] = [];
+  for (let index = 0; index < items.length; index += chunkSize) {
+    chunks.push(items.slice(index, index + chunkSize));
+  }
+  return chunks;
+}
+
+export function removeDuplicates<Item>(items: Iterable<Item>): Item[] {
+  return [...new Set(items)];
+}
+
+export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => number): number {
+  return items.reduce((total, item) => total + getValue(item), 0);
+}

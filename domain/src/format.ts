@@ -1,0 +1,82 @@
+import { format } from 'date-fns/format';
+import { enGB } from 'date-fns/locale/en-GB';
+import { es } from 'date-fns/locale/es';
+import { pt } from 'date-fns/locale/pt';
+import { parseISO } from 'date-fns/parseISO';
+import type { Language } from './enums';
+import { getYear } from './time/dates';
+import type { DateRange, Instant, LocalDate, LocalTime } from './time/units';
+import { toLocalDate, toLocalTime } from './time/zones';
+
+const DATE_LOCALES = { en: enGB, pt, es };
+const NUMBER_LOCALES: Record<Language, string> = { en: 'en', pt: 'pt-PT', es: 'es' };
+
+const DATE_PATTERNS = {
+  /** 6 Oct 2026 */
+  medium: 'd MMM yyyy',
+  /** 6 Oct */
+  dayMonth: 'd MMM',
+  /** Tue, 6 Oct */
+  weekdayDayMonth: 'EEE, d MMM',
+  /** Tuesday, 6 October 2026 */
+  full: 'PPPP',
+  /** October 2026 */
+  monthYear: 'LLLL yyyy',
+  weekday: 'EEE',
+  weekdayLong: 'EEEE',
+  month: 'LLL',
+  monthLong: 'LLLL',
+  day: 'd',
+};
+export type DateStyle = keyof typeof DATE_PATTERNS;
+
+export function formatDate(
+  date: LocalDate,
+  language: Language,
+  style: DateStyle = 'medium',
+): string {
+  return format(parseISO(date), DATE_PATTERNS[style], { locale: DATE_LOCALES[language] });
+}
+
+export function formatDateRange({ from, to }: DateRange, language: Language): string {
+  const end = formatDate(to, language);
+  if (from === to) return end;
+  if (from.slice(0, 7) === to.slice(0, 7)) return `${formatDate(from, language, 'day')}–${end}`;
+  const startStyle = getYear(from) === getYear(to) ? 'dayMonth' : 'medium';
+  return `${formatDate(from, language, startStyle)} – ${end}`;
+}
+
+export function formatTime(instant: Instant, timezone: string): LocalTime {
+  return toLocalTime(Date.parse(instant), timezone);
+}
+
+export function formatDateTime(instant: Instant, timezone: string, language: Language): string {
+  const date = toLocalDate(Date.parse(instant), timezone);
+  return `${formatDate(date, language)}, ${formatTime(instant, timezone)}`;
+}
+
+/** Rounds to the nearest minute: "8 h 04 min", "8 h" or "25 min" in every language. */
+export function formatDuration(seconds: number): string {
+  const totalMinutes = Math.round(Math.abs(seconds) / 60);
+  const sign = seconds < 0 && totalMinutes > 0 ? '−' : '';
+  const hours = Math.floor(totalMinutes / 60);
+  const minutes = totalMinutes % 60;
+  if (minutes === 0) return `${sign}${hours} h`;
+  if (hours === 0) return `${sign}${minutes} min`;
+  return `${sign}${hours} h ${String(minutes).padStart(2, '0')} min`;
+}
+
+export function formatNumber(value: number, language: Language): string {
+  return new Intl.NumberFormat(NUMBER_LOCALES[language], { maximumFractionDigits: 2 }).format(
+    value,
+  );
+}
+
+/** Always shows two decimals, the precision of `amount`, so that no currency rounds it. */
+export function formatMoney(amount: string, currency: string, language: Language): string {
+  return new Intl.NumberFormat(NUMBER_LOCALES[language], {
+    style: 'currency',
+    currency,
+    minimumFractionDigits: 2,
+  }).format(Number(amount));
+}

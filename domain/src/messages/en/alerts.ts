@@ -1,0 +1,4 @@
+export const alerts = {
+  errors: {},
+  terms: {},
+};

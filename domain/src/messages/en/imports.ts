@@ -1,0 +1,4 @@
+export const imports = {
+  errors: {},
+  terms: {},
+};

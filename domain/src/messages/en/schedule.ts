@@ -1,0 +1,4 @@
+export const schedule = {
+  errors: {},
+  terms: {},
+};
