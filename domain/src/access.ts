@@ -1,4 +1,4 @@
-import { ROLES, type Module, type RequestType, type Role } from './enums';
+import { REQUEST_TYPES, ROLES, type Module, type RequestType, type Role } from './enums';
 
 export const MODULE_BY_REQUEST_TYPE: Record<RequestType, Module> = {
   absence: 'requests',
@@ -18,4 +18,8 @@ export function hasRole(member: { role: Role }, minimumRole: Role): boolean {
 
 export function isModuleEnabled(company: { modules: readonly Module[] }, module: Module): boolean {
   return company.modules.includes(module);
+}
+
+export function listEnabledRequestTypes(company: { modules: readonly Module[] }): RequestType[] {
+  return REQUEST_TYPES.filter((type) => isModuleEnabled(company, MODULE_BY_REQUEST_TYPE[type]));
 }

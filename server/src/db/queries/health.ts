@@ -1,0 +1,6 @@
+import { sql } from 'drizzle-orm';
+import type { Database } from '../connection';
+
+export async function pingDatabase(db: Database): Promise<void> {
+  await db.execute(sql`select 1`);
+}

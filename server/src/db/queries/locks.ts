@@ -1,0 +1,32 @@
+import { eq, sql } from 'drizzle-orm';
+import { definePreparedQuery, type Database } from '../connection';
+import { companies } from '../tables/companies';
+import { members } from '../tables/members';
+
+// Locks last until the transaction ends. Take them before reading what they protect, in a
+// statement of their own, and take the company's before any member's.
+
+const prepareMemberLock = definePreparedQuery((db) =>
+  db
+    .select({ id: members.id })
+    .from(members)
+    .where(sql`${members.id} = any(${sql.placeholder('memberIds')})`)
+    // A consistent order prevents deadlocks between bulk writers.
+    .orderBy(members.id)
+    .for('no key update')
+    .prepare('lock_members'),
+);
+
+/** Serializes writes to the clocks, shifts, leave and inconsistencies of `memberIds`. */
+export async function lockMembers(db: Database, memberIds: readonly string[]): Promise<void> {
+  await prepareMemberLock(db).execute({ memberIds });
+}
+
+/** Serializes writes to a company's settings, roles, teams and reporting lines. */
+export async function lockCompany(db: Database, companyId: string): Promise<void> {
+  await db
+    .select({ id: companies.id })
+    .from(companies)
+    .where(eq(companies.id, companyId))
+    .for('no key update');
+}

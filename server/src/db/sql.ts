@@ -1,0 +1,47 @@
+import { splitIntoChunks } from '@shiftlark/domain/collections';
+import { getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
+import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
+import type { Database } from './connection';
+
+/** Small enough that serializing one chunk does not delay other requests noticeably. */
+const BULK_INSERT_CHUNK_SIZE = 2000;
+
+/** `inArray` with one array parameter, so that `values` may be empty or of any length. */
+export function equalsAny(column: PgColumn, values: readonly string[]): SQL {
+  return sql`${column} = any(${sql.param(values)})`;
+}
+
+/** The row of a statement that always returns exactly one. */
+export function getOnlyRow<Row>(rows: Row[]): Row {
+  const [row] = rows;
+  if (row === undefined || rows.length > 1) throw new Error(`Expected 1 row, got ${rows.length}`);
+  return row;
+}
+
+/**
+ * Inserts any number of rows, sending each chunk as one JSON parameter: the query builder is slow
+ * for large inserts and PostgreSQL allows only 65,535 parameters. A column that no row sets gets its
+ * default; a column that only some rows set is null in the others.
+ */
+export async function insertInBulk<Table extends PgTable>(
+  db: Database,
+  table: Table,
+  rows: readonly Table['$inferInsert'][],
+  conflictClause: SQL = sql``,
+): Promise<void> {
+  const columns = Object.entries(getTableColumns(table)).filter(([key]) =>
+    rows.some((row) => key in row),
+  );
+  const targetNames = columns.map(([, column]) => sql.identifier(toSnakeCase(column.name)));
+  const sourceFields = columns.map(
+    ([key, column]) => sql`${sql.identifier(key)} ${sql.raw(column.getSQLType())}`,
+  );
+
+  for (const chunk of splitIntoChunks(rows, BULK_INSERT_CHUNK_SIZE)) {
+    await db.execute(sql`
+      insert into ${table} (${sql.join(targetNames, sql`, `)})
+      select * from json_to_recordset(${JSON.stringify(chunk)}) as source (${sql.join(sourceFields, sql`, `)})
+      ${conflictClause}`);
+  }
+}

@@ -1,0 +1,35 @@
+import { CLOCK_SOURCES, CLOCK_TYPES } from '@shiftlark/domain/enums';
+import { doublePrecision, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { instant } from '../columns';
+import { members } from './members';
+
+export const clockEvents = pgTable(
+  'clock_events',
+  {
+    id: uuid().primaryKey(),
+    memberId: uuid()
+      .notNull()
+      .references(() => members.id),
+    type: text({ enum: CLOCK_TYPES }).notNull(),
+    at: instant().notNull(),
+    /** The company's zone when the clock was made, so that a later change re-dates nothing. */
+    timezone: text().notNull(),
+    source: text({ enum: CLOCK_SOURCES }).notNull(),
+    lat: doublePrecision(),
+    lng: doublePrecision(),
+    accuracyM: doublePrecision(),
+    photoPath: text(),
+    reason: text(),
+    /** The phone's time when it posted the clock. */
+    sentAt: instant(),
+    createdBy: uuid().notNull(),
+    createdAt: instant().notNull(),
+    voidedBy: uuid(),
+    voidedAt: instant(),
+    voidReason: text(),
+    confirmedBy: uuid(),
+    confirmedAt: instant(),
+  },
+  (table) => [index().on(table.memberId, table.at)],
+);
+export type ClockEventRow = typeof clockEvents.$inferSelect;

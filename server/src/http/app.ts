@@ -1,0 +1,68 @@
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import multipart from '@fastify/multipart';
+import swagger from '@fastify/swagger';
+import { validateInput } from '@shiftlark/domain/schemas/issues';
+import { fastify, LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import { jsonSchemaTransform, serializerCompiler } from 'fastify-type-provider-zod';
+import type { z } from 'zod';
+import type { Context } from '../core/context';
+import { ApiError, createNotFoundError } from '../core/errors';
+import { sendError } from './error-handler';
+import { registerRoutes } from './register-routes';
+import type { Route } from './route';
+
+const MAX_JSON_BYTES = 1024 * 1024;
+
+export async function createApp(context: Context, routes: Route[]): Promise<FastifyInstance> {
+  const app = fastify({
+    loggerInstance: context.log as FastifyBaseLogger,
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: MAX_JSON_BYTES,
+    frameworkErrors: sendError,
+  });
+
+  // Logs the route's pattern, not the URL, which can hold a file ticket or a searched name.
+  app.addHook('onResponse', (request, reply, done) => {
+    const durationMs = Math.round(reply.elapsedTime);
+    request.log.info(
+      {
+        method: request.method,
+        route: request.routeOptions.url,
+        status: reply.statusCode,
+        durationMs,
+      },
+      'request',
+    );
+    done();
+  });
+
+  app.setValidatorCompiler<z.ZodType>(({ schema }) => (input) => {
+    const result = validateInput(schema, input);
+    if (result.success) return { value: result.data };
+    return { error: new ApiError(422, 'validation_failed', undefined, result.fieldErrors) };
+  });
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(sendError);
+  app.setNotFoundHandler((request, reply) => sendError(createNotFoundError(), request, reply));
+
+  await app.register(helmet);
+  await app.register(cors, {
+    origin: context.settings.CORS_ORIGINS,
+    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    exposedHeaders: ['content-disposition'],
+    maxAge: 7200,
+  });
+  await app.register(multipart);
+  await app.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Shiftlark API', version: '1' },
+      components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
+    },
+    transform: jsonSchemaTransform,
+  });
+
+  registerRoutes(app, context, routes);
+  return app;
+}
