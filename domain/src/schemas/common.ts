@@ -74,14 +74,15 @@ export const currencySchema = z
 /** A `superRefine` callback: `to` is not before `from`, and the range has at most `maxDayCount` days. */
 export function limitDateRange(
   maxDayCount: number,
+  errorField = 'to',
 ): (range: DateRange, context: z.RefinementCtx) => void {
   return ({ from, to }, context) => {
     if (to < from) {
-      context.addIssue({ code: 'custom', path: ['to'], ...failWith('end_before_start') });
+      context.addIssue({ code: 'custom', path: [errorField], ...failWith('end_before_start') });
     } else if (countDaysBetween(from, to) >= maxDayCount) {
       context.addIssue({
         code: 'custom',
-        path: ['to'],
+        path: [errorField],
         ...failWith('range_too_long', { maximum: maxDayCount }),
       });
     }
