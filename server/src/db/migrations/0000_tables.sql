@@ -69,6 +69,15 @@ CREATE TABLE "clock_events" (
 	"confirmed_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "comments" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"target_type" text NOT NULL,
+	"target_id" uuid NOT NULL,
+	"author_id" uuid NOT NULL,
+	"body" text NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "companies" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"name" text NOT NULL,
@@ -156,12 +165,17 @@ CREATE TABLE "requests" (
 	"currency" text,
 	"reason" text NOT NULL,
 	"linked_request_id" uuid,
+	"clock_type" text,
+	"clock_at" timestamp (3) with time zone,
+	"wrong_clock_id" uuid,
 	"status" text DEFAULT 'pending' NOT NULL,
 	"decided_by" uuid,
 	"decided_at" timestamp (3) with time zone,
 	"reject_reason" text,
+	"withdrawn_at" timestamp (3) with time zone,
 	"cancelled_at" timestamp (3) with time zone,
-	"created_at" timestamp (3) with time zone NOT NULL
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"status_changed_at" timestamp (3) with time zone GENERATED ALWAYS AS (coalesce(decided_at, withdrawn_at, created_at)) STORED NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "shifts" (
@@ -181,6 +195,7 @@ ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_company_id_companies_i
 ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_actor_id_members_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "clock_events" ADD CONSTRAINT "clock_events_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "comments" ADD CONSTRAINT "comments_author_id_members_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_uploaded_by_members_id_fk" FOREIGN KEY ("uploaded_by") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "inconsistencies" ADD CONSTRAINT "inconsistencies_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -193,6 +208,7 @@ ALTER TABLE "teams" ADD CONSTRAINT "teams_company_id_companies_id_fk" FOREIGN KE
 ALTER TABLE "teams" ADD CONSTRAINT "teams_manager_id_members_id_fk" FOREIGN KEY ("manager_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "requests" ADD CONSTRAINT "requests_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "requests" ADD CONSTRAINT "requests_linked_request_id_requests_id_fk" FOREIGN KEY ("linked_request_id") REFERENCES "public"."requests"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "requests" ADD CONSTRAINT "requests_wrong_clock_id_clock_events_id_fk" FOREIGN KEY ("wrong_clock_id") REFERENCES "public"."clock_events"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "requests" ADD CONSTRAINT "requests_decided_by_members_id_fk" FOREIGN KEY ("decided_by") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shifts" ADD CONSTRAINT "shifts_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_account_id_index" ON "sessions" USING btree ("account_id");--> statement-breakpoint
@@ -202,6 +218,7 @@ CREATE INDEX "alerts_unread" ON "alerts" USING btree ("member_id") WHERE not "al
 CREATE UNIQUE INDEX "alerts_member_id_idempotency_key_index" ON "alerts" USING btree ("member_id","idempotency_key");--> statement-breakpoint
 CREATE INDEX "audit_entries_company_id_at_id_index" ON "audit_entries" USING btree ("company_id","at","id");--> statement-breakpoint
 CREATE INDEX "clock_events_member_id_at_index" ON "clock_events" USING btree ("member_id","at");--> statement-breakpoint
+CREATE INDEX "comments_target_id_at_id_index" ON "comments" USING btree ("target_id","at","id");--> statement-breakpoint
 CREATE INDEX "files_owner_id_index" ON "files" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "files_uploaded_at_index" ON "files" USING btree ("uploaded_at") WHERE "files"."owner_id" is null;--> statement-breakpoint
 CREATE INDEX "inconsistencies_open" ON "inconsistencies" USING btree ("member_id","date") WHERE "inconsistencies"."status" = 'open';--> statement-breakpoint
@@ -213,6 +230,7 @@ CREATE INDEX "members_manager_id_index" ON "members" USING btree ("manager_id");
 CREATE INDEX "members_team_id_index" ON "members" USING btree ("team_id");--> statement-breakpoint
 CREATE INDEX "teams_company_id_index" ON "teams" USING btree ("company_id");--> statement-breakpoint
 CREATE INDEX "requests_member_id_status_end_date_index" ON "requests" USING btree ("member_id","status","end_date");--> statement-breakpoint
-CREATE INDEX "requests_status_created_at_id_index" ON "requests" USING btree ("status","created_at","id");--> statement-breakpoint
+CREATE INDEX "requests_status_changed_at_id_index" ON "requests" USING btree ("status_changed_at","id");--> statement-breakpoint
+CREATE INDEX "requests_pending" ON "requests" USING btree ("status_changed_at","id") WHERE "requests"."status" = 'pending';--> statement-breakpoint
 CREATE INDEX "requests_linked_request_id_index" ON "requests" USING btree ("linked_request_id");--> statement-breakpoint
 CREATE INDEX "shifts_member_id_date_index" ON "shifts" USING btree ("member_id","date");

@@ -1,0 +1,28 @@
+import { LEAVE_TYPES, type LeaveType, type RequestType } from './enums';
+import type { RequestRecord } from './schemas/requests';
+import type { DateRange } from './time/units';
+
+export const MAX_LEAVE_DAY_COUNT = 731;
+export const MAX_BULK_APPROVAL_COUNT = 200;
+
+type RequestState = Pick<RequestRecord, 'type' | 'status' | 'cancelledAt'>;
+
+export function isLeaveType(type: RequestType): type is LeaveType {
+  return LEAVE_TYPES.some((leaveType) => leaveType === type);
+}
+
+export function isJustifiable({ type, status }: RequestState): boolean {
+  return type === 'absence' && status !== 'withdrawn';
+}
+
+export function isCancellable({ type, status, cancelledAt }: RequestState): boolean {
+  return isLeaveType(type) && status === 'approved' && cancelledAt === null;
+}
+
+/** Undefined for the types that have no dates: `expense`, `allowance` and `other`. */
+export function getRequestRange({
+  startDate,
+  endDate,
+}: Pick<RequestRecord, 'startDate' | 'endDate'>): DateRange | undefined {
+  return startDate && endDate ? { from: startDate, to: endDate } : undefined;
+}
