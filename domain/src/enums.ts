@@ -71,3 +71,6 @@ export type AlertTargetType = (typeof ALERT_TARGET_TYPES)[number];
 
 export const FILE_MIME_TYPES = ['image/jpeg', 'image/png', 'application/pdf'] as const;
 export type FileMimeType = (typeof FILE_MIME_TYPES)[number];
+
+export const TABLE_FORMATS = ['csv', 'xlsx'] as const;
+export type TableFormat = (typeof TABLE_FORMATS)[number];
