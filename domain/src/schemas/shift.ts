@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import { MAX_ROSTER_DAYS } from '../roster/limits';
+import { dateSchema, idSchema, limitDateRange, timeSchema } from './common';
 
 export const shiftSchema = z.object({
   id: z.string(),
@@ -12,3 +14,36 @@ export const shiftSchema = z.object({
   timezone: z.string(),
 });
 export type Shift = z.infer<typeof shiftSchema>;
+
+const breakMinutesSchema = z.int().min(0);
+
+/** The part of a shift that a roster pattern repeats. */
+export const shiftTemplateSchema = z.object({
+  start: timeSchema,
+  end: timeSchema,
+  breakMinutes: breakMinutesSchema.default(0),
+});
+export type ShiftTemplate = z.infer<typeof shiftTemplateSchema>;
+
+export const newShiftSchema = shiftTemplateSchema.extend({ memberId: idSchema, date: dateSchema });
+export type NewShift = z.infer<typeof newShiftSchema>;
+
+export const shiftChangesSchema = z
+  .object({
+    date: dateSchema,
+    start: timeSchema,
+    end: timeSchema,
+    breakMinutes: breakMinutesSchema,
+  })
+  .partial();
+export type ShiftChanges = z.infer<typeof shiftChangesSchema>;
+
+export const shiftQuerySchema = z
+  .object({
+    /** Defaults to the caller. */
+    memberId: idSchema.optional(),
+    from: dateSchema,
+    to: dateSchema,
+  })
+  .superRefine(limitDateRange(MAX_ROSTER_DAYS));
+export type ShiftQuery = z.infer<typeof shiftQuerySchema>;

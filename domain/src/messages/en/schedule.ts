@@ -1,4 +1,15 @@
 export const schedule = {
-  errors: {},
+  errors: {
+    shift_overlap: 'This overlaps the shift of {{date}}, {{start}}–{{end}}.',
+    shift_break_too_long: 'The break must be shorter than the shift.',
+    shift_in_skipped_hour: 'The clocks go forward that day, so this shift would have no duration.',
+    shift_after_leaving: 'This person left the company before this shift.',
+    pattern_empty: 'Add at least one shift to the pattern.',
+    roster_too_large: 'That is more than {{maximum}} shifts. Choose fewer people or dates.',
+    week_copied_to_itself: 'Choose weeks other than the one you are copying.',
+    holiday_date_taken: 'This date is already a holiday: {{name}}.',
+    holiday_country_unknown: 'Choose a country from the list.',
+    holiday_region_unknown: 'Choose a region from the list.',
+  },
   terms: {},
 };

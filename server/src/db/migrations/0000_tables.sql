@@ -105,6 +105,13 @@ CREATE TABLE "files" (
 	"member_id" uuid
 );
 --> statement-breakpoint
+CREATE TABLE "holidays" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"name" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "inconsistencies" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"member_id" uuid NOT NULL,
@@ -188,6 +195,21 @@ CREATE TABLE "shifts" (
 	"timezone" text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "vacation_adjustments" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"member_id" uuid NOT NULL,
+	"year" integer NOT NULL,
+	"days" numeric(4, 1) NOT NULL,
+	"reason" text NOT NULL,
+	"created_by" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "vacation_costs" (
+	"request_id" uuid PRIMARY KEY NOT NULL,
+	"dates" date[] NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "alerts" ADD CONSTRAINT "alerts_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "alerts" ADD CONSTRAINT "alerts_subject_member_id_members_id_fk" FOREIGN KEY ("subject_member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -198,6 +220,7 @@ ALTER TABLE "clock_events" ADD CONSTRAINT "clock_events_member_id_members_id_fk"
 ALTER TABLE "comments" ADD CONSTRAINT "comments_author_id_members_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_uploaded_by_members_id_fk" FOREIGN KEY ("uploaded_by") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "holidays" ADD CONSTRAINT "holidays_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "inconsistencies" ADD CONSTRAINT "inconsistencies_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "inconsistencies" ADD CONSTRAINT "inconsistencies_archived_by_members_id_fk" FOREIGN KEY ("archived_by") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -211,6 +234,9 @@ ALTER TABLE "requests" ADD CONSTRAINT "requests_linked_request_id_requests_id_fk
 ALTER TABLE "requests" ADD CONSTRAINT "requests_wrong_clock_id_clock_events_id_fk" FOREIGN KEY ("wrong_clock_id") REFERENCES "public"."clock_events"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "requests" ADD CONSTRAINT "requests_decided_by_members_id_fk" FOREIGN KEY ("decided_by") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shifts" ADD CONSTRAINT "shifts_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "vacation_adjustments" ADD CONSTRAINT "vacation_adjustments_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "vacation_adjustments" ADD CONSTRAINT "vacation_adjustments_created_by_members_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "vacation_costs" ADD CONSTRAINT "vacation_costs_request_id_requests_id_fk" FOREIGN KEY ("request_id") REFERENCES "public"."requests"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_account_id_index" ON "sessions" USING btree ("account_id");--> statement-breakpoint
 CREATE INDEX "sessions_push_token_index" ON "sessions" USING btree ("push_token");--> statement-breakpoint
 CREATE INDEX "alerts_member_id_at_id_index" ON "alerts" USING btree ("member_id","at","id");--> statement-breakpoint
@@ -221,6 +247,7 @@ CREATE INDEX "clock_events_member_id_at_index" ON "clock_events" USING btree ("m
 CREATE INDEX "comments_target_id_at_id_index" ON "comments" USING btree ("target_id","at","id");--> statement-breakpoint
 CREATE INDEX "files_owner_id_index" ON "files" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "files_uploaded_at_index" ON "files" USING btree ("uploaded_at") WHERE "files"."owner_id" is null;--> statement-breakpoint
+CREATE UNIQUE INDEX "holidays_company_id_date_index" ON "holidays" USING btree ("company_id","date");--> statement-breakpoint
 CREATE INDEX "inconsistencies_open" ON "inconsistencies" USING btree ("member_id","date") WHERE "inconsistencies"."status" = 'open';--> statement-breakpoint
 CREATE UNIQUE INDEX "members_one_active_membership" ON "members" USING btree ("auth_user_id") WHERE "members"."active";--> statement-breakpoint
 CREATE UNIQUE INDEX "members_company_id_email_index" ON "members" USING btree ("company_id","email");--> statement-breakpoint
@@ -233,4 +260,5 @@ CREATE INDEX "requests_member_id_status_end_date_index" ON "requests" USING btre
 CREATE INDEX "requests_status_changed_at_id_index" ON "requests" USING btree ("status_changed_at","id");--> statement-breakpoint
 CREATE INDEX "requests_pending" ON "requests" USING btree ("status_changed_at","id") WHERE "requests"."status" = 'pending';--> statement-breakpoint
 CREATE INDEX "requests_linked_request_id_index" ON "requests" USING btree ("linked_request_id");--> statement-breakpoint
-CREATE INDEX "shifts_member_id_date_index" ON "shifts" USING btree ("member_id","date");
+CREATE INDEX "shifts_member_id_date_index" ON "shifts" USING btree ("member_id","date");--> statement-breakpoint
+CREATE INDEX "vacation_adjustments_member_id_year_index" ON "vacation_adjustments" USING btree ("member_id","year");

@@ -1,20 +1,36 @@
-import { LEAVE_TYPES, type LeaveType } from '@shiftlark/domain/enums';
+import { LEAVE_TYPES, type LeaveType, type RequestStatus } from '@shiftlark/domain/enums';
 import type { ApprovedLeave } from '@shiftlark/domain/schemas/approved-leave';
 import type { DateRange, LocalDate } from '@shiftlark/domain/time/units';
-import { and, eq, gte, inArray, isNull, lte, sql, type SQL } from 'drizzle-orm';
+import { and, gte, inArray, isNull, lte, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../connection';
 import { equalsAny } from '../sql';
 import { requests } from '../tables/requests';
 
-/** Matches the absences and vacations that are approved, not cancelled, and overlap `range`. */
-export function buildApprovedLeaveCondition(range: DateRange): SQL | undefined {
+export const LEAVE_COLUMNS = {
+  id: requests.id,
+  memberId: requests.memberId,
+  // `buildLeaveCondition` guarantees these narrower types.
+  type: sql<LeaveType>`${requests.type}`,
+  startDate: sql<LocalDate>`${requests.startDate}`,
+  endDate: sql<LocalDate>`${requests.endDate}`,
+};
+
+/** Matches the absences and vacations in `statuses` that are not cancelled and overlap `range`. */
+export function buildLeaveCondition(
+  statuses: readonly RequestStatus[],
+  range: DateRange,
+): SQL | undefined {
   return and(
-    eq(requests.status, 'approved'),
+    inArray(requests.status, statuses),
     inArray(requests.type, LEAVE_TYPES),
     isNull(requests.cancelledAt),
     gte(requests.endDate, range.from),
     lte(requests.startDate, range.to),
   );
+}
+
+export function buildApprovedLeaveCondition(range: DateRange): SQL | undefined {
+  return buildLeaveCondition(['approved'], range);
 }
 
 export async function selectApprovedLeave(
@@ -23,14 +39,7 @@ export async function selectApprovedLeave(
   range: DateRange,
 ): Promise<ApprovedLeave[]> {
   return db
-    .select({
-      id: requests.id,
-      memberId: requests.memberId,
-      // The condition guarantees these narrower types.
-      type: sql<LeaveType>`${requests.type}`,
-      startDate: sql<LocalDate>`${requests.startDate}`,
-      endDate: sql<LocalDate>`${requests.endDate}`,
-    })
+    .select(LEAVE_COLUMNS)
     .from(requests)
     .where(and(equalsAny(requests.memberId, memberIds), buildApprovedLeaveCondition(range)));
 }

@@ -17,12 +17,12 @@ const prepareMemberLock = definePreparedQuery((db) =>
     .prepare('lock_members'),
 );
 
-/** Serializes writes to the clocks, shifts, leave and inconsistencies of `memberIds`. */
+/** Serializes writes to the clocks, leave and inconsistencies of `memberIds`. */
 export async function lockMembers(db: Database, memberIds: readonly string[]): Promise<void> {
   await prepareMemberLock(db).execute({ memberIds });
 }
 
-/** Serializes writes to a company's settings, roles, teams and reporting lines. */
+/** Serializes writes to a company's settings, roles, teams, reporting lines and shifts. */
 export async function lockCompany(db: Database, companyId: string): Promise<void> {
   await db
     .select({ id: companies.id })

@@ -1,0 +1,1 @@
+export const MAX_ROSTER_DAYS = 366;

@@ -1,0 +1,78 @@
+import type { AuditSnapshot } from '@shiftlark/domain/audit';
+import { groupBy, splitIntoChunks } from '@shiftlark/domain/collections';
+import type { Shift } from '@shiftlark/domain/schemas/shift';
+import type { Actor, Context } from '../../core/context';
+import { publishChange } from '../../core/events';
+import { getScopedMembers } from '../../core/scope';
+import { lockCompany } from '../../db/queries/locks';
+import { deleteShifts, upsertShifts } from '../../db/queries/shifts';
+import type { MemberRow } from '../../db/tables/members';
+import { recordAudit, type AuditedWrite } from '../audit/record-audit';
+
+/** Small enough that preparing one chunk does not delay other requests noticeably. */
+const WRITE_CHUNK_SIZE = 2000;
+
+export type ShiftWrite =
+  | { action: 'create' | 'delete'; shift: Shift }
+  | { action: 'update'; shift: Shift; previousShift: Shift };
+
+function toSnapshot({ date, start, end, breakMinutes }: Shift): AuditSnapshot {
+  return { date, start, end, breakMinutes };
+}
+
+function toAuditedWrite(write: ShiftWrite): AuditedWrite {
+  const { id, memberId, date } = write.shift;
+  const entity = { entityType: 'shift', entityId: id, entityLabel: date, memberId } as const;
+  const snapshot = toSnapshot(write.shift);
+  switch (write.action) {
+    case 'create':
+      return { ...entity, after: snapshot };
+    case 'update':
+      return { ...entity, before: toSnapshot(write.previousShift), after: snapshot };
+    case 'delete':
+      return { ...entity, before: snapshot };
+  }
+}
+
+/**
+ * Serializes roster writes, and returns `memberIds`' members if all are in scope. It takes the
+ * company's lock, because members cannot clock while theirs is held and a large write takes seconds.
+ */
+export async function lockRoster(
+  context: Context,
+  actor: Actor,
+  memberIds: readonly string[],
+): Promise<MemberRow[]> {
+  await lockCompany(context.db, actor.company.id);
+  return getScopedMembers(context, actor, memberIds);
+}
+
+/** Call it after `lockRoster`. `members` must include the member of every write. */
+export async function applyShiftWrites(
+  context: Context,
+  actor: Actor,
+  members: readonly MemberRow[],
+  writes: readonly ShiftWrite[],
+): Promise<void> {
+  if (writes.length === 0) return;
+
+  for (const chunk of splitIntoChunks(writes, WRITE_CHUNK_SIZE)) {
+    const deletions = chunk.filter(({ action }) => action === 'delete');
+    const upserts = chunk.filter(({ action }) => action !== 'delete');
+    await deleteShifts(
+      context.db,
+      deletions.map(({ shift }) => shift.id),
+    );
+    await upsertShifts(
+      context.db,
+      upserts.map(({ shift }) => shift),
+    );
+    await recordAudit(context, actor, chunk.map(toAuditedWrite));
+  }
+
+  const writesByMemberId = groupBy(writes, ({ shift }) => shift.memberId);
+  const changedMembers = members.filter(({ id }) => writesByMemberId.has(id));
+  publishChange(context, changedMembers, 'shifts');
+  // The cost of a pending vacation follows the roster.
+  publishChange(context, changedMembers, 'vacationBalances');
+}

@@ -1,0 +1,91 @@
+import type { Language } from '@shiftlark/domain/enums';
+import { describeRejection } from '@shiftlark/domain/roster/rejections';
+import { isRejected, planShifts, type ShiftOutcome } from '@shiftlark/domain/roster/shift-plan';
+import type { Page } from '@shiftlark/domain/schemas/common';
+import type { NewShift, Shift, ShiftChanges, ShiftQuery } from '@shiftlark/domain/schemas/shift';
+import type { Actor, Context } from '../../core/context';
+import { createFieldError, createNotFoundError } from '../../core/errors';
+import { getScopedMember } from '../../core/scope';
+import { runInTransaction } from '../../core/transaction';
+import { findShift, selectShifts } from '../../db/queries/shifts';
+import { getOnlyRow } from '../../db/sql';
+import type { MemberRow } from '../../db/tables/members';
+import { loadRosterState, saveShifts } from './shift-plans';
+import { applyShiftWrites, lockRoster } from './shift-writes';
+
+/** For a single shift, an existing one with the same times is a clash like any other. */
+function assertAdded(outcome: ShiftOutcome, language: Language): void {
+  if (outcome.status === 'added') return;
+  const { field, code, params } = describeRejection(
+    isRejected(outcome)
+      ? outcome
+      : { status: 'clash', shift: outcome.shift, clashingShift: outcome.existingShift },
+    language,
+  );
+  throw createFieldError(field, code, params);
+}
+
+async function getShift(context: Context, shiftId: string): Promise<Shift> {
+  const shift = await findShift(context.db, shiftId);
+  if (!shift) throw createNotFoundError();
+  return shift;
+}
+
+/** Locks the roster, and returns the shift as it is under that lock. */
+async function lockShift(
+  context: Context,
+  actor: Actor,
+  shiftId: string,
+): Promise<{ shift: Shift; members: MemberRow[] }> {
+  const { memberId } = await getShift(context, shiftId);
+  const members = await lockRoster(context, actor, [memberId]);
+  return { shift: await getShift(context, shiftId), members };
+}
+
+export async function listShifts(
+  context: Context,
+  actor: Actor,
+  { memberId = actor.member.id, ...range }: ShiftQuery,
+): Promise<Page<Shift>> {
+  const member = await getScopedMember(context, actor, memberId);
+  return { items: await selectShifts(context.db, [member.id], range), nextCursor: null };
+}
+
+export async function createShift(
+  context: Context,
+  actor: Actor,
+  shift: NewShift,
+  language: Language,
+): Promise<Shift> {
+  const { savedShifts } = await saveShifts(context, actor, [shift], (outcomes) =>
+    assertAdded(getOnlyRow(outcomes), language),
+  );
+  return getOnlyRow(savedShifts);
+}
+
+/** The shift keeps the zone that it was made in. */
+export async function changeShift(
+  context: Context,
+  actor: Actor,
+  shiftId: string,
+  changes: ShiftChanges,
+  language: Language,
+): Promise<Shift> {
+  return runInTransaction(context, async (context) => {
+    const { shift: previousShift, members } = await lockShift(context, actor, shiftId);
+    const shift = { ...previousShift, ...changes };
+    const state = await loadRosterState(context, members, [shift], shift.timezone);
+    const existingShifts = state.existingShifts.filter(({ id }) => id !== shiftId);
+    assertAdded(getOnlyRow(planShifts([shift], { ...state, existingShifts })), language);
+
+    await applyShiftWrites(context, actor, members, [{ action: 'update', shift, previousShift }]);
+    return shift;
+  });
+}
+
+export async function removeShift(context: Context, actor: Actor, shiftId: string): Promise<void> {
+  await runInTransaction(context, async (context) => {
+    const { shift, members } = await lockShift(context, actor, shiftId);
+    await applyShiftWrites(context, actor, members, [{ action: 'delete', shift }]);
+  });
+}
