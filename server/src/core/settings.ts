@@ -1,5 +1,16 @@
 import { z } from 'zod';
 
+const listSchema = z
+  .string()
+  .default('')
+  .transform((text) => text.split(/[\s,]+/).filter(Boolean));
+
+const addressOrDomainSchema = z
+  .string()
+  .toLowerCase()
+  .regex(/^([^@]*@)?[^@]+\.[^@]+$/, 'must list e-mail addresses or domains')
+  .transform((entry) => entry.replace(/^@/, ''));
+
 const environmentSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
@@ -11,10 +22,11 @@ const environmentSchema = z.object({
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   FILES_DIR: z.string().min(1).default('.data/files'),
   /** Comma-separated origins of browser apps that this server does not serve itself. */
-  CORS_ORIGINS: z
-    .string()
-    .default('')
-    .transform((text) => text.split(/[\s,]+/).filter(Boolean)),
+  CORS_ORIGINS: listSchema,
+  /** Comma-separated e-mail addresses and domains that may create a company. Empty allows anyone. */
+  COMPANY_CREATORS: listSchema.pipe(z.array(addressOrDomainSchema)),
+  /** The most invitation e-mails that one company sends in a day. */
+  INVITES_PER_DAY: z.coerce.number().int().min(1).default(25_000),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
 
@@ -28,7 +40,7 @@ export function parseSettings(environment: Environment): Settings {
   const result = environmentSchema.safeParse(environment);
   if (result.success) return result.data;
   const lines = result.error.issues.map((issue) => {
-    const name = issue.path.join('.');
+    const name = String(issue.path[0]);
     return `${name}: ${environment[name] === undefined ? 'is not set' : issue.message}`;
   });
   throw new SettingsError(lines.join('\n'));

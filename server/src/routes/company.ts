@@ -1,3 +1,33 @@
-import type { Route } from '../http/route';
+import { profileSchema } from '@shiftlark/domain/schemas/account';
+import {
+  companyChangeSchema,
+  companySchema,
+  newCompanySchema,
+} from '@shiftlark/domain/schemas/company';
+import { defineRoute, type Route } from '../http/route';
+import { changeCompany } from '../services/company';
+import { createCompany } from '../services/onboarding';
 
-export const companyRoutes: Route[] = [];
+export const companyRoutes: Route[] = [
+  defineRoute({
+    method: 'POST',
+    url: '/companies',
+    summary: 'Create a company and become its admin',
+    access: 'account',
+    module: 'none',
+    body: newCompanySchema,
+    response: profileSchema,
+    status: 201,
+    handler: ({ context, session, body }) => createCompany(context, session, body),
+  }),
+  defineRoute({
+    method: 'PATCH',
+    url: '/company',
+    summary: "Change the company's settings",
+    access: 'admin',
+    module: 'none',
+    body: companyChangeSchema,
+    response: companySchema,
+    handler: ({ context, actor, body }) => changeCompany(context, actor, body),
+  }),
+];

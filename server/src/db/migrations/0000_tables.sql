@@ -124,6 +124,15 @@ CREATE TABLE "inconsistencies" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "invites" (
+	"member_id" uuid PRIMARY KEY NOT NULL,
+	"nonce" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"invited_by" uuid NOT NULL,
+	"language" text NOT NULL,
+	"sent_at" timestamp (3) with time zone NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "rate_limits" (
 	"key" varchar(255) PRIMARY KEY NOT NULL,
 	"points" integer DEFAULT 0 NOT NULL,
@@ -223,6 +232,8 @@ ALTER TABLE "files" ADD CONSTRAINT "files_member_id_members_id_fk" FOREIGN KEY (
 ALTER TABLE "holidays" ADD CONSTRAINT "holidays_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "inconsistencies" ADD CONSTRAINT "inconsistencies_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "inconsistencies" ADD CONSTRAINT "inconsistencies_archived_by_members_id_fk" FOREIGN KEY ("archived_by") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invites" ADD CONSTRAINT "invites_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invites" ADD CONSTRAINT "invites_invited_by_members_id_fk" FOREIGN KEY ("invited_by") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_auth_user_id_accounts_id_fk" FOREIGN KEY ("auth_user_id") REFERENCES "public"."accounts"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -250,9 +261,10 @@ CREATE INDEX "files_uploaded_at_index" ON "files" USING btree ("uploaded_at") WH
 CREATE UNIQUE INDEX "holidays_company_id_date_index" ON "holidays" USING btree ("company_id","date");--> statement-breakpoint
 CREATE INDEX "inconsistencies_open" ON "inconsistencies" USING btree ("member_id","date") WHERE "inconsistencies"."status" = 'open';--> statement-breakpoint
 CREATE UNIQUE INDEX "members_one_active_membership" ON "members" USING btree ("auth_user_id") WHERE "members"."active";--> statement-breakpoint
-CREATE UNIQUE INDEX "members_company_id_email_index" ON "members" USING btree ("company_id","email");--> statement-breakpoint
+CREATE UNIQUE INDEX "members_email_company_id_index" ON "members" USING btree ("email","company_id");--> statement-breakpoint
 CREATE INDEX "members_company_id_search_name_id_index" ON "members" USING btree ("company_id","search_name","id");--> statement-breakpoint
 CREATE INDEX "members_company_id_role_index" ON "members" USING btree ("company_id","role");--> statement-breakpoint
+CREATE INDEX "members_auth_user_id_index" ON "members" USING btree ("auth_user_id");--> statement-breakpoint
 CREATE INDEX "members_manager_id_index" ON "members" USING btree ("manager_id");--> statement-breakpoint
 CREATE INDEX "members_team_id_index" ON "members" USING btree ("team_id");--> statement-breakpoint
 CREATE INDEX "teams_company_id_index" ON "teams" USING btree ("company_id");--> statement-breakpoint

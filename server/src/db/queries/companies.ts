@@ -1,4 +1,4 @@
-import type { Company } from '@shiftlark/domain/schemas/company';
+import type { Company, CompanyChange } from '@shiftlark/domain/schemas/company';
 import { eq } from 'drizzle-orm';
 import type { Database } from '../connection';
 import { getOnlyRow } from '../sql';
@@ -14,4 +14,14 @@ export async function selectCompany(db: Database, companyId: string): Promise<Co
 
 export async function selectAllCompanies(db: Database): Promise<Company[]> {
   return db.select().from(companies);
+}
+
+export async function updateCompany(
+  db: Database,
+  companyId: string,
+  change: CompanyChange,
+): Promise<Company> {
+  return getOnlyRow(
+    await db.update(companies).set(change).where(eq(companies.id, companyId)).returning(),
+  );
 }

@@ -89,3 +89,14 @@ export async function insertMember(db: Database, row: NewMemberRow): Promise<Mem
       .returning(),
   );
 }
+
+export async function linkMemberAccount(
+  db: Database,
+  memberId: string,
+  link: Pick<MemberRow, 'authUserId' | 'joinedAt'>,
+): Promise<void> {
+  await db
+    .update(members)
+    .set({ ...link, leftAt: null })
+    .where(eq(members.id, memberId));
+}

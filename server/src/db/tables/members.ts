@@ -55,9 +55,10 @@ export const members = pgTable(
     uniqueIndex('members_one_active_membership')
       .on(table.authUserId)
       .where(sql`${table.active}`),
-    uniqueIndex().on(table.companyId, table.email),
+    uniqueIndex().on(table.email, table.companyId),
     index().on(table.companyId, table.searchName, table.id),
     index().on(table.companyId, table.role),
+    index().on(table.authUserId),
     index().on(table.managerId),
     index().on(table.teamId),
   ],

@@ -1,0 +1,43 @@
+import type { AuditSnapshot } from '@shiftlark/domain/audit';
+import type { Company, CompanyChange } from '@shiftlark/domain/schemas/company';
+import type { Actor, Context } from '../core/context';
+import { publishCompanyChange } from '../core/events';
+import { runInTransaction } from '../core/transaction';
+import { selectCompany, updateCompany } from '../db/queries/companies';
+import { lockCompany } from '../db/queries/locks';
+import { recordAudit, type AuditedWrite } from './audit/record-audit';
+
+function toSnapshot({ id, createdAt, ...settings }: Company): AuditSnapshot {
+  return settings;
+}
+
+export function buildCompanyAudit(before: Company | undefined, after: Company): AuditedWrite {
+  return {
+    entityType: 'company',
+    entityId: after.id,
+    entityLabel: after.name,
+    before: before && toSnapshot(before),
+    after: toSnapshot(after),
+  };
+}
+
+export async function changeCompany(
+  context: Context,
+  actor: Actor,
+  change: CompanyChange,
+): Promise<Company> {
+  if (Object.keys(change).length === 0) return actor.company;
+  const companyId = actor.company.id;
+
+  return runInTransaction(context, async (context) => {
+    await lockCompany(context.db, companyId);
+    const before = await selectCompany(context.db, companyId);
+    const after = await updateCompany(context.db, companyId, change);
+    await recordAudit(context, actor, [buildCompanyAudit(before, after)]);
+    publishCompanyChange(context, companyId, 'company');
+    if ('vacationAllowanceDays' in change || 'workingWeekdays' in change) {
+      publishCompanyChange(context, companyId, 'vacationBalances');
+    }
+    return after;
+  });
+}
