@@ -9,7 +9,7 @@ import type { DateRange, Instant, LocalDate, LocalTime } from './time/units';
 import { toLocalDate, toLocalTime } from './time/zones';
 
 const DATE_LOCALES = { en: enGB, pt, es };
-const NUMBER_LOCALES: Record<Language, string> = { en: 'en', pt: 'pt-PT', es: 'es' };
+export const INTL_LOCALES: Record<Language, string> = { en: 'en', pt: 'pt-PT', es: 'es' };
 
 const DATE_PATTERNS = {
   /** 6 Oct 2026 */
@@ -67,14 +67,12 @@ export function formatDuration(seconds: number): string {
 }
 
 export function formatNumber(value: number, language: Language): string {
-  return new Intl.NumberFormat(NUMBER_LOCALES[language], { maximumFractionDigits: 2 }).format(
-    value,
-  );
+  return new Intl.NumberFormat(INTL_LOCALES[language], { maximumFractionDigits: 2 }).format(value);
 }
 
 /** Always shows two decimals, the precision of `amount`, so that no currency rounds it. */
 export function formatMoney(amount: string, currency: string, language: Language): string {
-  return new Intl.NumberFormat(NUMBER_LOCALES[language], {
+  return new Intl.NumberFormat(INTL_LOCALES[language], {
     style: 'currency',
     currency,
     minimumFractionDigits: 2,

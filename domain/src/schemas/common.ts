@@ -33,6 +33,11 @@ export const dateSchema = z.iso
   .date({ ...failWith('invalid_date'), abort: true })
   .refine(hasSupportedYear, yearError);
 
+export const yearSchema = z.coerce
+  .number<number | string>()
+  .int()
+  .refine((year) => year >= MIN_YEAR && year <= MAX_YEAR, yearError);
+
 export const timeSchema = z.iso.time({ ...failWith('invalid_time'), precision: -1, abort: true });
 
 /** An instant in a response. */
