@@ -45,3 +45,8 @@ export function parseSettings(environment: Environment): Settings {
   });
   throw new SettingsError(lines.join('\n'));
 }
+
+/** The address of the browser app, for links in e-mails. */
+export function getAppUrl(settings: Settings): string {
+  return `${settings.PUBLIC_URL.replace(/\/$/, '')}/app`;
+}

@@ -1,7 +1,10 @@
 import { createTransport } from 'nodemailer';
+import { z } from 'zod';
 import type { Settings } from '../core/settings';
 
 const SMTP_TIMEOUT_MS = 10_000;
+
+const refusalSchema = z.object({ command: z.literal('RCPT TO'), responseCode: z.number().min(500) });
 
 /** Plain text only, so that users' text can never become markup. */
 export interface Mail {
@@ -26,4 +29,9 @@ export function createSmtpMailer(settings: Settings): Mailer {
       await transport.sendMail({ from: settings.MAIL_FROM, ...mail });
     },
   };
+}
+
+/** Whether `sendMail` failed because the server permanently refused the address, so a retry is useless. */
+export function isRecipientRefused(error: unknown): boolean {
+  return refusalSchema.safeParse(error).success;
 }
