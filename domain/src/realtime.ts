@@ -13,6 +13,7 @@ export const RESOURCES = [
   'requests',
   'comments',
   'alerts',
+  'notificationPreferences',
   'documents',
   'policies',
   'allocations',

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { ALERT_TARGET_TYPES, INCONSISTENCY_KINDS, REQUEST_TYPES } from '../enums';
-import { instantSchema } from './common';
+import { instantSchema, pageQuerySchema } from './common';
 
 const memberName = z.string();
 const requestType = z.enum(REQUEST_TYPES);
@@ -41,7 +41,7 @@ const alertContentSchema = z.discriminatedUnion('kind', [
 ]);
 export type AlertContent = z.infer<typeof alertContentSchema>;
 
-export const alertRecordSchema = z
+const alertRecordSchema = z
   .object({
     id: z.string(),
     /** The recipient. */
@@ -57,3 +57,13 @@ export const alertRecordSchema = z
   })
   .and(alertContentSchema);
 export type AlertRecord = z.infer<typeof alertRecordSchema>;
+
+/** `title` is in the request's language. A socket event has none: use `formatAlertTitle`. */
+export const alertSchema = alertRecordSchema.and(z.object({ title: z.string() }));
+export type Alert = z.infer<typeof alertSchema>;
+
+export const alertQuerySchema = pageQuerySchema.extend({
+  /** When true, read alerts are omitted. */
+  unread: z.stringbool().optional(),
+});
+export type AlertQuery = z.infer<typeof alertQuerySchema>;

@@ -4,7 +4,10 @@ import type { Settings } from '../core/settings';
 
 const SMTP_TIMEOUT_MS = 10_000;
 
-const refusalSchema = z.object({ command: z.literal('RCPT TO'), responseCode: z.number().min(500) });
+const refusalSchema = z.object({
+  command: z.literal('RCPT TO'),
+  responseCode: z.number().min(500),
+});
 
 /** Plain text only, so that users' text can never become markup. */
 export interface Mail {

@@ -31,7 +31,8 @@ CREATE TABLE "alerts" (
 	"group_key" text,
 	"idempotency_key" text,
 	"read" boolean DEFAULT false NOT NULL,
-	"at" timestamp (3) with time zone NOT NULL
+	"at" timestamp (3) with time zone NOT NULL,
+	"mail_queued_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "audit_entries" (
@@ -171,6 +172,14 @@ CREATE TABLE "teams" (
 	"manager_id" uuid
 );
 --> statement-breakpoint
+CREATE TABLE "notification_preferences" (
+	"member_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"channel" text NOT NULL,
+	"enabled" boolean NOT NULL,
+	CONSTRAINT "notification_preferences_member_id_kind_channel_pk" PRIMARY KEY("member_id","kind","channel")
+);
+--> statement-breakpoint
 CREATE TABLE "requests" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"member_id" uuid NOT NULL,
@@ -240,6 +249,7 @@ ALTER TABLE "members" ADD CONSTRAINT "members_team_id_teams_id_fk" FOREIGN KEY (
 ALTER TABLE "members" ADD CONSTRAINT "members_manager_id_members_id_fk" FOREIGN KEY ("manager_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "teams" ADD CONSTRAINT "teams_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "teams" ADD CONSTRAINT "teams_manager_id_members_id_fk" FOREIGN KEY ("manager_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notification_preferences" ADD CONSTRAINT "notification_preferences_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "requests" ADD CONSTRAINT "requests_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "requests" ADD CONSTRAINT "requests_linked_request_id_requests_id_fk" FOREIGN KEY ("linked_request_id") REFERENCES "public"."requests"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "requests" ADD CONSTRAINT "requests_wrong_clock_id_clock_events_id_fk" FOREIGN KEY ("wrong_clock_id") REFERENCES "public"."clock_events"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -252,6 +262,7 @@ CREATE INDEX "sessions_account_id_index" ON "sessions" USING btree ("account_id"
 CREATE INDEX "sessions_push_token_index" ON "sessions" USING btree ("push_token");--> statement-breakpoint
 CREATE INDEX "alerts_member_id_at_id_index" ON "alerts" USING btree ("member_id","at","id");--> statement-breakpoint
 CREATE INDEX "alerts_unread" ON "alerts" USING btree ("member_id") WHERE not "alerts"."read";--> statement-breakpoint
+CREATE INDEX "alerts_unread_mail" ON "alerts" USING btree ("mail_queued_at") WHERE not "alerts"."read";--> statement-breakpoint
 CREATE UNIQUE INDEX "alerts_member_id_idempotency_key_index" ON "alerts" USING btree ("member_id","idempotency_key");--> statement-breakpoint
 CREATE INDEX "audit_entries_company_id_at_id_index" ON "audit_entries" USING btree ("company_id","at","id");--> statement-breakpoint
 CREATE INDEX "clock_events_member_id_at_index" ON "clock_events" USING btree ("member_id","at");--> statement-breakpoint

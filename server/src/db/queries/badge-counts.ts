@@ -7,6 +7,7 @@ import { alerts } from '../tables/alerts';
 import { inconsistencies } from '../tables/inconsistencies';
 import { members, type MemberRow } from '../tables/members';
 import { requests } from '../tables/requests';
+import { buildVisibleAlertCondition } from './alerts';
 import { buildScopeCondition } from './scope';
 
 interface BadgeCountFilter {
@@ -20,9 +21,8 @@ export async function selectBadgeCounts(
   viewer: MemberRow,
   filter: BadgeCountFilter,
 ): Promise<BadgeCounts> {
-  const isInScope = buildScopeCondition(viewer);
   const isSupervised = and(
-    isInScope,
+    buildScopeCondition(viewer),
     filter.hasSelfAuthority ? undefined : ne(members.id, viewer.id),
   );
   const isPending = and(
@@ -34,7 +34,7 @@ export async function selectBadgeCounts(
   const unreadAlerts = counter
     .from(alerts)
     .innerJoin(members, eq(members.id, alerts.subjectMemberId))
-    .where(and(eq(alerts.memberId, viewer.id), not(alerts.read), isInScope));
+    .where(and(buildVisibleAlertCondition(viewer), not(alerts.read)));
   const pendingRequests = counter
     .from(requests)
     .where(and(isPending, eq(requests.memberId, viewer.id)));

@@ -23,10 +23,13 @@ export const alerts = pgTable(
     idempotencyKey: text(),
     read: boolean().notNull().default(false),
     at: instant().notNull(),
+    /** When the alert was assigned to a mail job. Set once, so that it is mailed at most once. */
+    mailQueuedAt: instant(),
   },
   (table) => [
     index().on(table.memberId, table.at, table.id),
     index('alerts_unread').on(table.memberId).where(not(table.read)),
+    index('alerts_unread_mail').on(table.mailQueuedAt).where(not(table.read)),
     uniqueIndex().on(table.memberId, table.idempotencyKey),
   ],
 );

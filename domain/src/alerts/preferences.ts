@@ -1,0 +1,17 @@
+import type { AlertKind } from '../enums';
+
+export const NOTIFICATION_CHANNELS = ['push', 'email'] as const;
+export type NotificationChannel = (typeof NOTIFICATION_CHANNELS)[number];
+
+export type PartialPreferences = Partial<
+  Record<AlertKind, Partial<Record<NotificationChannel, boolean>>>
+>;
+
+/** Whether alerts of `kind` are delivered on `channel`. The default is on. */
+export function isDeliveryEnabled(
+  preferences: PartialPreferences,
+  kind: AlertKind,
+  channel: NotificationChannel,
+): boolean {
+  return preferences[kind]?.[channel] ?? true;
+}
