@@ -22,9 +22,9 @@ function createIssues(
 function listDuplicates<Entity extends { id: string }>(
   before: Map<string, Entity>,
   after: Map<string, Entity>,
-  getKey: (record: Entity) => string | undefined,
+  getKey: (record: Entity) => string | null,
 ): Entity[] {
-  const usedKeys = new Set<string | undefined>();
+  const usedKeys = new Set<string | null>();
   const changedRecords: Entity[] = [];
   for (const record of after.values()) {
     const previous = before.get(record.id);
@@ -35,7 +35,7 @@ function listDuplicates<Entity extends { id: string }>(
   const duplicates: Entity[] = [];
   for (const record of changedRecords) {
     const key = getKey(record);
-    if (key !== undefined && usedKeys.has(key)) duplicates.push(record);
+    if (key !== null && usedKeys.has(key)) duplicates.push(record);
     usedKeys.add(key);
   }
   return duplicates;
@@ -48,8 +48,10 @@ function listFieldIssues(before: OrganizationIndex, after: OrganizationIndex): O
   );
   const withUnknownTeam = members.filter(({ teamId }) => teamId && !after.teams.has(teamId));
   const withUsedEmail = listDuplicates(before.members, after.members, ({ email }) => email);
-  const withUsedNumber = listDuplicates(before.members, after.members, ({ employeeNumber }) =>
-    employeeNumber?.toLowerCase(),
+  const withUsedNumber = listDuplicates(
+    before.members,
+    after.members,
+    ({ employeeNumber }) => employeeNumber,
   );
   const withUsedName = listDuplicates(before.teams, after.teams, ({ name }) =>
     normalizeSearchText(name),
@@ -67,14 +69,9 @@ function listFieldIssues(before: OrganizationIndex, after: OrganizationIndex): O
 function listAdminIssues(before: OrganizationIndex, after: OrganizationIndex): OrganizationIssue[] {
   const members = [...after.members.values()];
   if (members.some(canAdminister)) return [];
-  const hasUsers = members.some(canSignIn);
-  return (
-    members
-      .filter(({ id }) => canAdminister(before.members.get(id)))
-      // The company's only user may delete their account.
-      .filter(({ authUserId }) => hasUsers || authUserId !== null)
-      .map(({ id, active }) => ({ id, field: active ? 'role' : 'active', code: 'last_admin' }))
-  );
+  return members
+    .filter(({ id }) => canAdminister(before.members.get(id)))
+    .map(({ id, active }) => ({ id, field: active ? 'role' : 'active', code: 'last_admin' }));
 }
 
 /** A new link to someone who cannot manage is an issue of its owner; an existing one, of the manager. */

@@ -1,3 +1,9 @@
-import type { Job } from './job';
+import { z } from 'zod';
+import { INVITE_MAIL_JOB, sendInviteMail } from '../services/invites/delivery';
+import { defineQueuedJob, type Job } from './job';
 
-export const inviteMailJobs: Job[] = [];
+export const inviteMailJobs: Job[] = [
+  defineQueuedJob(INVITE_MAIL_JOB, z.object({ memberId: z.string() }), (context, { memberId }) =>
+    sendInviteMail(context, memberId),
+  ),
+];

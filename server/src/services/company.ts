@@ -2,10 +2,9 @@ import type { AuditSnapshot } from '@shiftlark/domain/audit';
 import type { Company, CompanyChange } from '@shiftlark/domain/schemas/company';
 import type { Actor, Context } from '../core/context';
 import { publishCompanyChange } from '../core/events';
-import { runInTransaction } from '../core/transaction';
 import { selectCompany, updateCompany } from '../db/queries/companies';
-import { lockCompany } from '../db/queries/locks';
 import { recordAudit, type AuditedWrite } from './audit/record-audit';
+import { runWithCompanyLock } from './organization/company-lock';
 
 function toSnapshot({ id, createdAt, ...settings }: Company): AuditSnapshot {
   return settings;
@@ -29,8 +28,7 @@ export async function changeCompany(
   if (Object.keys(change).length === 0) return actor.company;
   const companyId = actor.company.id;
 
-  return runInTransaction(context, async (context) => {
-    await lockCompany(context.db, companyId);
+  return runWithCompanyLock(context, companyId, async (context) => {
     const before = await selectCompany(context.db, companyId);
     const after = await updateCompany(context.db, companyId, change);
     await recordAudit(context, actor, [buildCompanyAudit(before, after)]);

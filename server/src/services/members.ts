@@ -1,8 +1,21 @@
+import type { Language } from '@shiftlark/domain/enums';
+import { buildReassignment } from '@shiftlark/domain/organization/reporting-lines';
+import type { MemberUpdate, OrganizationChange } from '@shiftlark/domain/organization/types';
 import type { Page } from '@shiftlark/domain/schemas/common';
-import type { Member, MemberQuery } from '@shiftlark/domain/schemas/members';
+import type {
+  Deactivation,
+  Member,
+  MemberChange,
+  MemberQuery,
+} from '@shiftlark/domain/schemas/members';
 import type { Actor, Context } from '../core/context';
 import { getScopedMember } from '../core/scope';
+import { findActiveMemberId, lockAccount } from '../db/queries/accounts';
 import { selectMember, selectMemberPage } from '../db/queries/members';
+import { selectAffectedOrganization } from '../db/queries/organization';
+import { consumeInviteQuota } from './invites/delivery';
+import { applyOrganizationChange } from './organization/apply-change';
+import { runWithCompanyLock } from './organization/company-lock';
 
 export async function listMembers(
   context: Context,
@@ -15,4 +28,59 @@ export async function listMembers(
 export async function getMember(context: Context, actor: Actor, memberId: string): Promise<Member> {
   const member = await getScopedMember(context, actor, memberId);
   return selectMember(context.db, member.id);
+}
+
+export async function changeMember(
+  context: Context,
+  actor: Actor,
+  update: MemberChange & { id: string },
+  language: Language,
+): Promise<Member> {
+  const member = await getScopedMember(context, actor, update.id);
+  if (update.email && update.email !== member.email) await consumeInviteQuota(context, actor, 1);
+  await applyOrganizationChange(context, actor, { memberUpdates: [update] }, language);
+  return selectMember(context.db, member.id);
+}
+
+export async function deactivateMember(
+  context: Context,
+  actor: Actor,
+  { id, successorId }: Deactivation & { id: string },
+  language: Language,
+): Promise<Member> {
+  await getScopedMember(context, actor, id);
+
+  return runWithCompanyLock(context, actor.company.id, async (context) => {
+    const deactivation = { id, active: false };
+    let change: OrganizationChange = { memberUpdates: [deactivation] };
+    if (successorId !== undefined) {
+      const organization = await selectAffectedOrganization(context.db, actor.company.id, change);
+      const { teamUpdates, memberUpdates } = buildReassignment(organization, id, successorId);
+      change = { teamUpdates, memberUpdates: [...memberUpdates, deactivation] };
+    }
+    await applyOrganizationChange(context, actor, change, language);
+    return selectMember(context.db, id);
+  });
+}
+
+/** A member whose account was deleted, or has joined another company since, is invited again. */
+export async function reactivateMember(
+  context: Context,
+  actor: Actor,
+  id: string,
+  language: Language,
+): Promise<Member> {
+  const { authUserId } = await getScopedMember(context, actor, id);
+  if (!authUserId) await consumeInviteQuota(context, actor, 1);
+
+  return runWithCompanyLock(context, actor.company.id, async (context) => {
+    const update: MemberUpdate = { id, active: true };
+    if (authUserId) {
+      await lockAccount(context.db, authUserId);
+      const activeMemberId = await findActiveMemberId(context.db, authUserId);
+      if (activeMemberId && activeMemberId !== id) update.authUserId = null;
+    }
+    await applyOrganizationChange(context, actor, { memberUpdates: [update] }, language);
+    return selectMember(context.db, id);
+  });
 }

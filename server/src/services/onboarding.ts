@@ -6,15 +6,16 @@ import { publishChange, refreshSubscriptions } from '../core/events';
 import { areSecretsEqual } from '../core/secrets';
 import { getActor, getValidSession, type Session } from '../core/sessions';
 import { runInTransaction } from '../core/transaction';
-import { lockAccounts } from '../db/queries/accounts';
+import { lockAccount } from '../db/queries/accounts';
 import { insertCompany } from '../db/queries/companies';
 import { deleteInvites, selectInvitesByEmail, type InvitedMember } from '../db/queries/invites';
-import { lockCompany } from '../db/queries/locks';
 import { insertMember, linkMemberAccount } from '../db/queries/members';
 import { getProfile } from './account';
 import { recordAudit } from './audit/record-audit';
 import { buildCompanyAudit } from './company';
 import { deriveInviteCode, isInviteExpired } from './invites/codes';
+import { toMemberAuditEntity } from './organization/audit';
+import { runWithCompanyLock } from './organization/company-lock';
 
 function canCreateCompany({ settings }: Context, email: string): boolean {
   const creators = settings.COMPANY_CREATORS;
@@ -26,7 +27,7 @@ function canCreateCompany({ settings }: Context, email: string): boolean {
 
 /** Locks the account, so that concurrent requests cannot create two memberships. */
 async function assertNoMembership(context: Context, session: Session): Promise<void> {
-  await lockAccounts(context.db, [session.account.id]);
+  await lockAccount(context.db, session.account.id);
   const { member } = await getValidSession(context, session.id);
   if (member) throw new ApiError(409, 'already_member');
 }
@@ -80,8 +81,7 @@ export async function acceptInvite(
   const { id: authUserId, email } = session.account;
   const { companyId } = await getValidInvite(context, email, code);
 
-  return runInTransaction(context, async (context) => {
-    await lockCompany(context.db, companyId);
+  return runWithCompanyLock(context, companyId, async (context) => {
     await assertNoMembership(context, session);
     // The invite may have been revoked before the lock was acquired.
     const invite = await getValidInvite(context, email, code);
@@ -92,10 +92,7 @@ export async function acceptInvite(
 
     await recordAudit(context, getActor(await getValidSession(context, session.id)), [
       {
-        entityType: 'member',
-        entityId: memberId,
-        entityLabel: invite.displayName,
-        memberId,
+        ...toMemberAuditEntity(invite),
         before: { hasAccount: false },
         after: { hasAccount: true },
       },

@@ -1,7 +1,7 @@
 import type { Language } from '@shiftlark/domain/enums';
 import { and, eq } from 'drizzle-orm';
 import type { Database } from '../connection';
-import { equalsAny, getOnlyRow } from '../sql';
+import { getOnlyRow } from '../sql';
 import { accounts, type AccountRow } from '../tables/accounts';
 import { members } from '../tables/members';
 
@@ -25,24 +25,22 @@ export async function updateAccountLanguage(
   await db.update(accounts).set({ language }).where(eq(accounts.id, accountId));
 }
 
-/** Serializes changes to the memberships of `accountIds`. Take it after the company's lock. */
-export async function lockAccounts(db: Database, accountIds: readonly string[]): Promise<void> {
+/** Serializes changes to the account's memberships. Take it after the company's lock. */
+export async function lockAccount(db: Database, accountId: string): Promise<void> {
   await db
     .select({ id: accounts.id })
     .from(accounts)
-    .where(equalsAny(accounts.id, accountIds))
-    .orderBy(accounts.id)
+    .where(eq(accounts.id, accountId))
     .for('no key update');
 }
 
-/** Those of `accountIds` that have an active membership. */
-export async function selectAccountIdsWithMembership(
+export async function findActiveMemberId(
   db: Database,
-  accountIds: readonly string[],
-): Promise<Set<string>> {
-  const rows = await db
-    .select({ accountId: members.authUserId })
+  accountId: string,
+): Promise<string | undefined> {
+  const [member] = await db
+    .select({ id: members.id })
     .from(members)
-    .where(and(equalsAny(members.authUserId, accountIds), members.active));
-  return new Set(rows.flatMap((row) => row.accountId ?? []));
+    .where(and(eq(members.authUserId, accountId), members.active));
+  return member?.id;
 }

@@ -61,6 +61,14 @@ export async function upsertInvites(db: Database, rows: Omit<InviteRow, 'nonce'>
   await insertInBulk(db, invites, rows, conflictClause);
 }
 
-export async function deleteInvites(db: Database, memberIds: readonly string[]): Promise<void> {
-  await db.delete(invites).where(equalsAny(invites.memberId, memberIds));
+/** Returns those of `memberIds` that had an invite. */
+export async function deleteInvites(
+  db: Database,
+  memberIds: readonly string[],
+): Promise<Set<string>> {
+  const rows = await db
+    .delete(invites)
+    .where(equalsAny(invites.memberId, memberIds))
+    .returning({ memberId: invites.memberId });
+  return new Set(rows.map((row) => row.memberId));
 }

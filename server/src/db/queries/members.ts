@@ -95,8 +95,5 @@ export async function linkMemberAccount(
   memberId: string,
   link: Pick<MemberRow, 'authUserId' | 'joinedAt'>,
 ): Promise<void> {
-  await db
-    .update(members)
-    .set({ ...link, leftAt: null })
-    .where(eq(members.id, memberId));
+  await db.update(members).set(link).where(eq(members.id, memberId));
 }
