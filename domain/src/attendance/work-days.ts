@@ -1,6 +1,7 @@
 import type { Shift } from '../schemas/shift';
-import { addDays, isDateInRange } from '../time/dates';
+import { addDays, getBoundingRange, isDateInRange } from '../time/dates';
 import { SECOND_MS, type DateRange, type LocalDate } from '../time/units';
+import { toLocalDate } from '../time/zones';
 import { getScheduledSeconds, type Interval } from './shift-times';
 import {
   compareClocks,
@@ -32,6 +33,13 @@ export interface WorkDay<Clock = ClockTimes> {
  */
 export function expandRange({ from, to }: DateRange): DateRange {
   return { from: addDays(from, -INFLUENCE_DAY_COUNT), to: addDays(to, INFLUENCE_DAY_COUNT) };
+}
+
+/** The calendar dates that `clocks`, which must not be empty, were made on. */
+export function getCalendarRange(
+  clocks: readonly Pick<ClockTimes, 'at' | 'timezone'>[],
+): DateRange {
+  return getBoundingRange(clocks.map(({ at, timezone }) => toLocalDate(Date.parse(at), timezone)));
 }
 
 export function getDurationSeconds({ startTime, endTime }: Interval): number {

@@ -12,6 +12,11 @@ export function equalsAny(column: PgColumn, values: readonly string[]): SQL {
   return sql`${column} = any(${sql.param(values)})`;
 }
 
+/** An `instant` column as text in the API's format, for rows that bypass the column's decoder. */
+export function formatInstant(column: PgColumn): SQL {
+  return sql`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+}
+
 /** The row of a statement that always returns exactly one. */
 export function getOnlyRow<Row>(rows: Row[]): Row {
   const [row] = rows;

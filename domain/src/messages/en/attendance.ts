@@ -9,7 +9,7 @@ export const attendance = {
     clock_photo_not_image: 'The photo of a clock must be a JPEG or PNG picture.',
     clock_location_required: 'Your company requires your location with each clock.',
     clock_position_incomplete: 'A position needs both a latitude and a longitude.',
-    clock_already_voided: '{{name}} has already voided this clock.',
+    clock_already_voided: 'This clock has already been voided.',
     inconsistency_already_archived: 'This inconsistency has already been archived.',
   },
   terms: {

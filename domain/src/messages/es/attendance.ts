@@ -14,7 +14,7 @@ export const attendance: Translation<typeof source> = {
     clock_photo_not_image: 'La foto del fichaje debe ser una imagen JPEG o PNG.',
     clock_location_required: 'Tu empresa exige tu ubicación en cada fichaje.',
     clock_position_incomplete: 'Una posición necesita latitud y longitud.',
-    clock_already_voided: '{{name}} ya ha anulado este fichaje.',
+    clock_already_voided: 'Este fichaje ya está anulado.',
     inconsistency_already_archived: 'Esta incidencia ya está archivada.',
   },
   terms: {

@@ -14,7 +14,7 @@ export const attendance: Translation<typeof source> = {
     clock_photo_not_image: 'A fotografia do registo tem de ser uma imagem JPEG ou PNG.',
     clock_location_required: 'A sua empresa exige a localização em cada registo de ponto.',
     clock_position_incomplete: 'Uma posição precisa de latitude e de longitude.',
-    clock_already_voided: '{{name}} já anulou este registo.',
+    clock_already_voided: 'Este registo já foi anulado.',
     inconsistency_already_archived: 'Esta inconsistência já foi arquivada.',
   },
   terms: {

@@ -58,6 +58,7 @@ CREATE TABLE "clock_events" (
 	"lat" double precision,
 	"lng" double precision,
 	"accuracy_m" double precision,
+	"is_location_missing" boolean DEFAULT false NOT NULL,
 	"photo_path" text,
 	"reason" text,
 	"sent_at" timestamp (3) with time zone,
@@ -122,6 +123,7 @@ CREATE TABLE "inconsistencies" (
 	"archived_by" uuid,
 	"archived_at" timestamp (3) with time zone,
 	"archive_note" text,
+	"archive_cause" text,
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -132,6 +134,23 @@ CREATE TABLE "invites" (
 	"language" text NOT NULL,
 	"sent_at" timestamp (3) with time zone NOT NULL,
 	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "judging_cursors" (
+	"company_id" uuid PRIMARY KEY NOT NULL,
+	"date" date NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "pending_work_days" (
+	"member_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	CONSTRAINT "pending_work_days_member_id_date_pk" PRIMARY KEY("member_id","date")
+);
+--> statement-breakpoint
+CREATE TABLE "roster_exempt_dates" (
+	"company_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	CONSTRAINT "roster_exempt_dates_company_id_date_pk" PRIMARY KEY("company_id","date")
 );
 --> statement-breakpoint
 CREATE TABLE "rate_limits" (
@@ -243,6 +262,9 @@ ALTER TABLE "inconsistencies" ADD CONSTRAINT "inconsistencies_member_id_members_
 ALTER TABLE "inconsistencies" ADD CONSTRAINT "inconsistencies_archived_by_members_id_fk" FOREIGN KEY ("archived_by") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_invited_by_members_id_fk" FOREIGN KEY ("invited_by") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "judging_cursors" ADD CONSTRAINT "judging_cursors_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pending_work_days" ADD CONSTRAINT "pending_work_days_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "roster_exempt_dates" ADD CONSTRAINT "roster_exempt_dates_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_auth_user_id_accounts_id_fk" FOREIGN KEY ("auth_user_id") REFERENCES "public"."accounts"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -271,6 +293,9 @@ CREATE INDEX "files_owner_id_index" ON "files" USING btree ("owner_id");--> stat
 CREATE INDEX "files_uploaded_at_index" ON "files" USING btree ("uploaded_at") WHERE "files"."owner_id" is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "holidays_company_id_date_index" ON "holidays" USING btree ("company_id","date");--> statement-breakpoint
 CREATE INDEX "inconsistencies_open" ON "inconsistencies" USING btree ("member_id","date") WHERE "inconsistencies"."status" = 'open';--> statement-breakpoint
+CREATE UNIQUE INDEX "inconsistencies_one_per_day_and_kind" ON "inconsistencies" USING btree ("member_id","date","kind") WHERE "inconsistencies"."archive_cause" is null;--> statement-breakpoint
+CREATE INDEX "inconsistencies_member_id_date_index" ON "inconsistencies" USING btree ("member_id","date");--> statement-breakpoint
+CREATE INDEX "inconsistencies_status_date_id_index" ON "inconsistencies" USING btree ("status","date","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "members_one_active_membership" ON "members" USING btree ("auth_user_id") WHERE "members"."active";--> statement-breakpoint
 CREATE UNIQUE INDEX "members_email_company_id_index" ON "members" USING btree ("email","company_id");--> statement-breakpoint
 CREATE INDEX "members_company_id_search_name_id_index" ON "members" USING btree ("company_id","search_name","id");--> statement-breakpoint

@@ -1,5 +1,5 @@
 import { CLOCK_SOURCES, CLOCK_TYPES } from '@shiftlark/domain/enums';
-import { doublePrecision, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, doublePrecision, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../columns';
 import { members } from './members';
 
@@ -18,6 +18,8 @@ export const clockEvents = pgTable(
     lat: doublePrecision(),
     lng: doublePrecision(),
     accuracyM: doublePrecision(),
+    /** Set on receipt, so that a position which retention erases does not count as missing. */
+    isLocationMissing: boolean().notNull().default(false),
     photoPath: text(),
     reason: text(),
     /** The phone's time when it posted the clock. */
