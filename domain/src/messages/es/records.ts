@@ -2,6 +2,14 @@ import type { Translation } from '../translation';
 import type { records as source } from '../en/records';
 
 export const records: Translation<typeof source> = {
-  errors: {},
-  terms: {},
+  errors: {
+ percent_not_integer: 'Escribe un número entero, como 50.',
+},
+  terms: {
+expiryStatuses: {
+valid: 'Vigente', expiring: 'Vence pronto', expired: 'Ha vencido'},
+allocationStatuses: {
+current: 'En curso', upcoming: 'Próximo', ended: 'Finalizado'},
+overallocationWarning: 'Los proyectos suman un {{percent}} % el {{date}}.',
+},
 };
