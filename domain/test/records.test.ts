@@ -26,7 +26,8 @@ test.each([
 });
 
 describe('getAllocationPeak', () => {
-  const getOctoberPeak = (other) => getAllocationPeak([{ ...OCTOBER, percent: 60 }, other], OCTOBER);
+  const getOctoberPeak = (other) =>
+    getAllocationPeak([{ ...OCTOBER, percent: 60 }, other], OCTOBER);
 
   test('exactly 100% is not overallocated', () => {
     expect(getOctoberPeak({ ...OCTOBER, percent: 40 }).isOverallocated).toBe(false);

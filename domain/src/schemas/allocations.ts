@@ -1,5 +1,9 @@
 import { z } from 'zod';
-import { ALLOCATION_STATUSES, FULL_ALLOCATION_PERCENT, isValidPeriod } from '../records/allocations';
+import {
+  ALLOCATION_STATUSES,
+  FULL_ALLOCATION_PERCENT,
+  isValidPeriod,
+} from '../records/allocations';
 import { dateSchema, failWith, idSchema, nameSchema } from './common';
 import { memberRecordSchema } from './records';
 

@@ -1,12 +1,18 @@
 export const records = {
   errors: {
- percent_not_integer: 'Enter a whole number, such as 50.',
-},
+    percent_not_integer: 'Enter a whole number, such as 50.',
+  },
   terms: {
-expiryStatuses: {
-valid: 'Valid', expiring: 'Expiring', expired: 'Expired'},
-allocationStatuses: {
-current: 'Current', upcoming: 'Upcoming', ended: 'Ended'},
-overallocationWarning: 'Projects add up to {{percent}}% on {{date}}.',
-},
+    expiryStatuses: {
+      valid: 'Valid',
+      expiring: 'Expiring',
+      expired: 'Expired',
+    },
+    allocationStatuses: {
+      current: 'Current',
+      upcoming: 'Upcoming',
+      ended: 'Ended',
+    },
+    overallocationWarning: 'Projects add up to {{percent}}% on {{date}}.',
+  },
 };

@@ -3,13 +3,19 @@ import type { records as source } from '../en/records';
 
 export const records: Translation<typeof source> = {
   errors: {
- percent_not_integer: 'Escribe un número entero, como 50.',
-},
+    percent_not_integer: 'Escribe un número entero, como 50.',
+  },
   terms: {
-expiryStatuses: {
-valid: 'Vigente', expiring: 'Vence pronto', expired: 'Ha vencido'},
-allocationStatuses: {
-current: 'En curso', upcoming: 'Próximo', ended: 'Finalizado'},
-overallocationWarning: 'Los proyectos suman un {{percent}} % el {{date}}.',
-},
+    expiryStatuses: {
+      valid: 'Vigente',
+      expiring: 'Vence pronto',
+      expired: 'Ha vencido',
+    },
+    allocationStatuses: {
+      current: 'En curso',
+      upcoming: 'Próximo',
+      ended: 'Finalizado',
+    },
+    overallocationWarning: 'Los proyectos suman un {{percent}} % el {{date}}.',
+  },
 };

@@ -199,6 +199,34 @@ CREATE TABLE "notification_preferences" (
 	CONSTRAINT "notification_preferences_member_id_kind_channel_pk" PRIMARY KEY("member_id","kind","channel")
 );
 --> statement-breakpoint
+CREATE TABLE "allocations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"member_id" uuid NOT NULL,
+	"project_name" text NOT NULL,
+	"percent" integer NOT NULL,
+	"from" date NOT NULL,
+	"to" date
+);
+--> statement-breakpoint
+CREATE TABLE "documents" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"member_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"category" text NOT NULL,
+	"expires_on" date,
+	"path" text NOT NULL,
+	CONSTRAINT "documents_path_unique" UNIQUE("path")
+);
+--> statement-breakpoint
+CREATE TABLE "policies" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"member_id" uuid NOT NULL,
+	"insurer" text NOT NULL,
+	"policy_number" text NOT NULL,
+	"coverage" text NOT NULL,
+	"expires_on" date NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "requests" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"member_id" uuid NOT NULL,
@@ -272,6 +300,10 @@ ALTER TABLE "members" ADD CONSTRAINT "members_manager_id_members_id_fk" FOREIGN 
 ALTER TABLE "teams" ADD CONSTRAINT "teams_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "teams" ADD CONSTRAINT "teams_manager_id_members_id_fk" FOREIGN KEY ("manager_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notification_preferences" ADD CONSTRAINT "notification_preferences_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "allocations" ADD CONSTRAINT "allocations_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "documents" ADD CONSTRAINT "documents_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "documents" ADD CONSTRAINT "documents_path_files_path_fk" FOREIGN KEY ("path") REFERENCES "public"."files"("path") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "policies" ADD CONSTRAINT "policies_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "requests" ADD CONSTRAINT "requests_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "requests" ADD CONSTRAINT "requests_linked_request_id_requests_id_fk" FOREIGN KEY ("linked_request_id") REFERENCES "public"."requests"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "requests" ADD CONSTRAINT "requests_wrong_clock_id_clock_events_id_fk" FOREIGN KEY ("wrong_clock_id") REFERENCES "public"."clock_events"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -304,6 +336,9 @@ CREATE INDEX "members_auth_user_id_index" ON "members" USING btree ("auth_user_i
 CREATE INDEX "members_manager_id_index" ON "members" USING btree ("manager_id");--> statement-breakpoint
 CREATE INDEX "members_team_id_index" ON "members" USING btree ("team_id");--> statement-breakpoint
 CREATE INDEX "teams_company_id_index" ON "teams" USING btree ("company_id");--> statement-breakpoint
+CREATE INDEX "allocations_member_id_from_index" ON "allocations" USING btree ("member_id","from");--> statement-breakpoint
+CREATE INDEX "documents_member_id_expires_on_index" ON "documents" USING btree ("member_id","expires_on");--> statement-breakpoint
+CREATE INDEX "policies_member_id_expires_on_index" ON "policies" USING btree ("member_id","expires_on");--> statement-breakpoint
 CREATE INDEX "requests_member_id_status_end_date_index" ON "requests" USING btree ("member_id","status","end_date");--> statement-breakpoint
 CREATE INDEX "requests_status_changed_at_id_index" ON "requests" USING btree ("status_changed_at","id");--> statement-breakpoint
 CREATE INDEX "requests_pending" ON "requests" USING btree ("status_changed_at","id") WHERE "requests"."status" = 'pending';--> statement-breakpoint

@@ -67,5 +67,8 @@ export async function insertAllocation(db: Database, row: AllocationRow): Promis
 
 export async function updateAllocation(db: Database, row: AllocationRow): Promise<void> {
   const { id, projectName, percent, from, to } = row;
-  await db.update(allocations).set({ projectName, percent, from, to }).where(eq(allocations.id, id));
+  await db
+    .update(allocations)
+    .set({ projectName, percent, from, to })
+    .where(eq(allocations.id, id));
 }
