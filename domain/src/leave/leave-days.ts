@@ -13,9 +13,11 @@ export interface WorkCalendar {
   holidayDates: ReadonlySet<LocalDate>;
 }
 
+export const ACTIVE_LEAVE_STATUSES = ['pending', 'approved'] as const;
+
 /** An absence or vacation that is pending, or approved and not cancelled. */
 export interface ActiveLeave extends ApprovedLeave {
-  status: 'pending' | 'approved';
+  status: (typeof ACTIVE_LEAVE_STATUSES)[number];
   /** The costing dates that were stored at a vacation's approval. */
   fixedDates: LocalDate[] | null;
 }

@@ -1,3 +1,94 @@
-import type { Route } from '../http/route';
+import { createPageSchema, idParamsSchema } from '@shiftlark/domain/schemas/common';
+import {
+  countryParamsSchema,
+  holidayAreaSchema,
+  holidayChangesSchema,
+  holidayFillResultSchema,
+  holidayFillSchema,
+  holidayQuerySchema,
+  holidaySchema,
+  newHolidaySchema,
+} from '@shiftlark/domain/schemas/holidays';
+import { defineRoute, type Route } from '../http/route';
+import {
+  changeHoliday,
+  createHoliday,
+  fillHolidays,
+  listHolidays,
+  removeHoliday,
+} from '../services/holidays/holidays';
+import { listHolidayCountries, listHolidayRegions } from '../services/holidays/public-holidays';
 
-export const holidayRoutes: Route[] = [];
+export const holidayRoutes: Route[] = [
+  defineRoute({
+    method: 'GET',
+    url: '/holidays',
+    summary: "List the company's holidays in a year",
+    access: 'employee',
+    module: 'none',
+    query: holidayQuerySchema,
+    response: createPageSchema(holidaySchema),
+    handler: ({ context, actor, query }) => listHolidays(context, actor, query.year),
+  }),
+  defineRoute({
+    method: 'POST',
+    url: '/holidays',
+    summary: 'Add a holiday',
+    access: 'admin',
+    module: 'none',
+    body: newHolidaySchema,
+    response: holidaySchema,
+    status: 201,
+    handler: ({ context, actor, body }) => createHoliday(context, actor, body),
+  }),
+  defineRoute({
+    method: 'PATCH',
+    url: '/holidays/:id',
+    summary: "Change a holiday's date or name",
+    access: 'admin',
+    module: 'none',
+    params: idParamsSchema,
+    body: holidayChangesSchema,
+    response: holidaySchema,
+    handler: ({ context, actor, params, body }) => changeHoliday(context, actor, params.id, body),
+  }),
+  defineRoute({
+    method: 'DELETE',
+    url: '/holidays/:id',
+    summary: 'Remove a holiday',
+    access: 'admin',
+    module: 'none',
+    params: idParamsSchema,
+    response: 'empty',
+    handler: ({ context, actor, params }) => removeHoliday(context, actor, params.id),
+  }),
+  defineRoute({
+    method: 'POST',
+    url: '/holidays/fill',
+    summary: "Add a year's public holidays for a country and region",
+    access: 'admin',
+    module: 'none',
+    body: holidayFillSchema,
+    response: holidayFillResultSchema,
+    handler: ({ context, actor, body, language }) => fillHolidays(context, actor, body, language),
+  }),
+  defineRoute({
+    method: 'GET',
+    url: '/holidays/countries',
+    summary: 'List the countries with known public holidays',
+    access: 'admin',
+    module: 'none',
+    response: createPageSchema(holidayAreaSchema),
+    handler: ({ language }) => listHolidayCountries(language),
+  }),
+  defineRoute({
+    method: 'GET',
+    url: '/holidays/countries/:country/regions',
+    summary: "List a country's regions with holidays of their own",
+    access: 'admin',
+    module: 'none',
+    params: countryParamsSchema,
+    response: createPageSchema(holidayAreaSchema),
+    handler: ({ params, language }) => listHolidayRegions(params.country, language),
+  }),
+];

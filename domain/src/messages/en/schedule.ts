@@ -5,6 +5,7 @@ export const schedule = {
     shift_in_skipped_hour: 'The clocks go forward that day, so this shift would have no duration.',
     shift_after_leaving: 'This person left the company before this shift.',
     pattern_empty: 'Add at least one shift to the pattern.',
+    pattern_not_a_week: 'A weekly pattern has seven days, from Monday to Sunday.',
     roster_too_large: 'That is more than {{maximum}} shifts. Choose fewer people or dates.',
     week_copied_to_itself: 'Choose weeks other than the one you are copying.',
     holiday_date_taken: 'This date is already a holiday: {{name}}.',

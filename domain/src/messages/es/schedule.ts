@@ -8,6 +8,7 @@ export const schedule: Translation<typeof source> = {
     shift_in_skipped_hour: 'Ese día se adelanta la hora, así que este turno no tendría duración.',
     shift_after_leaving: 'Esta persona dejó la empresa antes de este turno.',
     pattern_empty: 'Añade al menos un turno al patrón.',
+    pattern_not_a_week: 'Un patrón semanal tiene siete días, de lunes a domingo.',
     roster_too_large: 'Son más de {{maximum}} turnos. Elige menos personas o menos fechas.',
     week_copied_to_itself: 'Elige semanas distintas de la que estás copiando.',
     holiday_date_taken: 'Esta fecha ya es festivo: {{name}}.',

@@ -8,6 +8,7 @@ export const schedule: Translation<typeof source> = {
     shift_in_skipped_hour: 'Nesse dia a hora adianta, pelo que este turno não teria duração.',
     shift_after_leaving: 'Esta pessoa saiu da empresa antes deste turno.',
     pattern_empty: 'Adicione pelo menos um turno ao padrão.',
+    pattern_not_a_week: 'Um padrão semanal tem sete dias, de segunda a domingo.',
     roster_too_large: 'São mais de {{maximum}} turnos. Escolha menos pessoas ou menos datas.',
     week_copied_to_itself: 'Escolha semanas diferentes da que está a copiar.',
     holiday_date_taken: 'Esta data já é feriado: {{name}}.',

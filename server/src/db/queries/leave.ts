@@ -1,4 +1,5 @@
-import type { ActiveLeave } from '@shiftlark/domain/leave/leave-days';
+import { ACTIVE_LEAVE_STATUSES, type ActiveLeave } from '@shiftlark/domain/leave/leave-days';
+import type { ApprovedLeave } from '@shiftlark/domain/schemas/approved-leave';
 import type { DateRange, LocalDate } from '@shiftlark/domain/time/units';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Database } from '../connection';
@@ -7,8 +8,7 @@ import { requests } from '../tables/requests';
 import { vacationCosts } from '../tables/vacations';
 import { buildLeaveCondition, LEAVE_COLUMNS } from './approved-leave';
 
-const ACTIVE_STATUSES = ['pending', 'approved'] as const;
-const ACTIVE_LEAVE_COLUMNS = {
+export const ACTIVE_LEAVE_COLUMNS = {
   ...LEAVE_COLUMNS,
   status: sql<ActiveLeave['status']>`${requests.status}`,
 };
@@ -24,8 +24,23 @@ export async function selectActiveLeave(
     .from(requests)
     .leftJoin(vacationCosts, eq(vacationCosts.requestId, requests.id))
     .where(
-      and(equalsAny(requests.memberId, memberIds), buildLeaveCondition(ACTIVE_STATUSES, range)),
+      and(
+        equalsAny(requests.memberId, memberIds),
+        buildLeaveCondition(ACTIVE_LEAVE_STATUSES, range),
+      ),
     );
+}
+
+/** The vacation request `requestId`, in any status. */
+export async function findVacation(
+  db: Database,
+  requestId: string,
+): Promise<Pick<ApprovedLeave, 'memberId' | 'startDate' | 'endDate'> | undefined> {
+  const [vacation] = await db
+    .select(LEAVE_COLUMNS)
+    .from(requests)
+    .where(and(eq(requests.id, requestId), eq(requests.type, 'vacation')));
+  return vacation;
 }
 
 export async function insertVacationCost(

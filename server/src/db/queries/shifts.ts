@@ -1,8 +1,9 @@
+import type { RemovalSummary } from '@shiftlark/domain/schemas/roster';
 import type { Shift } from '@shiftlark/domain/schemas/shift';
 import type { DateRange, LocalDate } from '@shiftlark/domain/time/units';
-import { and, between, eq, sql, type SQL } from 'drizzle-orm';
+import { and, between, count, countDistinct, eq, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../connection';
-import { equalsAny, insertInBulk } from '../sql';
+import { equalsAny, getOnlyRow, insertInBulk } from '../sql';
 import { shifts } from '../tables/shifts';
 
 function buildShiftCondition(memberIds: readonly string[], range: DateRange): SQL | undefined {
@@ -33,6 +34,24 @@ export async function selectShiftDates(
     .from(shifts)
     .where(buildShiftCondition(memberIds, range))
     .groupBy(shifts.memberId);
+}
+
+export async function selectRemovalSummary(
+  db: Database,
+  memberIds: readonly string[],
+  range: DateRange,
+  today: LocalDate,
+): Promise<RemovalSummary> {
+  return getOnlyRow(
+    await db
+      .select({
+        removedCount: count(),
+        memberCount: countDistinct(shifts.memberId),
+        pastCount: sql`count(*) filter (where ${shifts.date} < ${today})`.mapWith(Number),
+      })
+      .from(shifts)
+      .where(buildShiftCondition(memberIds, range)),
+  );
 }
 
 export async function findShift(db: Database, shiftId: string): Promise<Shift | undefined> {

@@ -28,4 +28,4 @@ export const vacationAdjustments = pgTable(
   },
   (table) => [index().on(table.memberId, table.year)],
 );
-export type NewVacationAdjustmentRow = typeof vacationAdjustments.$inferInsert;
+export type VacationAdjustmentRow = typeof vacationAdjustments.$inferSelect;
