@@ -1,3 +1,4 @@
+import type { Language } from '@shiftlark/domain/enums';
 import { translateError } from '@shiftlark/domain/messages/catalog';
 import type { ErrorResponse } from '@shiftlark/domain/schemas/common';
 import type { FastifyReply, FastifyRequest } from 'fastify';
@@ -15,17 +16,19 @@ function toApiError(error: HttpError): ApiError {
   return new ApiError(500, 'internal_error');
 }
 
-export function sendError(error: HttpError, request: FastifyRequest, reply: FastifyReply): void {
-  const apiError = toApiError(error);
-  if (apiError.status === 500) request.log.error({ err: error }, 'request failed');
-
-  const language = getRequestLanguage(request);
-  const body: ErrorResponse = { code: apiError.code, message: translateError(apiError, language) };
-  if (apiError.fieldErrors) {
-    const entries = Object.entries(apiError.fieldErrors);
+export function buildErrorResponse(error: ApiError, language: Language): ErrorResponse {
+  const body: ErrorResponse = { code: error.code, message: translateError(error, language) };
+  if (error.fieldErrors) {
+    const entries = Object.entries(error.fieldErrors);
     body.fields = Object.fromEntries(
       entries.map(([field, detail]) => [field, translateError(detail, language)]),
     );
   }
-  reply.status(apiError.status).send(body);
+  return body;
+}
+
+export function sendError(error: HttpError, request: FastifyRequest, reply: FastifyReply): void {
+  const apiError = toApiError(error);
+  if (apiError.status === 500) request.log.error({ err: error }, 'request failed');
+  reply.status(apiError.status).send(buildErrorResponse(apiError, getRequestLanguage(request)));
 }

@@ -1,4 +1,4 @@
-import { and, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
+import { and, eq, isNotNull, ne, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../connection';
 import { equalsAny } from '../sql';
 import { members, type MemberRow } from '../tables/members';
@@ -16,6 +16,14 @@ export function buildScopeCondition(viewer: Pick<MemberRow, 'id' | 'companyId' |
     case 'employee':
       return eq(members.id, viewer.id);
   }
+}
+
+/** The members whose records `viewer` decides on: their scope, less themselves without self-authority. */
+export function buildSupervisedCondition(
+  viewer: MemberRow,
+  hasSelfAuthority: boolean,
+): SQL | undefined {
+  return and(buildScopeCondition(viewer), hasSelfAuthority ? undefined : ne(members.id, viewer.id));
 }
 
 export async function selectScopedMembers(
