@@ -19,10 +19,12 @@ export function isCancellable({ type, status, cancelledAt }: RequestState): bool
   return isLeaveType(type) && status === 'approved' && cancelledAt === null;
 }
 
-/** Undefined for the types that have no dates: `expense`, `allowance` and `other`. */
+/** Throws for the types that have no dates: `expense`, `allowance` and `other`. */
 export function getRequestRange({
+  type,
   startDate,
   endDate,
-}: Pick<RequestRecord, 'startDate' | 'endDate'>): DateRange | undefined {
-  return startDate && endDate ? { from: startDate, to: endDate } : undefined;
+}: Pick<RequestRecord, 'type' | 'startDate' | 'endDate'>): DateRange {
+  if (!startDate || !endDate) throw new Error(`A request of type ${type} has no date range`);
+  return { from: startDate, to: endDate };
 }

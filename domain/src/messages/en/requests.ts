@@ -8,7 +8,6 @@ export const requests = {
     absence_not_justifiable: 'Choose one of your own absences that was not withdrawn.',
     leave_not_cancellable: 'Choose your own approved leave that is not cancelled yet.',
     cancellation_already_pending: 'You have already asked to cancel this leave.',
-    correction_in_future: 'Choose a time that has already passed.',
     clock_not_correctable: 'Choose one of your own clocks that was not voided.',
     correction_already_pending: 'You have already asked to correct this clock.',
     request_already_sent:

@@ -11,7 +11,6 @@ export const requests: Translation<typeof source> = {
     absence_not_justifiable: 'Elige una ausencia tuya que no se haya retirado.',
     leave_not_cancellable: 'Elige un permiso tuyo aprobado que aún no esté cancelado.',
     cancellation_already_pending: 'Ya has pedido cancelar este permiso.',
-    correction_in_future: 'Elige una hora que ya haya pasado.',
     clock_not_correctable: 'Elige un fichaje tuyo que no se haya anulado.',
     correction_already_pending: 'Ya has pedido corregir este fichaje.',
     request_already_sent:

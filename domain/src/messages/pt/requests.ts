@@ -11,7 +11,6 @@ export const requests: Translation<typeof source> = {
     absence_not_justifiable: 'Escolha uma ausência sua que não tenha sido retirada.',
     leave_not_cancellable: 'Escolha férias ou uma ausência suas, aprovadas e ainda não canceladas.',
     cancellation_already_pending: 'Já pediu o cancelamento desta ausência.',
-    correction_in_future: 'Escolha uma hora que já tenha passado.',
     clock_not_correctable: 'Escolha um registo de ponto seu que não tenha sido anulado.',
     correction_already_pending: 'Já pediu a correção deste registo de ponto.',
     request_already_sent:

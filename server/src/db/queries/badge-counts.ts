@@ -1,6 +1,6 @@
 import type { RequestType } from '@shiftlark/domain/enums';
 import type { BadgeCounts } from '@shiftlark/domain/schemas/account';
-import { and, count, eq, ne, not, sql } from 'drizzle-orm';
+import { and, count, eq, not, sql } from 'drizzle-orm';
 import type { Database } from '../connection';
 import { equalsAny, getOnlyRow } from '../sql';
 import { alerts } from '../tables/alerts';
@@ -8,7 +8,7 @@ import { inconsistencies } from '../tables/inconsistencies';
 import { members, type MemberRow } from '../tables/members';
 import { requests } from '../tables/requests';
 import { buildVisibleAlertCondition } from './alerts';
-import { buildScopeCondition } from './scope';
+import { buildSupervisedCondition } from './scope';
 
 interface BadgeCountFilter {
   requestTypes: RequestType[];
@@ -21,10 +21,7 @@ export async function selectBadgeCounts(
   viewer: MemberRow,
   filter: BadgeCountFilter,
 ): Promise<BadgeCounts> {
-  const isSupervised = and(
-    buildScopeCondition(viewer),
-    filter.hasSelfAuthority ? undefined : ne(members.id, viewer.id),
-  );
+  const isSupervised = buildSupervisedCondition(viewer, filter.hasSelfAuthority);
   const isPending = and(
     eq(requests.status, 'pending'),
     equalsAny(requests.type, filter.requestTypes),

@@ -1,0 +1,3 @@
+export async function listAlerts(member) {
+  return (await member.api.get('/alerts')).body.items;
+}
