@@ -1,5 +1,6 @@
 import type { Shift } from '../schemas/shift';
-import { addDays, getBoundingRange, isDateInRange } from '../time/dates';
+import { isDateInRange } from '../time/dates';
+import { getEnclosingRange, padRange } from '../time/ranges';
 import { SECOND_MS, type DateRange, type LocalDate } from '../time/units';
 import { toLocalDate } from '../time/zones';
 import { getScheduledSeconds, type Interval } from './shift-times';
@@ -31,15 +32,15 @@ export interface WorkDay<Clock = ClockTimes> {
  * Adds the neighboring dates whose clocks and shifts can change the work days of `range`. They are
  * also the work days that a clock or shift within `range` can change.
  */
-export function expandRange({ from, to }: DateRange): DateRange {
-  return { from: addDays(from, -INFLUENCE_DAY_COUNT), to: addDays(to, INFLUENCE_DAY_COUNT) };
+export function expandRange(range: DateRange): DateRange {
+  return padRange(range, INFLUENCE_DAY_COUNT);
 }
 
 /** The calendar dates that `clocks`, which must not be empty, were made on. */
 export function getCalendarRange(
   clocks: readonly Pick<ClockTimes, 'at' | 'timezone'>[],
 ): DateRange {
-  return getBoundingRange(clocks.map(({ at, timezone }) => toLocalDate(Date.parse(at), timezone)));
+  return getEnclosingRange(clocks.map(({ at, timezone }) => toLocalDate(Date.parse(at), timezone)));
 }
 
 export function getDurationSeconds({ startTime, endTime }: Interval): number {

@@ -19,14 +19,6 @@ export function isDateInRange(date: LocalDate, { from, to }: DateRange): boolean
   return from <= date && date <= to;
 }
 
-/** The shortest range that contains `dates`, which must not be empty. */
-export function getBoundingRange(dates: readonly LocalDate[]): DateRange {
-  return {
-    from: dates.reduce((earliest, date) => (date < earliest ? date : earliest)),
-    to: dates.reduce((latest, date) => (date > latest ? date : latest)),
-  };
-}
-
 export function getYear(date: LocalDate): number {
   return Number(date.slice(0, 4));
 }

@@ -3,7 +3,8 @@ import { getLatestDueDate } from '@shiftlark/domain/attendance/due-time';
 import { isRosterKind } from '@shiftlark/domain/attendance/findings';
 import { splitIntoChunks } from '@shiftlark/domain/collections';
 import type { Company } from '@shiftlark/domain/schemas/company';
-import { addDays, getBoundingRange, listDates } from '@shiftlark/domain/time/dates';
+import { addDays, listDates } from '@shiftlark/domain/time/dates';
+import { getEnclosingRange } from '@shiftlark/domain/time/ranges';
 import type { LocalDate } from '@shiftlark/domain/time/units';
 import { toLocalDate } from '@shiftlark/domain/time/zones';
 import { getCurrentDate, getCurrentInstant, type Context } from '../../core/context';
@@ -23,7 +24,7 @@ import { lockMembers } from '../../db/queries/locks';
 import { raiseInconsistencies } from './raise';
 import { loadVerdicts, splitIntoBatches } from './verdicts';
 
-/** A catch-up saves its progress after this many dates. */
+/** Bounds the memory of a catch-up after a long downtime. */
 const CATCH_UP_STEP_DAY_COUNT = 7;
 
 interface Run {
@@ -44,7 +45,7 @@ async function judgeBatch(context: Context, run: Run, days: readonly MemberDay[]
     context.db,
     days.map(({ member }) => member.id),
   );
-  const range = getBoundingRange(days.map(({ date }) => date));
+  const range = getEnclosingRange(days.map(({ date }) => date));
   const exemptDates = await selectRosterExemptDates(context.db, company.id, range);
   const isRosterBinding = (date: LocalDate): boolean =>
     isModuleEnabled(company, 'schedule') && !exemptDates.has(date);
@@ -98,17 +99,14 @@ export async function judgeDueDays(context: Context, company: Company): Promise<
     const dates = listDates({ from, to: getCurrentDate(context, company) });
     await insertRosterExemptDates(context.db, company.id, dates);
   }
-  if (!isModuleEnabled(company, 'clock')) {
-    await upsertJudgingCursor(context.db, company.id, to);
-    return;
+  if (isModuleEnabled(company, 'clock')) {
+    const run = createRun(context, company);
+    await judgeDays(context, run, await selectPendingDays(context.db, company.id, to));
+    for (const dates of splitIntoChunks(listDates({ from, to }), CATCH_UP_STEP_DAY_COUNT)) {
+      await judgeAllMembers(context, run, dates);
+    }
   }
-
-  const run = createRun(context, company);
-  await judgeDays(context, run, await selectPendingDays(context.db, company.id, to));
-  for (const dates of splitIntoChunks(listDates({ from, to }), CATCH_UP_STEP_DAY_COUNT)) {
-    await judgeAllMembers(context, run, dates);
-    await upsertJudgingCursor(context.db, company.id, getBoundingRange(dates).to);
-  }
+  await upsertJudgingCursor(context.db, company.id, to);
 }
 
 /** Judges `date`, which defaults to yesterday, whether or not it is due. */

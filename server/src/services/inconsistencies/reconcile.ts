@@ -2,7 +2,8 @@ import { expandRange } from '@shiftlark/domain/attendance/work-days';
 import { translateShared } from '@shiftlark/domain/messages/catalog';
 import type { Company } from '@shiftlark/domain/schemas/company';
 import type { ArchiveCause } from '@shiftlark/domain/schemas/inconsistencies';
-import { addDays, getBoundingRange } from '@shiftlark/domain/time/dates';
+import { addDays } from '@shiftlark/domain/time/dates';
+import { getEnclosingRange } from '@shiftlark/domain/time/ranges';
 import { getCurrentDate, getCurrentInstant, type Context } from '../../core/context';
 import { publishChange } from '../../core/events';
 import {
@@ -36,7 +37,7 @@ async function loadOpenItems(
   affected: readonly MemberRange[],
 ): Promise<OpenItem[]> {
   const membersById = new Map(affected.map(({ member }) => [member.id, member]));
-  const bounds = getBoundingRange(affected.flatMap(({ range }) => [range.from, range.to]));
+  const bounds = getEnclosingRange(affected.flatMap(({ range }) => [range.from, range.to]));
   const rows = await selectOpenInconsistencies(context.db, [...membersById.keys()], bounds);
   return rows.flatMap((row) => {
     const member = membersById.get(row.memberId);

@@ -3,7 +3,7 @@ import { judgeDay } from '@shiftlark/domain/attendance/findings';
 import { groupBy, removeDuplicates, splitIntoChunks } from '@shiftlark/domain/collections';
 import type { InconsistencyKind } from '@shiftlark/domain/enums';
 import type { Company } from '@shiftlark/domain/schemas/company';
-import { getBoundingRange } from '@shiftlark/domain/time/dates';
+import { getEnclosingRange } from '@shiftlark/domain/time/ranges';
 import { DAY_MS } from '@shiftlark/domain/time/units';
 import type { Context } from '../../core/context';
 import { selectApprovedLeave } from '../../db/queries/approved-leave';
@@ -36,7 +36,7 @@ export async function loadVerdicts<Day extends MemberDay>(
 ): Promise<Verdict<Day>[]> {
   const daysByMember = groupBy(days, ({ member }) => member.id);
   const memberIds = [...daysByMember.keys()];
-  const range = getBoundingRange(days.map(({ date }) => date));
+  const range = getEnclosingRange(days.map(({ date }) => date));
   const getTimeline = await loadTimelines(context, memberIds, range, selectJudgedClocks);
   const leaveByMember = groupBy(
     await selectApprovedLeave(context.db, memberIds, range),
