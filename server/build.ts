@@ -4,7 +4,7 @@ import manifest from './package.json' with { type: 'json' };
 
 await rm('dist', { recursive: true, force: true });
 await build({
-  entryPoints: ['src/main.ts', 'src/job-cli.ts', 'src/formats/xlsx-worker.js'],
+  entryPoints: ['src/main.ts', 'src/job-cli.ts', 'src/formats/*-worker.js'],
   entryNames: '[name]',
   outdir: 'dist',
   bundle: true,

@@ -1,4 +1,5 @@
-export const MAX_FILE_BYTES = 10 * 1024 * 1024;
+export const BYTES_PER_MB = 1024 * 1024;
+export const MAX_FILE_BYTES = 10 * BYTES_PER_MB;
 export const MAX_ATTACHMENT_COUNT = 5;
 export const MAX_NAME_LENGTH = 120;
 /** The limit of a reason, a note or a comment. */

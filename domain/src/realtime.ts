@@ -1,3 +1,4 @@
+import type { ImportStage } from './imports/fields';
 import type { AlertRecord } from './schemas/alerts';
 import type { LastClock } from './schemas/team-status';
 
@@ -31,5 +32,6 @@ export interface RealtimePayloads {
    */
   clocks: LastClock & { id: string; memberId: string };
   alerts: AlertRecord;
+  importStage: ImportStage;
 }
 export type RealtimeEventName = keyof RealtimePayloads;

@@ -1,7 +1,6 @@
+import { BYTES_PER_MB } from '@shiftlark/domain/limits';
 import type { FastifyRequest } from 'fastify';
 import { ApiError, createFieldError } from '../core/errors';
-
-const BYTES_PER_MB = 1024 * 1024;
 
 export interface Upload {
   name: string;

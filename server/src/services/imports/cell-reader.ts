@@ -1,0 +1,41 @@
+import type { ImportField } from '@shiftlark/domain/imports/fields';
+import type { ErrorCode } from '@shiftlark/domain/messages/catalog';
+import type { MessageParams } from '@shiftlark/domain/messages/translator';
+import { validateInput } from '@shiftlark/domain/schemas/issues';
+import type { z } from 'zod';
+import type { CellError } from './report';
+import type { ImportRecord } from './table';
+
+/** Reads the cells of one record. A method that fails appends to `errors` and returns undefined. */
+export class CellReader {
+  constructor(
+    readonly record: ImportRecord,
+    private readonly errors: CellError[],
+  ) {}
+
+  addError(field: ImportField, code: ErrorCode, params?: MessageParams): undefined {
+    this.errors.push({ record: this.record, field, code, params });
+  }
+
+  parseCell<Value>(
+    field: ImportField,
+    parseText: (text: string) => Value | undefined,
+    errorCode: ErrorCode,
+  ): Value | undefined {
+    const text = this.record.cells[field] ?? '';
+    return parseText(text) ?? this.addError(field, text ? errorCode : 'import_value_missing');
+  }
+
+  validateValue<Value>(
+    field: ImportField,
+    schema: z.ZodType<Value>,
+    text: string,
+  ): Value | undefined {
+    if (!text) return this.addError(field, 'import_value_missing');
+    const result = validateInput(schema, text);
+    if (result.success) return result.data;
+    for (const { code, params } of Object.values(result.fieldErrors))
+      this.addError(field, code, params);
+    return undefined;
+  }
+}

@@ -1,0 +1,86 @@
+import { setImmediate } from 'node:timers/promises';
+import { MAX_IMPORT_REPORT_ITEMS } from '@shiftlark/domain/imports/limits';
+import { planOrganizationChange } from '@shiftlark/domain/organization/plan';
+import type { OrganizationChange } from '@shiftlark/domain/organization/types';
+import type { PeopleImportQuery, PeopleImportReport } from '@shiftlark/domain/schemas/imports';
+import type { Actor, Context } from '../../core/context';
+import { publishToMember } from '../../core/events';
+import { selectOrganization } from '../../db/queries/organization';
+import { consumeInviteQuota } from '../invites/delivery';
+import { applyOrganizationChange } from '../organization/apply-change';
+import { runWithCompanyLock } from '../organization/company-lock';
+import { resolveManagers } from './managers';
+import { buildOrganizationChange } from './organization-change';
+import { describePeopleChanges, listPlanErrors } from './people-changes';
+import { readPeopleRows } from './people-rows';
+import { assertCanSave, buildReport } from './report';
+import { readImportTable, type ImportRequest, type ImportTable } from './table';
+
+async function planPeopleImport(
+  context: Context,
+  actor: Actor,
+  table: ImportTable,
+  request: ImportRequest<PeopleImportQuery>,
+): Promise<{ report: PeopleImportReport; change: OrganizationChange }> {
+  const organization = await selectOrganization(context.db, actor.company.id);
+  const {
+    people,
+    errors: rowErrors,
+    repeatedCount,
+  } = await readPeopleRows(table.records, organization.members);
+  const managers = await resolveManagers(people, organization.members, request);
+  const change = await buildOrganizationChange(organization, people, managers.managerIdByPersonId);
+  const plan = planOrganizationChange(organization, change);
+  // Planning is the longest synchronous step, so waiting requests run before the next one.
+  await setImmediate();
+
+  const errors = [...rowErrors, ...managers.errors, ...listPlanErrors(plan, people)];
+  const { changes, counts } = describePeopleChanges(organization, plan, people, errors);
+  const findings = {
+    counts: { ...counts, repeated: repeatedCount },
+    errors,
+    questions: managers.questions,
+  };
+  const newTeamNames = (change.newTeams ?? []).map(({ name }) => name);
+  return {
+    report: {
+      ...buildReport(table, findings, request.language),
+      changes,
+      newTeamCount: newTeamNames.length,
+      newTeamNames: newTeamNames.slice(0, MAX_IMPORT_REPORT_ITEMS),
+    },
+    change,
+  };
+}
+
+export async function previewPeopleImport(
+  context: Context,
+  actor: Actor,
+  request: ImportRequest<PeopleImportQuery>,
+): Promise<PeopleImportReport> {
+  const table = await readImportTable('people', request);
+  return (await planPeopleImport(context, actor, table, request)).report;
+}
+
+/** Saves every person of the file, or none. New people are invited. */
+export async function importPeople(
+  context: Context,
+  actor: Actor,
+  request: ImportRequest<PeopleImportQuery>,
+): Promise<PeopleImportReport> {
+  publishToMember(context, actor.member.id, 'importStage', 'reading');
+  const table = await readImportTable('people', request);
+  publishToMember(context, actor.member.id, 'importStage', 'checking');
+  const { report: preview } = await planPeopleImport(context, actor, table, request);
+  assertCanSave(preview);
+  await consumeInviteQuota(context, actor, preview.counts.added);
+
+  publishToMember(context, actor.member.id, 'importStage', 'saving');
+  return runWithCompanyLock(context, actor.company.id, async (context) => {
+    // The company can have changed since the preview, which held no lock.
+    const { report, change } = await planPeopleImport(context, actor, table, request);
+    assertCanSave(report);
+    await applyOrganizationChange(context, actor, change, request.language);
+    return report;
+  });
+}
