@@ -66,6 +66,11 @@ export function formatDuration(seconds: number): string {
   return `${sign}${hours} h ${String(minutes).padStart(2, '0')} min`;
 }
 
+/** `formatDuration` with a plus sign on a surplus: "+25 min", "−1 h" or "0 h". */
+export function formatDifference(seconds: number): string {
+  return (Math.round(seconds / 60) > 0 ? '+' : '') + formatDuration(seconds);
+}
+
 export function formatNumber(value: number, language: Language): string {
   return new Intl.NumberFormat(INTL_LOCALES[language], { maximumFractionDigits: 2 }).format(value);
 }

@@ -46,6 +46,14 @@ export function toLocalTime(time: EpochMs, timezone: string): LocalTime {
   return toWallClockText(time, timezone).slice(11, 16);
 }
 
+/** ISO 8601 to the second with the offset of `timezone`, such as "2026-10-24T22:00:00+01:00". */
+export function toOffsetTimestamp(time: EpochMs, timezone: string): string {
+  const offset = getOffsetMinutes(time, timezone);
+  const hours = String(Math.trunc(Math.abs(offset) / 60)).padStart(2, '0');
+  const minutes = String(Math.trunc(Math.abs(offset) % 60)).padStart(2, '0');
+  return `${toWallClockText(time, timezone).slice(0, 19)}${offset < 0 ? '-' : '+'}${hours}:${minutes}`;
+}
+
 /** The wall-clock time read with the offset in force before, then after, a nearby transition. */
 function getCandidateTimes(date: LocalDate, time: LocalTime, timezone: string): [EpochMs, EpochMs] {
   const wallClock = Date.parse(`${date}T${time}:00Z`);

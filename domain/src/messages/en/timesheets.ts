@@ -1,4 +1,8 @@
 export const timesheets = {
-  errors: {},
+  errors: {
+    export_empty: 'Nobody matches this period and team.',
+    timesheet_too_large:
+      'For a period this long, the limit is {{maximum}} people. Choose a shorter period or one team.',
+  },
   terms: {},
 };

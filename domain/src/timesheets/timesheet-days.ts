@@ -1,0 +1,59 @@
+import type { ClockTimes } from '../attendance/timeline';
+import { createEmptyWorkDay, type WorkDay } from '../attendance/work-days';
+import type { RequestType } from '../enums';
+import type { LeaveDay } from '../leave/leave-days';
+import type { Money } from '../money';
+import type { WorkDayRecord } from '../schemas/work-days';
+import type { LocalDate } from '../time/units';
+
+export const PAYMENT_TYPES = ['expense', 'allowance'] as const satisfies RequestType[];
+export type PaymentType = (typeof PAYMENT_TYPES)[number];
+
+/** An approved expense or allowance. */
+export interface Payment extends Money {
+  requestId: string;
+  type: PaymentType;
+  /** The date of approval, so that a late claim never changes a month that was already paid. */
+  date: LocalDate;
+}
+
+export type DayInconsistency = WorkDayRecord['inconsistencies'][number] & { date: LocalDate };
+
+/** One member's records within a period. */
+interface TimesheetFacts<Clock> {
+  workDays: readonly WorkDay<Clock>[];
+  leaveDays: readonly LeaveDay[];
+  inconsistencies: readonly DayInconsistency[];
+  payments: readonly Payment[];
+}
+
+export interface TimesheetDay<Clock = ClockTimes> {
+  date: LocalDate;
+  work: WorkDay<Clock>;
+  leave: LeaveDay | undefined;
+  inconsistencies: DayInconsistency[];
+  payments: Payment[];
+}
+
+export function createTimesheetDay<Clock>(work: WorkDay<Clock>): TimesheetDay<Clock> {
+  return { date: work.date, work, leave: undefined, inconsistencies: [], payments: [] };
+}
+
+export function compareByDate(first: { date: LocalDate }, second: { date: LocalDate }): number {
+  return Number(first.date > second.date) - Number(first.date < second.date);
+}
+
+/** The dates that have any of `facts`, in order. */
+export function listTimesheetDays<Clock>(facts: TimesheetFacts<Clock>): TimesheetDay<Clock>[] {
+  const daysByDate = new Map(facts.workDays.map((work) => [work.date, createTimesheetDay(work)]));
+  function getDay(date: LocalDate): TimesheetDay<Clock> {
+    const day = daysByDate.get(date) ?? createTimesheetDay<Clock>(createEmptyWorkDay(date));
+    daysByDate.set(date, day);
+    return day;
+  }
+
+  for (const leave of facts.leaveDays) getDay(leave.date).leave = leave;
+  for (const item of facts.inconsistencies) getDay(item.date).inconsistencies.push(item);
+  for (const payment of facts.payments) getDay(payment.date).payments.push(payment);
+  return [...daysByDate.values()].sort(compareByDate);
+}

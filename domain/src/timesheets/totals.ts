@@ -1,0 +1,62 @@
+import { sumBy } from '../collections';
+import { sumByCurrency, type Money } from '../money';
+import type { TimesheetTotals } from '../schemas/timesheets';
+import { HOUR_MS, SECOND_MS } from '../time/units';
+import type { Payment, PaymentType, TimesheetDay } from './timesheet-days';
+
+const DECIMAL_HOURS_SCALE = 1_000_000;
+
+function sumPayments(payments: readonly Payment[], type: PaymentType): Money[] {
+  if (payments.length === 0) return [];
+  return sumByCurrency(payments.filter((payment) => payment.type === type));
+}
+
+export function getDayTotals({
+  work,
+  leave,
+  inconsistencies,
+  payments,
+}: TimesheetDay): TimesheetTotals {
+  const { scheduledSeconds, workedSeconds } = work;
+  return {
+    scheduledSeconds,
+    workedSeconds,
+    differenceSeconds: workedSeconds - scheduledSeconds,
+    leaveSeconds: leave ? scheduledSeconds : 0,
+    workedDays: Number(workedSeconds > 0),
+    vacationDays: Number(leave?.type === 'vacation'),
+    absenceDays: Number(leave?.type === 'absence'),
+    inconsistencyCount: inconsistencies.length,
+    openInconsistencyCount: inconsistencies.filter(({ status }) => status === 'open').length,
+    expenses: sumPayments(payments, 'expense'),
+    allowances: sumPayments(payments, 'allowance'),
+  };
+}
+
+export function sumTotals(items: readonly TimesheetTotals[]): TimesheetTotals {
+  return {
+    scheduledSeconds: sumBy(items, (item) => item.scheduledSeconds),
+    workedSeconds: sumBy(items, (item) => item.workedSeconds),
+    differenceSeconds: sumBy(items, (item) => item.differenceSeconds),
+    leaveSeconds: sumBy(items, (item) => item.leaveSeconds),
+    workedDays: sumBy(items, (item) => item.workedDays),
+    vacationDays: sumBy(items, (item) => item.vacationDays),
+    absenceDays: sumBy(items, (item) => item.absenceDays),
+    inconsistencyCount: sumBy(items, (item) => item.inconsistencyCount),
+    openInconsistencyCount: sumBy(items, (item) => item.openInconsistencyCount),
+    expenses: sumByCurrency(items.flatMap((item) => item.expenses)),
+    allowances: sumByCurrency(items.flatMap((item) => item.allowances)),
+  };
+}
+
+export function sumDays(days: readonly TimesheetDay[]): TimesheetTotals {
+  return sumTotals(days.map(getDayTotals));
+}
+
+/**
+ * Hours with six decimals, so that a year of daily values sums to within a second of the exact
+ * total. With the customary two, a month of 7 h 20 min days would be six minutes short.
+ */
+export function toDecimalHours(seconds: number): number {
+  return Math.round(((seconds * SECOND_MS) / HOUR_MS) * DECIMAL_HOURS_SCALE) / DECIMAL_HOURS_SCALE;
+}
