@@ -1,3 +1,5 @@
-import type { Job } from './job';
+import { applyRetention } from '../services/privacy/retention';
+import { defineCompanyJob, type Job } from './job';
 
-export const retentionJobs: Job[] = [];
+// It also runs with the clock module off: members were told when their data is erased.
+export const retentionJobs: Job[] = [defineCompanyJob('retention', '40 2 * * *', applyRetention)];

@@ -14,7 +14,7 @@ import { getProfile } from './account';
 import { recordAudit } from './audit/record-audit';
 import { buildCompanyAudit } from './company';
 import { deriveInviteCode, isInviteExpired } from './invites/codes';
-import { toMemberAuditEntity } from './organization/audit';
+import { buildAccountLinkAudit } from './organization/audit';
 import { runWithCompanyLock } from './organization/company-lock';
 
 function canCreateCompany({ settings }: Context, email: string): boolean {
@@ -90,13 +90,8 @@ export async function acceptInvite(
     await linkMemberAccount(context.db, memberId, { authUserId, joinedAt });
     await deleteInvites(context.db, [memberId]);
 
-    await recordAudit(context, getActor(await getValidSession(context, session.id)), [
-      {
-        ...toMemberAuditEntity(invite),
-        before: { hasAccount: false },
-        after: { hasAccount: true },
-      },
-    ]);
+    const actor = getActor(await getValidSession(context, session.id));
+    await recordAudit(context, actor, [buildAccountLinkAudit(invite, true)]);
     publishChange(context, [invite], 'members');
     publishChange(context, [invite], 'invites');
     refreshSubscriptions(context, authUserId);

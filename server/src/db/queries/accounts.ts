@@ -44,3 +44,7 @@ export async function findActiveMemberId(
     .where(and(eq(members.authUserId, accountId), members.active));
   return member?.id;
 }
+
+export async function deleteAccountRow(db: Database, accountId: string): Promise<void> {
+  await db.delete(accounts).where(eq(accounts.id, accountId));
+}

@@ -69,6 +69,8 @@ export async function createInvite(
     const id = member?.id ?? randomUUID();
     const change = member ? buildRehire(id, input) : { newMembers: [{ ...input, id }] };
     await applyOrganizationChange(context, actor, change, language);
+    // A member who deleted their account is still active, so the change alone does not invite them.
+    if (member?.active) await issueInvites(context, actor, [member], language);
     return getInvite(context, actor, id);
   });
 }

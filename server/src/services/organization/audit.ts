@@ -7,12 +7,17 @@ import type {
 } from '@shiftlark/domain/organization/types';
 import type { AuditedWrite } from '../audit/record-audit';
 
-export function toMemberAuditEntity({ id, displayName }: OrganizationMember): AuditedWrite {
+function toMemberAuditEntity({ id, displayName }: OrganizationMember): AuditedWrite {
   return { entityType: 'member', entityId: id, entityLabel: displayName, memberId: id };
 }
 
 function toTeamAuditEntity({ id, name }: OrganizationTeam): AuditedWrite {
   return { entityType: 'team', entityId: id, entityLabel: name };
+}
+
+/** For a member who joined, or deleted their account. `hasAccount` is the new state. */
+export function buildAccountLinkAudit(member: OrganizationMember, hasAccount: boolean): AuditedWrite {
+  return { ...toMemberAuditEntity(member), before: { hasAccount: !hasAccount }, after: { hasAccount } };
 }
 
 /** One write for each team and member of `plan`, with names in place of ids. */
