@@ -35,5 +35,8 @@ export const auditQuerySchema = pageQuerySchema
     from: dateSchema.optional(),
     to: dateSchema.optional(),
   })
-  .refine(({ from, to }) => !from || !to || from <= to, { ...failWith('end_before_start'), path: ['to'] });
+  .refine(({ from, to }) => !from || !to || from <= to, {
+    ...failWith('end_before_start'),
+    path: ['to'],
+  });
 export type AuditQuery = z.infer<typeof auditQuerySchema>;

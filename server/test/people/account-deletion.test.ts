@@ -24,7 +24,11 @@ test('a later sign-in starts without a membership', async () => {
 
 test("keeps the employer's record", async () => {
   await employee.api.delete('/me');
-  expect(await fetchMember(admin, employee)).toMatchObject({ displayName: 'Eva Pinto', active: true, authUserId: null });
+  expect(await fetchMember(admin, employee)).toMatchObject({
+    displayName: 'Eva Pinto',
+    active: true,
+    authUserId: null,
+  });
 });
 
 test('the member can be invited back', async () => {

@@ -23,7 +23,12 @@ test('entries are listed newest first', async () => {
 
 test('an entry names its actor and its member', async () => {
   expect(await fetchAuditEntries(admin, 'entityType=member')).toMatchObject([
-    { actorName: 'Ada Nunes', memberName: 'Eva Pinto', action: 'updated', changes: [{ field: 'role', from: 'employee', to: 'admin' }] },
+    {
+      actorName: 'Ada Nunes',
+      memberName: 'Eva Pinto',
+      action: 'updated',
+      changes: [{ field: 'role', from: 'employee', to: 'admin' }],
+    },
   ]);
 });
 
@@ -50,5 +55,7 @@ test("another company's admin sees none of them", async () => {
 });
 
 test('the database refuses to delete entries', async () => {
-  await expect(server.context.pool.query('delete from audit_entries')).rejects.toThrow('DELETE is not allowed');
+  await expect(server.context.pool.query('delete from audit_entries')).rejects.toThrow(
+    'DELETE is not allowed',
+  );
 });

@@ -20,7 +20,12 @@ describe('creating a company', () => {
     expect(status).toBe(201);
     expect(body).toMatchObject({
       member: { displayName: 'Ana Ruiz', role: 'admin' },
-      company: { name: 'Café Lua', modules: MODULES, photoRequired: false, locationRequired: false },
+      company: {
+        name: 'Café Lua',
+        modules: MODULES,
+        photoRequired: false,
+        locationRequired: false,
+      },
     });
   });
 

@@ -24,13 +24,19 @@ async function deliverMails(email) {
 describe('inviting', () => {
   test("creates a member who reports to the team's manager before joining", async () => {
     const invite = await inviteMember(admin, { teamId: team.id });
-    expect(await fetchMember(manager, invite)).toMatchObject({ managerId: manager.id, joinedAt: null });
+    expect(await fetchMember(manager, invite)).toMatchObject({
+      managerId: manager.id,
+      joinedAt: null,
+    });
   });
 
   test("mails the code in the inviter's language", async () => {
     const invite = await inviteMember({ api: createApiClient(server.url, admin.token, 'pt') });
     expect(await deliverMails(invite.email)).toMatchObject([
-      { subject: 'Junte-se a Hotel Aurora no Shiftlark', text: expect.stringContaining(invite.code) },
+      {
+        subject: 'Junte-se a Hotel Aurora no Shiftlark',
+        text: expect.stringContaining(invite.code),
+      },
     ]);
   });
 
@@ -74,7 +80,11 @@ describe('inviting', () => {
     await admin.api.post(`/members/${employee.id}/deactivate`);
     const invite = await inviteMember(admin, { email: employee.email });
     const { body } = await acceptInvite(server, invite);
-    expect(body.member).toMatchObject({ id: employee.id, joinedAt: employee.joinedAt, leftAt: null });
+    expect(body.member).toMatchObject({
+      id: employee.id,
+      joinedAt: employee.joinedAt,
+      leftAt: null,
+    });
   });
 });
 

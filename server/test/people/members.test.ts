@@ -14,7 +14,8 @@ const server = await startTestServer();
 let admin, colleague, company, employee, manager, otherManager, otherTeam;
 
 beforeEach(async () => {
-  ({ admin, colleague, company, employee, manager, otherManager, otherTeam } = await createOrganization(server));
+  ({ admin, colleague, company, employee, manager, otherManager, otherTeam } =
+    await createOrganization(server));
 });
 
 const changeMember = (member, change) => admin.api.patch(`/members/${member.id}`, change);
@@ -55,7 +56,9 @@ describe('changing a member', () => {
 
   test('an employee number is unique in the company', async () => {
     await changeMember(colleague, { employeeNumber: 'A7' });
-    expect((await changeMember(employee, { employeeNumber: ' A7' })).body.code).toBe('employee_number_taken');
+    expect((await changeMember(employee, { employeeNumber: ' A7' })).body.code).toBe(
+      'employee_number_taken',
+    );
   });
 
   test('an empty employee number clears it', async () => {
@@ -64,7 +67,9 @@ describe('changing a member', () => {
   });
 
   test('the address of a member who has joined is fixed', async () => {
-    expect((await changeMember(employee, { email: 'new@example.test' })).body.code).toBe('member_email_locked');
+    expect((await changeMember(employee, { email: 'new@example.test' })).body.code).toBe(
+      'member_email_locked',
+    );
   });
 
   test('of two admins who demote each other at once, one remains', async () => {
@@ -97,7 +102,10 @@ describe('deactivation', () => {
 
   test("keeps the member in their manager's scope", async () => {
     await deactivateMember(employee);
-    expect(await fetchMember(manager, employee)).toMatchObject({ active: false, leftAt: '2026-10-06T08:00:00.000Z' });
+    expect(await fetchMember(manager, employee)).toMatchObject({
+      active: false,
+      leftAt: '2026-10-06T08:00:00.000Z',
+    });
   });
 
   test('removes only the shifts that have not started', async () => {
@@ -108,12 +116,18 @@ describe('deactivation', () => {
 
     await deactivateMember(employee);
 
-    const shifts = await selectShifts(server.context.db, [employee.id], { from: dates[0], to: dates[2] });
+    const shifts = await selectShifts(server.context.db, [employee.id], {
+      from: dates[0],
+      to: dates[2],
+    });
     expect(shifts.map(({ date }) => date)).toEqual(['2026-10-05', '2026-10-06']);
   });
 
   test('is refused for a manager with reports', async () => {
-    expect(await deactivateMember(manager)).toMatchObject({ status: 409, body: { code: 'member_has_reports' } });
+    expect(await deactivateMember(manager)).toMatchObject({
+      status: 409,
+      body: { code: 'member_has_reports' },
+    });
   });
 
   test('hands the reports to a successor', async () => {
@@ -130,7 +144,10 @@ describe('reactivation', () => {
   test('restores the membership at the next sign-in', async () => {
     await deactivateMember(employee);
     await reactivateMember(employee);
-    expect((await signIn(server, employee.email)).member).toMatchObject({ id: employee.id, leftAt: null });
+    expect((await signIn(server, employee.email)).member).toMatchObject({
+      id: employee.id,
+      leftAt: null,
+    });
   });
 
   test('invites a member who has joined another company since', async () => {
@@ -144,9 +161,16 @@ describe('reactivation', () => {
 
 test('a bulk change may name a manager who comes thousands of rows later', async () => {
   const managerId = randomUUID();
-  const buildMember = (id, values) => ({ id, email: `${id}@example.test`, displayName: 'Rui', ...values });
+  const buildMember = (id, values) => ({
+    id,
+    email: `${id}@example.test`,
+    displayName: 'Rui',
+    ...values,
+  });
   const newMembers = [
-    ...Array.from({ length: 2100 }, () => buildMember(randomUUID(), { role: 'employee', managerId })),
+    ...Array.from({ length: 2100 }, () =>
+      buildMember(randomUUID(), { role: 'employee', managerId }),
+    ),
     buildMember(managerId, { role: 'manager' }),
   ];
   await applyOrganizationChange(server.context, { member: admin, company }, { newMembers }, 'en');

@@ -8,7 +8,8 @@ const server = await startTestServer();
 let admin, employee, manager, otherEmployee, otherManager, team;
 
 beforeEach(async () => {
-  ({ admin, employee, manager, otherEmployee, otherManager, team } = await createOrganization(server));
+  ({ admin, employee, manager, otherEmployee, otherManager, team } =
+    await createOrganization(server));
 });
 
 test('an admin lists every team with its manager and active member count', async () => {

@@ -319,6 +319,9 @@ CREATE INDEX "alerts_unread" ON "alerts" USING btree ("member_id") WHERE not "al
 CREATE INDEX "alerts_unread_mail" ON "alerts" USING btree ("mail_queued_at") WHERE not "alerts"."read";--> statement-breakpoint
 CREATE UNIQUE INDEX "alerts_member_id_idempotency_key_index" ON "alerts" USING btree ("member_id","idempotency_key");--> statement-breakpoint
 CREATE INDEX "audit_entries_company_id_at_id_index" ON "audit_entries" USING btree ("company_id","at","id");--> statement-breakpoint
+CREATE INDEX "audit_entries_company_id_entity_type_at_index" ON "audit_entries" USING btree ("company_id","entity_type","at");--> statement-breakpoint
+CREATE INDEX "audit_entries_actor_id_index" ON "audit_entries" USING btree ("actor_id");--> statement-breakpoint
+CREATE INDEX "audit_entries_member_id_index" ON "audit_entries" USING btree ("member_id");--> statement-breakpoint
 CREATE INDEX "clock_events_member_id_at_index" ON "clock_events" USING btree ("member_id","at");--> statement-breakpoint
 CREATE INDEX "comments_target_id_at_id_index" ON "comments" USING btree ("target_id","at","id");--> statement-breakpoint
 CREATE INDEX "files_owner_id_index" ON "files" USING btree ("owner_id");--> statement-breakpoint

@@ -25,20 +25,31 @@ export async function insertAuditEntries(db: Database, rows: NewAuditEntryRow[])
   await insertInBulk(db, auditEntries, rows);
 }
 
-export async function selectAuditPage(db: Database, company: Company, query: AuditQuery): Promise<Page<AuditEntry>> {
+export async function selectAuditPage(
+  db: Database,
+  company: Company,
+  query: AuditQuery,
+): Promise<Page<AuditEntry>> {
   const { entityType, memberId, from, to } = query;
-  const getDayStart = (date: LocalDate): Instant => toInstant(resolveLocalTime(date, '00:00', company.timezone));
+  const getDayStart = (date: LocalDate): Instant =>
+    toInstant(resolveLocalTime(date, '00:00', company.timezone));
   const condition = and(
     eq(auditEntries.companyId, company.id),
     entityType ? eq(auditEntries.entityType, entityType) : undefined,
-    memberId ? or(eq(auditEntries.actorId, memberId), eq(auditEntries.memberId, memberId)) : undefined,
+    memberId
+      ? or(eq(auditEntries.actorId, memberId), eq(auditEntries.memberId, memberId))
+      : undefined,
     from ? gte(auditEntries.at, getDayStart(from)) : undefined,
     to ? lt(auditEntries.at, getDayStart(addDays(to, 1))) : undefined,
   );
 
   return loadPageNewestFirst(query, ({ cursorCondition, orderBy, limit }) =>
     db
-      .select({ ...getTableColumns(auditEntries), actorName: actors.displayName, memberName: members.displayName })
+      .select({
+        ...getTableColumns(auditEntries),
+        actorName: actors.displayName,
+        memberName: members.displayName,
+      })
       .from(auditEntries)
       .innerJoin(actors, eq(actors.id, auditEntries.actorId))
       .leftJoin(members, eq(members.id, auditEntries.memberId))

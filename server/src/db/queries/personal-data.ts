@@ -30,7 +30,11 @@ function defineOwnedSource(table: MemberTable): Source {
 }
 
 /** Matches a `column` that holds the id of one of the members' rows in `table`. */
-function buildReferenceCondition(column: PgColumn, table: MemberTable & { id: PgColumn }, memberIds: string[]): SQL {
+function buildReferenceCondition(
+  column: PgColumn,
+  table: MemberTable & { id: PgColumn },
+  memberIds: string[],
+): SQL {
   // Unlike `in (select …)`, an array can use the column's index inside an `or`.
   return sql`${column} = any(array(select ${table.id} from ${table} where ${equalsAny(table.memberId, memberIds)}))`;
 }
@@ -49,11 +53,13 @@ export const MEMBER_DATA_SOURCES: Record<string, Source> = {
   auditEntries: defineOwnedSource(auditEntries),
   vacationCosts: {
     table: vacationCosts,
-    buildCondition: (memberIds) => buildReferenceCondition(vacationCosts.requestId, requests, memberIds),
+    buildCondition: (memberIds) =>
+      buildReferenceCondition(vacationCosts.requestId, requests, memberIds),
   },
   alerts: {
     table: alerts,
-    buildCondition: (memberIds) => and(equalsAny(alerts.memberId, memberIds), equalsAny(alerts.subjectMemberId, memberIds)),
+    buildCondition: (memberIds) =>
+      and(equalsAny(alerts.memberId, memberIds), equalsAny(alerts.subjectMemberId, memberIds)),
   },
   comments: {
     table: comments,
@@ -67,12 +73,18 @@ export const MEMBER_DATA_SOURCES: Record<string, Source> = {
   files: {
     table: files,
     buildCondition: (memberIds) =>
-      or(equalsAny(files.memberId, memberIds), and(isNull(files.ownerId), equalsAny(files.uploadedBy, memberIds))),
+      or(
+        equalsAny(files.memberId, memberIds),
+        and(isNull(files.ownerId), equalsAny(files.uploadedBy, memberIds)),
+      ),
   },
 };
 
 /** The rows about the account and each of its memberships, keyed by the kind of record. */
-export async function selectPersonalData(db: Database, accountId: string): Promise<Record<string, object[]>> {
+export async function selectPersonalData(
+  db: Database,
+  accountId: string,
+): Promise<Record<string, object[]>> {
   const memberships = await db
     .select({ memberId: members.id, company: { id: companies.id, name: companies.name } })
     .from(members)

@@ -5,7 +5,11 @@ import { equalsAny } from '../sql';
 import { clockEvents } from '../tables/clock-events';
 
 /** Removes the coordinates and photo paths of older clocks. Returns each changed clock's former path. */
-export async function eraseClockEvidence(db: Database, memberIds: readonly string[], before: Instant): Promise<{ photoPath: string | null }[]> {
+export async function eraseClockEvidence(
+  db: Database,
+  memberIds: readonly string[],
+  before: Instant,
+): Promise<{ photoPath: string | null }[]> {
   const expiredClocks = db
     .select({ id: clockEvents.id, photoPath: clockEvents.photoPath })
     .from(clockEvents)

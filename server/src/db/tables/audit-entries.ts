@@ -25,6 +25,11 @@ export const auditEntries = pgTable(
     changes: jsonb().$type<AuditChange[]>().notNull(),
     at: instant().notNull(),
   },
-  (table) => [index().on(table.companyId, table.at, table.id), index().on(table.companyId, table.entityType, table.at), index().on(table.actorId), index().on(table.memberId)],
+  (table) => [
+    index().on(table.companyId, table.at, table.id),
+    index().on(table.companyId, table.entityType, table.at),
+    index().on(table.actorId),
+    index().on(table.memberId),
+  ],
 );
 export type NewAuditEntryRow = typeof auditEntries.$inferInsert;

@@ -92,7 +92,7 @@ export async function resendInvite(
   });
 }
 
-/** Always possible: the reports of a manager who never joined are released instead of blocking it. */
+/** The reports of an invited manager are released, so that they do not block the revocation. */
 export async function revokeInvite(
   context: Context,
   actor: Actor,

@@ -16,8 +16,15 @@ function toTeamAuditEntity({ id, name }: OrganizationTeam): AuditedWrite {
 }
 
 /** For a member who joined, or deleted their account. `hasAccount` is the new state. */
-export function buildAccountLinkAudit(member: OrganizationMember, hasAccount: boolean): AuditedWrite {
-  return { ...toMemberAuditEntity(member), before: { hasAccount: !hasAccount }, after: { hasAccount } };
+export function buildAccountLinkAudit(
+  member: OrganizationMember,
+  hasAccount: boolean,
+): AuditedWrite {
+  return {
+    ...toMemberAuditEntity(member),
+    before: { hasAccount: !hasAccount },
+    after: { hasAccount },
+  };
 }
 
 /** One write for each team and member of `plan`, with names in place of ids. */

@@ -8,12 +8,17 @@ import type { Download } from '../../http/route';
 const EXPORTS_PER_ACCOUNT: RateLimit = { name: 'data_exports', maxCount: 20, windowMs: HOUR_MS };
 
 /** Covers former memberships too. Files are listed by name and path, without their content. */
-export async function exportPersonalData(context: Context, { account }: Session): Promise<Download> {
+export async function exportPersonalData(
+  context: Context,
+  { account }: Session,
+): Promise<Download> {
   await context.rateLimiter.consumeQuota(EXPORTS_PER_ACCOUNT, account.id);
   const sections = await selectPersonalData(context.db, account.id);
   return {
     fileName: 'shiftlark-data.json',
     mime: 'application/json',
-    content: Buffer.from(JSON.stringify({ exportedAt: getCurrentInstant(context), ...sections }, null, 2)),
+    content: Buffer.from(
+      JSON.stringify({ exportedAt: getCurrentInstant(context), ...sections }, null, 2),
+    ),
   };
 }
