@@ -1,11 +1,10 @@
+import { findLeaveOnDate } from '../attendance/leave-dates';
 import { groupBy } from '../collections';
 import type { Language } from '../enums';
-import { getLeaveRange } from '../leave/leave-days';
 import { translateError } from '../messages/catalog';
 import type { ApprovedLeave } from '../schemas/approved-leave';
 import type { RosterSummary } from '../schemas/roster';
 import type { NewShift } from '../schemas/shift';
-import { isDateInRange } from '../time/dates';
 import { describeRejection } from './rejections';
 import { isRejected, type ShiftOutcome } from './shift-plan';
 
@@ -40,9 +39,7 @@ export function summarizeOutcomes(
   const rejections = outcomes.filter(isRejected);
   const leaveByMemberId = groupBy(leave, ({ memberId }) => memberId);
   const onLeave = added.flatMap(({ shift }) => {
-    const coveringLeave = leaveByMemberId
-      .get(shift.memberId)
-      ?.find((item) => isDateInRange(shift.date, getLeaveRange(item)));
+    const coveringLeave = findLeaveOnDate(leaveByMemberId.get(shift.memberId) ?? [], shift.date);
     return coveringLeave ? [{ shift, leaveType: coveringLeave.type }] : [];
   });
 

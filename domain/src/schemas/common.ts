@@ -94,6 +94,14 @@ export function limitDateRange(
   };
 }
 
+/** Add `limitDateRange` to it. */
+export const memberRangeSchema = z.object({
+  /** Defaults to the caller. */
+  memberId: idSchema.optional(),
+  from: dateSchema,
+  to: dateSchema,
+});
+
 export const pageQuerySchema = z.object({
   cursor: z.string().max(2000).optional(),
   limit: z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(DEFAULT_PAGE_SIZE),

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { MAX_ROSTER_DAYS } from '../roster/limits';
-import { dateSchema, idSchema, limitDateRange, timeSchema } from './common';
+import { dateSchema, idSchema, limitDateRange, memberRangeSchema, timeSchema } from './common';
 
 export const shiftSchema = z.object({
   id: z.string(),
@@ -38,12 +38,5 @@ export const shiftChangesSchema = z
   .partial();
 export type ShiftChanges = z.infer<typeof shiftChangesSchema>;
 
-export const shiftQuerySchema = z
-  .object({
-    /** Defaults to the caller. */
-    memberId: idSchema.optional(),
-    from: dateSchema,
-    to: dateSchema,
-  })
-  .superRefine(limitDateRange(MAX_ROSTER_DAYS));
+export const shiftQuerySchema = memberRangeSchema.superRefine(limitDateRange(MAX_ROSTER_DAYS));
 export type ShiftQuery = z.infer<typeof shiftQuerySchema>;

@@ -1,11 +1,11 @@
 import { z } from 'zod';
 import { MAX_LEAVE_DAY_COUNT } from '../requests';
 import {
-  dateSchema,
   failWith,
   idSchema,
   instantSchema,
   limitDateRange,
+  memberRangeSchema,
   reasonSchema,
   yearSchema,
 } from './common';
@@ -84,14 +84,9 @@ export const newVacationAdjustmentSchema = z.object({
 });
 export type NewVacationAdjustment = z.infer<typeof newVacationAdjustmentSchema>;
 
-export const vacationCostQuerySchema = z
-  .object({
-    /** Defaults to the caller. */
-    memberId: idSchema.optional(),
-    from: dateSchema,
-    to: dateSchema,
-  })
-  .superRefine(limitDateRange(MAX_LEAVE_DAY_COUNT));
+export const vacationCostQuerySchema = memberRangeSchema.superRefine(
+  limitDateRange(MAX_LEAVE_DAY_COUNT),
+);
 export type VacationCostQuery = z.infer<typeof vacationCostQuerySchema>;
 
 export const vacationCostSchema = z.object({

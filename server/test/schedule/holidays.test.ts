@@ -75,6 +75,11 @@ describe('filling a year', () => {
     expect(await listHolidayDates()).toContain(date);
   });
 
+  test('adds the holidays of a lunar calendar', async () => {
+    await fillYear({ country: 'SG' });
+    expect(await listHolidayDates()).toContain('2026-02-17');
+  });
+
   test('adds every day of a long holiday, but not its eve', async () => {
     await fillYear({ country: 'TR' });
     const marchDates = (await listHolidayDates()).filter((date) => date.startsWith('2026-03'));

@@ -5,6 +5,7 @@ import {
   overwriteCompany,
 } from '@shiftlark/dev/factories';
 import { beforeEach, describe, expect, test } from 'vitest';
+import { judgeDate } from '../../src/services/inconsistencies/judging';
 import {
   createShift,
   listAuditedChanges,
@@ -133,4 +134,22 @@ describe('an existing shift', () => {
     await manager.api.delete(`/shifts/${shift.id}`);
     expect(await listShifts(employee)).toEqual([]);
   });
+});
+
+test.each([
+  ['removing the shift', ({ id }) => manager.api.delete(`/shifts/${id}`)],
+  ['moving the shift', ({ id }) => manager.api.patch(`/shifts/${id}`, { date: '2026-11-02' })],
+  [
+    'clearing the date',
+    ({ memberId, date }) =>
+      manager.api.post('/roster/clear', { memberIds: [memberId], from: date, to: date }),
+  ],
+])('%s archives its no-show', async (_, changeRoster) => {
+  const shift = await createShift(manager, employee, { date: '2026-10-01' });
+  await judgeDate(server.context, company, shift.date);
+
+  await changeRoster(shift);
+
+  const { body } = await manager.api.get('/inconsistencies?status=archived');
+  expect(body.items).toMatchObject([{ kind: 'no_show', archiveCause: 'roster' }]);
 });

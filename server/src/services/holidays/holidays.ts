@@ -14,7 +14,6 @@ import { getYearRange } from '@shiftlark/domain/time/ranges';
 import { getCurrentDate, type Actor, type Context } from '../../core/context';
 import { createFieldError, createNotFoundError } from '../../core/errors';
 import { publishCompanyChange } from '../../core/events';
-import { runInTransaction } from '../../core/transaction';
 import {
   deleteHoliday,
   findHoliday,
@@ -22,8 +21,8 @@ import {
   selectHolidays,
   updateHoliday,
 } from '../../db/queries/holidays';
-import { lockCompany } from '../../db/queries/locks';
 import { recordAudit, type AuditedWrite } from '../audit/record-audit';
+import { runWithCompanyLock } from '../organization/company-lock';
 import { listPublicHolidays } from './public-holidays';
 
 function toAuditEntity({ id, name }: Holiday): AuditedWrite {
@@ -40,8 +39,7 @@ async function runHolidayWrite<Result>(
   { company }: Actor,
   operation: (context: Context) => Promise<Result>,
 ): Promise<Result> {
-  return runInTransaction(context, async (context) => {
-    await lockCompany(context.db, company.id);
+  return runWithCompanyLock(context, company.id, async (context) => {
     const result = await operation(context);
     publishCompanyChange(context, company.id, 'holidays');
     publishCompanyChange(context, company.id, 'vacationBalances');

@@ -1,13 +1,16 @@
 import type { AuditSnapshot } from '@shiftlark/domain/audit';
 import { groupBy, splitIntoChunks } from '@shiftlark/domain/collections';
 import type { Shift } from '@shiftlark/domain/schemas/shift';
+import { getEnclosingRange } from '@shiftlark/domain/time/ranges';
+import type { LocalDate } from '@shiftlark/domain/time/units';
 import type { Actor, Context } from '../../core/context';
 import { publishChange } from '../../core/events';
 import { getScopedMembers } from '../../core/scope';
-import { lockCompany } from '../../db/queries/locks';
+import { lockCompany, lockMembers } from '../../db/queries/locks';
 import { deleteShifts, upsertShifts } from '../../db/queries/shifts';
 import type { MemberRow } from '../../db/tables/members';
 import { recordAudit, type AuditedWrite } from '../audit/record-audit';
+import { reconcileAttendance } from '../inconsistencies/reconcile';
 
 /** Small enough that preparing one chunk does not delay other requests noticeably. */
 const WRITE_CHUNK_SIZE = 2000;
@@ -32,6 +35,12 @@ function toAuditedWrite(write: ShiftWrite): AuditedWrite {
     case 'delete':
       return { ...entity, before: snapshot };
   }
+}
+
+function listAffectedDates(write: ShiftWrite): LocalDate[] {
+  return write.action === 'update'
+    ? [write.previousShift.date, write.shift.date]
+    : [write.shift.date];
 }
 
 /**
@@ -72,6 +81,13 @@ export async function applyShiftWrites(
 
   const writesByMemberId = groupBy(writes, ({ shift }) => shift.memberId);
   const changedMembers = members.filter(({ id }) => writesByMemberId.has(id));
+  const changes = changedMembers.map((member) => {
+    const memberWrites = writesByMemberId.get(member.id) ?? [];
+    return { member, range: getEnclosingRange(memberWrites.flatMap(listAffectedDates)) };
+  });
+  await lockMembers(context.db, [...writesByMemberId.keys()]);
+  await reconcileAttendance(context, actor.company, changes, 'roster');
+
   publishChange(context, changedMembers, 'shifts');
   // The cost of a pending vacation follows the roster.
   publishChange(context, changedMembers, 'vacationBalances');
