@@ -48,15 +48,17 @@ function editTeams(draft: OrganizationIndex, change: OrganizationChange): void {
   }
 }
 
-function editMembers(draft: OrganizationIndex, change: OrganizationChange): void {
+/** Returns the edited members, existing ones first. */
+function editMembers(draft: OrganizationIndex, change: OrganizationChange): OrganizationMember[] {
   const { newMembers = [], memberUpdates = [] } = change;
   for (const { id, email, displayName, role } of newMembers) {
     draft.members.set(id, { id, email, displayName, role, ...NEW_MEMBER_DEFAULTS });
   }
-  for (const update of [...newMembers, ...memberUpdates]) {
+  return [...memberUpdates, ...newMembers].map((update) => {
     const member = updateRecord(draft.members, update);
     if (update.managerId !== undefined) member.hasIndividualManager = update.managerId !== null;
-  }
+    return member;
+  });
 }
 
 function listRevisions<Entity extends { id: string }>(
@@ -79,8 +81,8 @@ export function planOrganizationChange(
   const before = createIndex(organization);
   const draft = createIndex(organization);
   editTeams(draft, change);
-  editMembers(draft, change);
-  resolveReportingLines(before, draft);
+  const editedMembers = editMembers(draft, change);
+  resolveReportingLines(before, draft, editedMembers);
   return {
     members: listRevisions(before.members, draft.members),
     teams: listRevisions(before.teams, draft.teams),

@@ -47,8 +47,12 @@ function releaseFormerManagers(before: OrganizationIndex, draft: OrganizationInd
 }
 
 /** The first manager put in a team without one becomes its manager. */
-function assignFirstManagers(before: OrganizationIndex, draft: OrganizationIndex): void {
-  for (const member of draft.members.values()) {
+function assignFirstManagers(
+  before: OrganizationIndex,
+  draft: OrganizationIndex,
+  editedMembers: OrganizationMember[],
+): void {
+  for (const member of editedMembers) {
     const teamId = getCandidateTeamId(member);
     if (!teamId || teamId === getCandidateTeamId(before.members.get(member.id))) continue;
     // Their own manager would then report to them.
@@ -69,10 +73,17 @@ function followTeamManagers(draft: OrganizationIndex): void {
   }
 }
 
-/** Updates the `managerId` of the teams and members of `draft`, which is an edited copy of `before`. */
-export function resolveReportingLines(before: OrganizationIndex, draft: OrganizationIndex): void {
+/**
+ * Updates the `managerId` of the teams and members of `draft`, which is an edited copy of `before`.
+ * The order of `editedMembers` decides who is a team's first manager.
+ */
+export function resolveReportingLines(
+  before: OrganizationIndex,
+  draft: OrganizationIndex,
+  editedMembers: OrganizationMember[],
+): void {
   releaseFormerManagers(before, draft);
-  assignFirstManagers(before, draft);
+  assignFirstManagers(before, draft, editedMembers);
   followTeamManagers(draft);
 }
 
