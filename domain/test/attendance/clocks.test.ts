@@ -1,0 +1,81 @@
+import { describe, expect, test } from 'vitest';
+import { listClockMarks, listPayrollWarnings } from '../../src/attendance/clock-marks';
+import { judgeDay } from '../../src/attendance/findings';
+import { previewManualClock, suggestClock } from '../../src/attendance/manual-clocks';
+import { buildTimeline, isPair } from '../../src/attendance/timeline';
+import { buildClock, buildShift, parseInstant, parseTime } from './builders';
+
+const MORNING_IN = buildClock('in', '06 09:00');
+const DAY = buildShift('06', '09:00', '18:00');
+const LATER = parseTime('09 12:00');
+
+test('an out and an in at the same instant end one pair and start the next', () => {
+  const clocks = [MORNING_IN, buildClock('in', '06 14:00'), buildClock('out', '06 14:00'), buildClock('out', '06 18:00')];
+
+  expect(buildTimeline(clocks, []).periods.map(isPair)).toEqual([true, true]);
+});
+
+describe('marks', () => {
+  function buildReceivedOut(at, sentAt, createdAt) {
+    const clock = buildClock('out', at, {
+      source: 'self',
+      sentAt: parseInstant(sentAt),
+      createdAt: parseInstant(createdAt),
+      confirmedAt: null,
+    });
+    return { clock, period: buildTimeline([MORNING_IN, clock], [DAY]).periods.at(-1) };
+  }
+
+  test.each([
+    ['06 18:00', '06 18:00', '06 18:02', []],
+    ['06 18:00', '06 18:02', '06 18:02:01', ['synced_later']],
+    ['06 18:00', '06 18:00', '06 18:30', ['synced_later', 'clock_skew']],
+    ['06 18:00', '06 18:00', '06 17:30', ['clock_skew', 'future_dated']],
+    ['07 00:00', '07 00:00', '07 00:00', []],
+    ['07 00:01', '07 00:01', '07 00:01', ['past_deadline']],
+    ['08 18:00', '08 18:00', '08 18:00', []],
+  ])('an out at %s, sent at %s and received at %s has %j', (at, sentAt, createdAt, marks) => {
+    const { clock, period } = buildReceivedOut(at, sentAt, createdAt);
+
+    expect(listClockMarks(clock, period)).toEqual(marks);
+  });
+
+  test.each([
+    [{}, ['clock_skew']],
+    [{ confirmedAt: parseInstant('07 09:00') }, []],
+    [{ voidedAt: parseInstant('07 09:00') }, []],
+    [{ source: 'manual' }, []],
+  ])('a late, skewed clock with %j warns payroll of %j', (values, warnings) => {
+    const { clock, period } = buildReceivedOut('06 18:00', '06 18:00', '06 18:30');
+
+    expect(listPayrollWarnings({ ...clock, ...values }, period)).toEqual(warnings);
+  });
+});
+
+test.each([
+  ['out', '06 18:00', 9, undefined],
+  ['out', '07 01:00', 16, undefined],
+  ['out', '07 02:00', 17, 'long_pair'],
+  ['out', '07 09:01', 0, 'unpaired'],
+  ['out', '06 08:00', 0, 'unpaired'],
+  ['in', '06 08:00', 0, 'unpaired'],
+  ['in', '09 11:00', 0, undefined],
+])('beside an in at 09:00, a manual %s at %s pairs %i h with the warning %s', (type, at, hours, warning) => {
+  const preview = previewManualClock(buildTimeline([MORNING_IN], [DAY]), buildClock(type, at), LATER);
+
+  expect(preview).toMatchObject({ pairSeconds: hours * 3600, warning });
+});
+
+test.each([
+  ["the shift's end", [MORNING_IN], [DAY], 'out', '06 18:00'],
+  ['8 h after an unrostered in', [MORNING_IN], [], 'out', '06 17:00'],
+  ["the shift's start", [buildClock('out', '06 18:00')], [DAY], 'in', '06 09:00'],
+  ['the start of a missed shift', [], [DAY], 'in', '06 09:00'],
+  ['no time that would pair with another in', [MORNING_IN, buildClock('in', '06 14:00')], [DAY], 'out', null],
+])('the suggested clock takes %s', (_description, clocks, shifts, type, at) => {
+  const timeline = buildTimeline(clocks, shifts);
+  const member = { joinedAt: parseInstant('01 00:00'), leftAt: null };
+  const [finding] = judgeDay({ timeline, leave: [], member }, '2026-10-06');
+
+  expect(suggestClock(timeline, finding, LATER)).toEqual({ type, at: at && parseInstant(at) });
+});
