@@ -10,7 +10,12 @@ const DAY = buildShift('06', '09:00', '18:00');
 const LATER = parseTime('09 12:00');
 
 test('an out and an in at the same instant end one pair and start the next', () => {
-  const clocks = [MORNING_IN, buildClock('in', '06 14:00'), buildClock('out', '06 14:00'), buildClock('out', '06 18:00')];
+  const clocks = [
+    MORNING_IN,
+    buildClock('in', '06 14:00'),
+    buildClock('out', '06 14:00'),
+    buildClock('out', '06 18:00'),
+  ];
 
   expect(buildTimeline(clocks, []).periods.map(isPair)).toEqual([true, true]);
 });
@@ -60,18 +65,31 @@ test.each([
   ['out', '06 08:00', 0, 'unpaired'],
   ['in', '06 08:00', 0, 'unpaired'],
   ['in', '09 11:00', 0, undefined],
-])('beside an in at 09:00, a manual %s at %s pairs %i h with the warning %s', (type, at, hours, warning) => {
-  const preview = previewManualClock(buildTimeline([MORNING_IN], [DAY]), buildClock(type, at), LATER);
+])(
+  'beside an in at 09:00, a manual %s at %s pairs %i h with the warning %s',
+  (type, at, hours, warning) => {
+    const preview = previewManualClock(
+      buildTimeline([MORNING_IN], [DAY]),
+      buildClock(type, at),
+      LATER,
+    );
 
-  expect(preview).toMatchObject({ pairSeconds: hours * 3600, warning });
-});
+    expect(preview).toMatchObject({ pairSeconds: hours * 3600, warning });
+  },
+);
 
 test.each([
   ["the shift's end", [MORNING_IN], [DAY], 'out', '06 18:00'],
   ['8 h after an unrostered in', [MORNING_IN], [], 'out', '06 17:00'],
   ["the shift's start", [buildClock('out', '06 18:00')], [DAY], 'in', '06 09:00'],
   ['the start of a missed shift', [], [DAY], 'in', '06 09:00'],
-  ['no time that would pair with another in', [MORNING_IN, buildClock('in', '06 14:00')], [DAY], 'out', null],
+  [
+    'no time that would pair with another in',
+    [MORNING_IN, buildClock('in', '06 14:00')],
+    [DAY],
+    'out',
+    null,
+  ],
 ])('the suggested clock takes %s', (_description, clocks, shifts, type, at) => {
   const timeline = buildTimeline(clocks, shifts);
   const member = { joinedAt: parseInstant('01 00:00'), leftAt: null };

@@ -19,7 +19,10 @@ const clockArbitrary = fc.record({
   at: fc.nat(7 * 24).map((hour) => toInstant(Date.parse(ROSTERED_DATES[0]) + hour * HOUR_MS)),
   timezone: fc.constant(ZONE),
 });
-const clocksArbitrary = fc.uniqueArray(clockArbitrary, { selector: ({ type, at }) => type + at, maxLength: 14 });
+const clocksArbitrary = fc.uniqueArray(clockArbitrary, {
+  selector: ({ type, at }) => type + at,
+  maxLength: 14,
+});
 
 function buildRoster(timesByDate) {
   const shifts = [];
@@ -33,7 +36,10 @@ function buildRoster(timesByDate) {
   return shifts;
 }
 const shiftsArbitrary = fc
-  .array(fc.constantFrom(null, '09:00-18:00', '22:00-08:00', '00:00-08:00', '23:00-23:00'), { minLength: 7, maxLength: 7 })
+  .array(fc.constantFrom(null, '09:00-18:00', '22:00-08:00', '00:00-08:00', '23:00-23:00'), {
+    minLength: 7,
+    maxLength: 7,
+  })
   .map(buildRoster);
 
 function summarizeDays(clocks, shifts) {
@@ -49,7 +55,9 @@ function summarizeDays(clocks, shifts) {
 test('the order of clocks and shifts changes neither hours nor findings', () => {
   fc.assert(
     fc.property(clocksArbitrary, shiftsArbitrary, (clocks, shifts) => {
-      expect(summarizeDays(clocks.toReversed(), shifts.toReversed())).toEqual(summarizeDays(clocks, shifts));
+      expect(summarizeDays(clocks.toReversed(), shifts.toReversed())).toEqual(
+        summarizeDays(clocks, shifts),
+      );
     }),
     OPTIONS,
   );
@@ -67,7 +75,9 @@ test("a day's hours are never negative", () => {
 test('every clock is on exactly one work day', () => {
   fc.assert(
     fc.property(clocksArbitrary, shiftsArbitrary, (clocks, shifts) => {
-      const events = listWorkDays(buildTimeline(clocks, shifts), RANGE).flatMap((day) => day.events);
+      const events = listWorkDays(buildTimeline(clocks, shifts), RANGE).flatMap(
+        (day) => day.events,
+      );
       expect([events.length, new Set(events).size]).toEqual([clocks.length, clocks.length]);
     }),
     OPTIONS,
@@ -88,7 +98,9 @@ test('judging twice changes nothing', () => {
 test('a voided clock changes neither hours nor findings', () => {
   fc.assert(
     fc.property(clocksArbitrary, shiftsArbitrary, clockArbitrary, (clocks, shifts, clock) => {
-      expect(summarizeDays([...clocks, { ...clock, voidedAt: clock.at }], shifts)).toEqual(summarizeDays(clocks, shifts));
+      expect(summarizeDays([...clocks, { ...clock, voidedAt: clock.at }], shifts)).toEqual(
+        summarizeDays(clocks, shifts),
+      );
     }),
     OPTIONS,
   );
@@ -98,7 +110,9 @@ test('a clock changes no day outside its expanded range', () => {
   fc.assert(
     fc.property(clocksArbitrary, shiftsArbitrary, clockArbitrary, (clocks, shifts, clock) => {
       const isOutside = ({ date }) => !isDateInRange(date, expandRange(getCalendarRange([clock])));
-      expect(summarizeDays([...clocks, clock], shifts).filter(isOutside)).toEqual(summarizeDays(clocks, shifts).filter(isOutside));
+      expect(summarizeDays([...clocks, clock], shifts).filter(isOutside)).toEqual(
+        summarizeDays(clocks, shifts).filter(isOutside),
+      );
     }),
     OPTIONS,
   );
@@ -106,11 +120,18 @@ test('a clock changes no day outside its expanded range', () => {
 
 test('a shift changes no day outside its expanded range', () => {
   fc.assert(
-    fc.property(clocksArbitrary, shiftsArbitrary, fc.constantFrom(...ROSTERED_DATES), (clocks, shifts, date) => {
-      const isOutside = (day) => !isDateInRange(day.date, expandRange({ from: date, to: date }));
-      const otherShifts = shifts.filter((shift) => shift.date !== date);
-      expect(summarizeDays(clocks, otherShifts).filter(isOutside)).toEqual(summarizeDays(clocks, shifts).filter(isOutside));
-    }),
+    fc.property(
+      clocksArbitrary,
+      shiftsArbitrary,
+      fc.constantFrom(...ROSTERED_DATES),
+      (clocks, shifts, date) => {
+        const isOutside = (day) => !isDateInRange(day.date, expandRange({ from: date, to: date }));
+        const otherShifts = shifts.filter((shift) => shift.date !== date);
+        expect(summarizeDays(clocks, otherShifts).filter(isOutside)).toEqual(
+          summarizeDays(clocks, shifts).filter(isOutside),
+        );
+      },
+    ),
     OPTIONS,
   );
 });

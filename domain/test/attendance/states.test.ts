@@ -12,7 +12,8 @@ const LEAVE = [{ type: 'vacation', startDate: '2026-10-06', endDate: '2026-10-06
 
 describe('the clock state', () => {
   const nightIn = buildClock('in', '06 22:00');
-  const getState = (clocks, now) => getClockState(buildTimeline(clocks, [NIGHT, NEXT_NIGHT]), parseTime(now), ZONE);
+  const getState = (clocks, now) =>
+    getClockState(buildTimeline(clocks, [NIGHT, NEXT_NIGHT]), parseTime(now), ZONE);
 
   test('adds the open in to the total', () => {
     const clocks = [nightIn, buildClock('out', '07 02:00'), buildClock('in', '07 03:00')];
@@ -31,7 +32,11 @@ describe('the clock state', () => {
     ['07 08:05', '2026-10-06', 10 * 3600],
     ['07 21:00', '2026-10-07', 0],
   ])('after a night, at %s it shows the total of %s', (now, date, workedSeconds) => {
-    expect(getState([nightIn, buildClock('out', '07 08:00')], now)).toMatchObject({ date, workedSeconds, shift: NEXT_NIGHT });
+    expect(getState([nightIn, buildClock('out', '07 08:00')], now)).toMatchObject({
+      date,
+      workedSeconds,
+      shift: NEXT_NIGHT,
+    });
   });
 
   test.each([
@@ -51,13 +56,48 @@ describe('the dashboard state', () => {
   }
 
   test.each([
-    ['in, despite leave', { lastClock: buildClock('in', '06 09:00'), leave: LEAVE }, '06 10:00', 'in'],
-    ['absent, after going home ill', { lastClock: buildClock('out', '06 09:00'), leave: LEAVE }, '06 10:00', 'absent'],
-    ['absent, until an excused night ends', { shifts: [NIGHT], leave: LEAVE }, '07 02:00', 'absent'],
-    ['out, between split shifts', { lastClock: buildClock('out', '06 12:00'), shifts: SPLIT }, '06 16:00', 'out'],
-    ['out, on a break across midnight', { lastClock: buildClock('out', '06 23:50'), shifts: [NIGHT] }, '07 00:10', 'out'],
-    ["not yet clocked, after yesterday's out", { lastClock: buildClock('out', '05 18:00') }, '06 08:00', 'not_yet_clocked'],
-    ['not yet clocked, after a forgotten out', { lastClock: buildClock('in', '05 09:00') }, '06 08:00', 'not_yet_clocked'],
+    [
+      'in, despite leave',
+      { lastClock: buildClock('in', '06 09:00'), leave: LEAVE },
+      '06 10:00',
+      'in',
+    ],
+    [
+      'absent, after going home ill',
+      { lastClock: buildClock('out', '06 09:00'), leave: LEAVE },
+      '06 10:00',
+      'absent',
+    ],
+    [
+      'absent, until an excused night ends',
+      { shifts: [NIGHT], leave: LEAVE },
+      '07 02:00',
+      'absent',
+    ],
+    [
+      'out, between split shifts',
+      { lastClock: buildClock('out', '06 12:00'), shifts: SPLIT },
+      '06 16:00',
+      'out',
+    ],
+    [
+      'out, on a break across midnight',
+      { lastClock: buildClock('out', '06 23:50'), shifts: [NIGHT] },
+      '07 00:10',
+      'out',
+    ],
+    [
+      "not yet clocked, after yesterday's out",
+      { lastClock: buildClock('out', '05 18:00') },
+      '06 08:00',
+      'not_yet_clocked',
+    ],
+    [
+      'not yet clocked, after a forgotten out',
+      { lastClock: buildClock('in', '05 09:00') },
+      '06 08:00',
+      'not_yet_clocked',
+    ],
   ])('is %s', (_description, facts, now, state) => {
     expect(getStatus(facts, now).state).toBe(state);
   });
@@ -68,7 +108,12 @@ describe('the dashboard state', () => {
     ['overdue', '06 20:00', '06 09:00', { shifts: [DAY] }],
     ['overdue', '07 01:00', '06 22:00', { shifts: [NIGHT, NEXT_NIGHT] }],
     ['due', '07 09:00', '07 22:00', { shifts: [NIGHT, NEXT_NIGHT] }],
-    ['overdue', '06 17:10', '06 17:00', { shifts: SPLIT, lastClock: buildClock('out', '06 12:00') }],
+    [
+      'overdue',
+      '06 17:10',
+      '06 17:00',
+      { shifts: SPLIT, lastClock: buildClock('out', '06 12:00') },
+    ],
   ])('is subtitled %s at %s for the shift at %s', (shiftStatus, now, start, facts) => {
     expect(getStatus(facts, now)).toMatchObject({ shiftStatus, dueAt: parseInstant(start) });
   });

@@ -6,7 +6,13 @@ import {
   postUnlocatedClock,
   toOctoberInstant,
 } from '../support/attendance';
-import { allowEveryManager, allowEveryMember, allowScope, allowSupervisors, MODULE_GATED } from './expectations';
+import {
+  allowEveryManager,
+  allowEveryMember,
+  allowScope,
+  allowSupervisors,
+  MODULE_GATED,
+} from './expectations';
 
 const AT = toOctoberInstant(6, '08:00');
 const SUPERVISED_WRITE = { ...allowSupervisors(200), ...MODULE_GATED };
@@ -43,7 +49,10 @@ export const cases = [
   },
   {
     route: 'POST /clock-events/:id/void',
-    prepareRequest: async (fixture) => ({ url: `${await createClockUrl(fixture)}/void`, body: { reason: 'Wrong time' } }),
+    prepareRequest: async (fixture) => ({
+      url: `${await createClockUrl(fixture)}/void`,
+      body: { reason: 'Wrong time' },
+    }),
     expected: SUPERVISED_WRITE,
   },
   {
@@ -53,7 +62,9 @@ export const cases = [
   },
   {
     route: 'GET /work-days',
-    prepareRequest: ({ employee }) => ({ url: `/work-days?memberId=${employee.id}&from=2026-10-01&to=2026-10-31` }),
+    prepareRequest: ({ employee }) => ({
+      url: `/work-days?memberId=${employee.id}&from=2026-10-01&to=2026-10-31`,
+    }),
     expected: allowScope(200),
   },
   { route: 'GET /team-status', expected: allowEveryManager(200) },
@@ -64,7 +75,9 @@ export const cases = [
   },
   {
     route: 'GET /inconsistencies/:id',
-    prepareRequest: async (fixture) => ({ url: `/inconsistencies/${await createInconsistencyId(fixture)}` }),
+    prepareRequest: async (fixture) => ({
+      url: `/inconsistencies/${await createInconsistencyId(fixture)}`,
+    }),
     expected: allowScope(200),
   },
   {

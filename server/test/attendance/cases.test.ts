@@ -3,7 +3,14 @@ import { getClockState } from '@shiftlark/domain/attendance/clock-state';
 import { buildTimeline } from '@shiftlark/domain/attendance/timeline';
 import { describe, expect, test } from 'vitest';
 import cases from '../../../domain/test/attendance/cases.json';
-import { getWorkedMinutes, listOpenLabels, postSelfClock, runNightlyAt, seedApprovedLeave, seedShift } from '../support/attendance';
+import {
+  getWorkedMinutes,
+  listOpenLabels,
+  postSelfClock,
+  runNightlyAt,
+  seedApprovedLeave,
+  seedShift,
+} from '../support/attendance';
 import { startTestServer } from '../support/server';
 
 const server = await startTestServer();
@@ -28,7 +35,10 @@ async function replayCase({ zone, shifts, approvedLeave = [] }, events, afterEac
 }
 
 async function getOutcome(member) {
-  return { workedMinutes: await getWorkedMinutes(member), inconsistencies: await listOpenLabels(member) };
+  return {
+    workedMinutes: await getWorkedMinutes(member),
+    inconsistencies: await listOpenLabels(member),
+  };
 }
 
 describe.each(cases)('$name', (attendanceCase) => {
@@ -49,12 +59,18 @@ describe.each(cases)('$name', (attendanceCase) => {
     expect(await getOutcome(member)).toEqual({ workedMinutes, inconsistencies });
   });
 
-  test.each(nextType)('the fetched work days give $type as the next type at $now', async ({ now, type }) => {
-    const member = await replayCase(attendanceCase, events);
+  test.each(nextType)(
+    'the fetched work days give $type as the next type at $now',
+    async ({ now, type }) => {
+      const member = await replayCase(attendanceCase, events);
 
-    const { items } = (await member.api.get('/work-days?from=2026-10-01&to=2026-10-31')).body;
-    const timeline = buildTimeline(items.flatMap((day) => day.events), items.flatMap((day) => day.shifts));
+      const { items } = (await member.api.get('/work-days?from=2026-10-01&to=2026-10-31')).body;
+      const timeline = buildTimeline(
+        items.flatMap((day) => day.events),
+        items.flatMap((day) => day.shifts),
+      );
 
-    expect(getClockState(timeline, Date.parse(now), zone).nextType).toBe(type);
-  });
+      expect(getClockState(timeline, Date.parse(now), zone).nextType).toBe(type);
+    },
+  );
 });

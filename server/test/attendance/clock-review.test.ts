@@ -1,7 +1,14 @@
 import { eq } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
 import { auditEntries } from '../../src/db/tables/audit-entries';
-import { buildManualClock, createRecentOrganization, listStoredClocks, postManualClock, postSelfClock, toOctoberInstant } from '../support/attendance';
+import {
+  buildManualClock,
+  createRecentOrganization,
+  listStoredClocks,
+  postManualClock,
+  postSelfClock,
+  toOctoberInstant,
+} from '../support/attendance';
 import { startTestServer } from '../support/server';
 
 const server = await startTestServer();
@@ -18,12 +25,21 @@ function listAuditEntries(clock) {
 
 describe('a manual clock', () => {
   test('needs no photo or position, and shows who added it', async () => {
-    const { employee, manager } = await createRecentOrganization(server, { photoRequired: true, locationRequired: true });
+    const { employee, manager } = await createRecentOrganization(server, {
+      photoRequired: true,
+      locationRequired: true,
+    });
 
     await postManualClock(manager, employee, 'in', toOctoberInstant(6, '07:00'));
 
     expect(await listStoredClocks(employee)).toMatchObject([
-      { source: 'manual', reason: 'Forgot', createdByName: 'Marta Lopes', isLocationMissing: false, marks: [] },
+      {
+        source: 'manual',
+        reason: 'Forgot',
+        createdByName: 'Marta Lopes',
+        isLocationMissing: false,
+        marks: [],
+      },
     ]);
   });
 
@@ -38,12 +54,18 @@ describe('a manual clock', () => {
   test('needs a reason', async () => {
     const { employee, manager } = await createRecentOrganization(server);
 
-    const { body } = await manager.api.post('/clock-events', { ...buildManualClock(employee, 'in', NOW), reason: '  ' });
+    const { body } = await manager.api.post('/clock-events', {
+      ...buildManualClock(employee, 'in', NOW),
+      reason: '  ',
+    });
 
     expect(body.fields).toEqual({ reason: 'This is required.' });
   });
 
-  test.each([['in', 409], ['out', 201]])('of type %s beside a self in gets %i', async (type, status) => {
+  test.each([
+    ['in', 409],
+    ['out', 201],
+  ])('of type %s beside a self in gets %i', async (type, status) => {
     const { employee, manager } = await createRecentOrganization(server);
     await postSelfClock(employee, 'in', NOW);
 
@@ -57,7 +79,9 @@ describe('a manual clock', () => {
     await manager.api.post('/clock-events', clock);
     await manager.api.post('/clock-events', clock);
 
-    expect(await listAuditEntries(clock)).toMatchObject([{ action: 'created', actorId: manager.id }]);
+    expect(await listAuditEntries(clock)).toMatchObject([
+      { action: 'created', actorId: manager.id },
+    ]);
   });
 });
 
@@ -91,7 +115,10 @@ describe('voiding', () => {
     expect(await listAuditEntries(clock)).toHaveLength(1);
   });
 
-  test.each([['manager', false, 403], ['admin', true, 200]])(
+  test.each([
+    ['manager', false, 403],
+    ['admin', true, 200],
+  ])(
     'their own clock, the only %s has canVoid %s and gets %i',
     async (persona, canVoid, status) => {
       const member = (await createRecentOrganization(server))[persona];
@@ -109,17 +136,25 @@ describe('marks', () => {
 
     await postSelfClock(employee, 'in', toOctoberInstant(6, '07:00'), { sentAt: NOW });
 
-    expect(await listStoredClocks(employee)).toMatchObject([{ marks: ['synced_later'], needsConfirmation: false }]);
+    expect(await listStoredClocks(employee)).toMatchObject([
+      { marks: ['synced_later'], needsConfirmation: false },
+    ]);
   });
 
   test("confirming clears a skewed clock's warning and keeps its mark", async () => {
     const { employee, manager } = await createRecentOrganization(server);
-    const { body: clock } = await postSelfClock(employee, 'in', NOW, { sentAt: toOctoberInstant(6, '09:05') });
+    const { body: clock } = await postSelfClock(employee, 'in', NOW, {
+      sentAt: toOctoberInstant(6, '09:05'),
+    });
 
     const before = await manager.api.get(`/clock-events/${clock.id}`);
     const after = await manager.api.post(`/clock-events/${clock.id}/confirm`);
 
     expect(before.body).toMatchObject({ needsConfirmation: true, canConfirm: true });
-    expect(after.body).toMatchObject({ marks: ['clock_skew'], needsConfirmation: false, confirmedByName: 'Marta Lopes' });
+    expect(after.body).toMatchObject({
+      marks: ['clock_skew'],
+      needsConfirmation: false,
+      confirmedByName: 'Marta Lopes',
+    });
   });
 });

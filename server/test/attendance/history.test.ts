@@ -1,6 +1,13 @@
 import { overwriteCompany } from '@shiftlark/dev/factories';
 import { expect, test } from 'vitest';
-import { createRecentOrganization, getWorkedMinutes, postSelfClock, seedApprovedLeave, seedShift, toOctoberInstant } from '../support/attendance';
+import {
+  createRecentOrganization,
+  getWorkedMinutes,
+  postSelfClock,
+  seedApprovedLeave,
+  seedShift,
+  toOctoberInstant,
+} from '../support/attendance';
 import { startTestServer } from '../support/server';
 
 const server = await startTestServer();
@@ -23,7 +30,9 @@ test('a range that ends on the date of a night includes its out, in exact second
 test('a range that starts after the date of a night excludes its out', async () => {
   const { employee } = await createNightWorker();
 
-  expect((await employee.api.get('/work-days?from=2026-10-06&to=2026-10-06')).body.items).toEqual([]);
+  expect((await employee.api.get('/work-days?from=2026-10-06&to=2026-10-06')).body.items).toEqual(
+    [],
+  );
 });
 
 test.each([
@@ -46,7 +55,11 @@ test("changing the company's zone re-dates nothing", async () => {
 test('a day carries its shifts, scheduled time and leave', async () => {
   const { employee } = await createRecentOrganization(server);
   await seedShift(server, employee, { breakMinutes: 60 });
-  await seedApprovedLeave(server, employee, { type: 'vacation', startDate: '2026-10-07', endDate: '2026-10-07' });
+  await seedApprovedLeave(server, employee, {
+    type: 'vacation',
+    startDate: '2026-10-07',
+    endDate: '2026-10-07',
+  });
 
   const { body } = await employee.api.get('/work-days?from=2026-10-01&to=2026-10-31');
 

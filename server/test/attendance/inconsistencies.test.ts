@@ -1,5 +1,13 @@
 import { describe, expect, test } from 'vitest';
-import { createRecentOrganization, listInconsistencies, postSelfClock, postUnlocatedClock, runNightlyAt, seedShift, toOctoberInstant } from '../support/attendance';
+import {
+  createRecentOrganization,
+  listInconsistencies,
+  postSelfClock,
+  postUnlocatedClock,
+  runNightlyAt,
+  seedShift,
+  toOctoberInstant,
+} from '../support/attendance';
 import { startTestServer } from '../support/server';
 
 const server = await startTestServer();
@@ -26,7 +34,9 @@ describe('the list', () => {
   ])('with the query "%s" has %j', async (query, expectedDates) => {
     const { manager } = await createItems('employee', 'colleague', 'manager', 'otherEmployee');
 
-    expect((await listInconsistencies(manager, query)).map((item) => item.date)).toEqual(expectedDates);
+    expect((await listInconsistencies(manager, query)).map((item) => item.date)).toEqual(
+      expectedDates,
+    );
   });
 
   test('is filtered by person', async () => {
@@ -41,13 +51,17 @@ describe('the list', () => {
     const { manager, ids } = await createItems('employee', 'colleague');
     const { nextCursor } = (await manager.api.get('/inconsistencies?limit=1')).body;
 
-    expect(await listInconsistencies(manager, `cursor=${nextCursor}`)).toMatchObject([{ id: ids[0] }]);
+    expect(await listInconsistencies(manager, `cursor=${nextCursor}`)).toMatchObject([
+      { id: ids[0] },
+    ]);
   });
 
   test('shows employees their own items, which they cannot archive', async () => {
     const { employee } = await createItems('employee', 'colleague');
 
-    expect(await listInconsistencies(employee)).toMatchObject([{ memberId: employee.id, canArchive: false }]);
+    expect(await listInconsistencies(employee)).toMatchObject([
+      { memberId: employee.id, canArchive: false },
+    ]);
   });
 });
 
@@ -63,14 +77,23 @@ describe('the detail', () => {
 
   test("of a late_in says how late, beside the day's shift and clocks", async () => {
     expect(await getDetail('late_in')).toMatchObject({
-      findings: [{ clock: { at: toOctoberInstant(6, '09:25') }, shift: { start: '09:00' }, deviationSeconds: 1500 }],
+      findings: [
+        {
+          clock: { at: toOctoberInstant(6, '09:25') },
+          shift: { start: '09:00' },
+          deviationSeconds: 1500,
+        },
+      ],
       workDay: { shifts: [{ end: '18:00' }], events: [{ type: 'in' }] },
       suggestedClock: null,
     });
   });
 
   test("of a missing_out suggests an out at the shift's end", async () => {
-    expect((await getDetail('missing_out')).suggestedClock).toEqual({ type: 'out', at: toOctoberInstant(6, '18:00') });
+    expect((await getDetail('missing_out')).suggestedClock).toEqual({
+      type: 'out',
+      at: toOctoberInstant(6, '18:00'),
+    });
   });
 });
 
@@ -80,20 +103,29 @@ describe('archiving', () => {
 
     const { body } = await manager.api.post(`/inconsistencies/${ids[0]}/archive`, { note: NOTE });
 
-    expect(body).toMatchObject({ status: 'archived', archivedByName: 'Marta Lopes', archiveNote: NOTE, archiveCause: null });
+    expect(body).toMatchObject({
+      status: 'archived',
+      archivedByName: 'Marta Lopes',
+      archiveNote: NOTE,
+      archiveCause: null,
+    });
   });
 
   test('needs a note', async () => {
     const { manager, ids } = await createItems('employee');
 
-    expect((await manager.api.post(`/inconsistencies/${ids[0]}/archive`, { note: ' ' })).status).toBe(422);
+    expect(
+      (await manager.api.post(`/inconsistencies/${ids[0]}/archive`, { note: ' ' })).status,
+    ).toBe(422);
   });
 
   test('an archived item is a conflict', async () => {
     const { manager, ids } = await createItems('employee');
     await manager.api.post('/inconsistencies/archive', { ids, note: NOTE });
 
-    expect((await manager.api.post(`/inconsistencies/${ids[0]}/archive`, { note: NOTE })).status).toBe(409);
+    expect(
+      (await manager.api.post(`/inconsistencies/${ids[0]}/archive`, { note: NOTE })).status,
+    ).toBe(409);
   });
 
   test('several keeps the note of one that was already archived', async () => {
@@ -102,13 +134,21 @@ describe('archiving', () => {
 
     await manager.api.post('/inconsistencies/archive', { ids, note: NOTE });
 
-    expect(await listInconsistencies(manager, 'status=archived')).toMatchObject([{ archiveNote: NOTE }, { archiveNote: 'Earlier note' }]);
+    expect(await listInconsistencies(manager, 'status=archived')).toMatchObject([
+      { archiveNote: NOTE },
+      { archiveNote: 'Earlier note' },
+    ]);
   });
 
-  test.each([['manager', 403], ['otherEmployee', 404]])("several with the %s's among them gets %i and archives none", async (persona, status) => {
+  test.each([
+    ['manager', 403],
+    ['otherEmployee', 404],
+  ])("several with the %s's among them gets %i and archives none", async (persona, status) => {
     const { admin, manager, ids } = await createItems('employee', persona);
 
-    expect((await manager.api.post('/inconsistencies/archive', { ids, note: NOTE })).status).toBe(status);
+    expect((await manager.api.post('/inconsistencies/archive', { ids, note: NOTE })).status).toBe(
+      status,
+    );
     expect(await listInconsistencies(admin)).toHaveLength(2);
   });
 });

@@ -2,7 +2,19 @@ import { randomUUID } from 'node:crypto';
 import { createCompany, createSignedInMember } from '@shiftlark/dev/factories';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { createRecentOrganization, getWorkedMinutes, listInconsistencies, listOpenLabels, postManualClock, postSelfClock, postUnlocatedClock, runNightlyAt, runNightlyManually, seedShift, toOctoberInstant } from '../support/attendance';
+import {
+  createRecentOrganization,
+  getWorkedMinutes,
+  listInconsistencies,
+  listOpenLabels,
+  postManualClock,
+  postSelfClock,
+  postUnlocatedClock,
+  runNightlyAt,
+  runNightlyManually,
+  seedShift,
+  toOctoberInstant,
+} from '../support/attendance';
 import { startTestServer } from '../support/server';
 
 const server = await startTestServer();
@@ -36,17 +48,27 @@ test('clocks that sync late archive the no_show', async () => {
   await postSelfClock(employee, 'in', toOctoberInstant(6, '09:00'));
   await postSelfClock(employee, 'out', toOctoberInstant(6, '18:00'));
 
-  expect(await listInconsistencies(manager, '')).toMatchObject([{ kind: 'no_show', archiveCause: 'synced_clock' }]);
+  expect(await listInconsistencies(manager, '')).toMatchObject([
+    { kind: 'no_show', archiveCause: 'synced_clock' },
+  ]);
 });
 
 test('leave approved two days late archives the no_show', async () => {
   const { employee, manager } = await createJudgedDay();
   const id = randomUUID();
-  await employee.api.post('/requests', { id, type: 'absence', startDate: '2026-10-06', endDate: '2026-10-06', reason: 'Flu' });
+  await employee.api.post('/requests', {
+    id,
+    type: 'absence',
+    startDate: '2026-10-06',
+    endDate: '2026-10-06',
+    reason: 'Flu',
+  });
 
   await manager.api.post(`/requests/${id}/approve`);
 
-  expect(await listInconsistencies(manager, '')).toMatchObject([{ kind: 'no_show', archiveCause: 'leave' }]);
+  expect(await listInconsistencies(manager, '')).toMatchObject([
+    { kind: 'no_show', archiveCause: 'leave' },
+  ]);
 });
 
 test('removing the shift archives the no_show', async () => {
@@ -55,7 +77,9 @@ test('removing the shift archives the no_show', async () => {
 
   await manager.api.delete(`/shifts/${body.items[0].shifts[0].id}`);
 
-  expect(await listInconsistencies(manager, '')).toMatchObject([{ kind: 'no_show', archiveCause: 'roster' }]);
+  expect(await listInconsistencies(manager, '')).toMatchObject([
+    { kind: 'no_show', archiveCause: 'roster' },
+  ]);
 });
 
 test('voiding a clock archives its location_missing', async () => {
@@ -87,7 +111,12 @@ test('what a late fact newly shows waits for the next run', async () => {
 
 test('a disproved item is raised again when it becomes true again', async () => {
   const { company, employee, manager } = await createJudgedDay({ in: '09:00' });
-  const { body: clock } = await postManualClock(manager, employee, 'out', toOctoberInstant(6, '18:00'));
+  const { body: clock } = await postManualClock(
+    manager,
+    employee,
+    'out',
+    toOctoberInstant(6, '18:00'),
+  );
 
   await manager.api.post(`/clock-events/${clock.id}/void`, { reason: 'Wrong person' });
   await runNightlyAt(server, company, TWO_DAYS_LATER);
@@ -102,7 +131,9 @@ test('what a person archived stays archived', async () => {
 
   await runNightlyManually(server, company, '2026-10-06');
 
-  expect(await listInconsistencies(manager, '')).toMatchObject([{ archiveNote: 'Swapped the day' }]);
+  expect(await listInconsistencies(manager, '')).toMatchObject([
+    { archiveNote: 'Swapped the day' },
+  ]);
 });
 
 test('a clock that races the run leaves no false no_show', async () => {
@@ -139,7 +170,11 @@ test('the order in which clocks arrive changes neither the hours nor the open it
     hour: fc.integer({ min: 12, max: 64 }),
     hasPosition: fc.boolean(),
   });
-  const clockLists = fc.uniqueArray(clock, { selector: ({ hour }) => hour, minLength: 3, maxLength: 6 });
+  const clockLists = fc.uniqueArray(clock, {
+    selector: ({ hour }) => hour,
+    minLength: 3,
+    maxLength: 6,
+  });
 
   await fc.assert(
     fc.asyncProperty(clockLists, async (clocks) => {

@@ -5,7 +5,16 @@ import { describe, expect, test } from 'vitest';
 import { alerts } from '../../src/db/tables/alerts';
 import { clockEvents } from '../../src/db/tables/clock-events';
 import { runJobCommand } from '../../src/jobs/command';
-import { createRecentOrganization, listInconsistencies, listOpenLabels, postSelfClock, runNightlyAt, runNightlyManually, seedShift, toOctoberInstant } from '../support/attendance';
+import {
+  createRecentOrganization,
+  listInconsistencies,
+  listOpenLabels,
+  postSelfClock,
+  runNightlyAt,
+  runNightlyManually,
+  seedShift,
+  toOctoberInstant,
+} from '../support/attendance';
 import { overwriteMember } from '../support/overwrite-member';
 import { startTestServer } from '../support/server';
 
@@ -61,6 +70,7 @@ describe('due days', () => {
   test.each([
     ['has not joined', { joinedAt: null }],
     ['joined after the shift began', { joinedAt: toOctoberInstant(6, '15:00') }],
+    ['has no account', { authUserId: null }],
     ['has left', { active: false, leftAt: toOctoberInstant(5, '18:00') }],
   ])('someone who %s gets no no_show', async (_description, values) => {
     const { company, employee, manager } = await createRosteredOrganization();
@@ -75,7 +85,10 @@ describe('due days', () => {
     const { company, employee, manager } = await createRosteredOrganization();
     await postSelfClock(employee, 'in', toOctoberInstant(6, '09:00'));
     await postSelfClock(employee, 'out', toOctoberInstant(6, '18:00'));
-    await server.context.db.update(clockEvents).set({ lat: null, lng: null }).where(eq(clockEvents.memberId, employee.id));
+    await server.context.db
+      .update(clockEvents)
+      .set({ lat: null, lng: null })
+      .where(eq(clockEvents.memberId, employee.id));
 
     await runNightlyAt(server, company, DUE);
 
@@ -117,14 +130,17 @@ describe('alerts', () => {
 });
 
 describe('a manual run', () => {
-  test.each([[['nightly']], [['nightly', '--date', '2026-10-06']]])('%j judges a day that is not due', async (args) => {
-    const { manager } = await createRosteredOrganization();
-    server.setTime(toOctoberInstant(7, '00:10'));
+  test.each([[['nightly']], [['nightly', '--date', '2026-10-06']]])(
+    '%j judges a day that is not due',
+    async (args) => {
+      const { manager } = await createRosteredOrganization();
+      server.setTime(toOctoberInstant(7, '00:10'));
 
-    await runJobCommand(server.context, args);
+      await runJobCommand(server.context, args);
 
-    expect(await listOpenLabels(manager)).toEqual(['2026-10-06 no_show']);
-  });
+      expect(await listOpenLabels(manager)).toEqual(['2026-10-06 no_show']);
+    },
+  );
 
   test('does not replace the scheduled run of that day', async () => {
     const { company, employee, manager } = await createRosteredOrganization();
@@ -157,18 +173,23 @@ describe('modules', () => {
     expect(await listOpenLabels(manager)).toEqual([]);
   });
 
-  test.each(['clock', 'schedule'])('when %s comes back on, only later shifts are judged', async (module) => {
-    const { company, employee, manager } = await createRosteredOrganization();
-    await seedShift(server, employee, { date: '2026-10-07' });
-    await seedShift(server, employee, { date: '2026-10-08' });
-    await overwriteCompany(server, company, { modules: MODULES.filter((other) => other !== module) });
-    await runNightlyAt(server, company, toOctoberInstant(7, '19:00'));
-    await overwriteCompany(server, company, { modules: [...MODULES] });
+  test.each(['clock', 'schedule'])(
+    'when %s comes back on, only later shifts are judged',
+    async (module) => {
+      const { company, employee, manager } = await createRosteredOrganization();
+      await seedShift(server, employee, { date: '2026-10-07' });
+      await seedShift(server, employee, { date: '2026-10-08' });
+      await overwriteCompany(server, company, {
+        modules: MODULES.filter((other) => other !== module),
+      });
+      await runNightlyAt(server, company, toOctoberInstant(7, '19:00'));
+      await overwriteCompany(server, company, { modules: [...MODULES] });
 
-    await postSelfClock(employee, 'in', toOctoberInstant(8, '09:30'));
-    await postSelfClock(employee, 'out', toOctoberInstant(8, '18:00'));
-    await runNightlyAt(server, company, toOctoberInstant(9, '05:00'));
+      await postSelfClock(employee, 'in', toOctoberInstant(8, '09:30'));
+      await postSelfClock(employee, 'out', toOctoberInstant(8, '18:00'));
+      await runNightlyAt(server, company, toOctoberInstant(9, '05:00'));
 
-    expect(await listOpenLabels(manager)).toEqual(['2026-10-08 late_in']);
-  });
+      expect(await listOpenLabels(manager)).toEqual(['2026-10-08 late_in']);
+    },
+  );
 });

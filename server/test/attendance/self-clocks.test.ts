@@ -1,6 +1,14 @@
 import { overwriteCompany } from '@shiftlark/dev/factories';
 import { describe, expect, test } from 'vitest';
-import { buildSelfClock, createRecentOrganization, listOpenLabels, listStoredClocks, postSelfClock, postUnlocatedClock, toOctoberInstant } from '../support/attendance';
+import {
+  buildSelfClock,
+  createRecentOrganization,
+  listOpenLabels,
+  listStoredClocks,
+  postSelfClock,
+  postUnlocatedClock,
+  toOctoberInstant,
+} from '../support/attendance';
 import { startTestServer } from '../support/server';
 import { uploadPdf, uploadPhoto } from '../support/uploads';
 
@@ -12,7 +20,9 @@ describe('duplicates and replays', () => {
   test('twenty identical clocks at once store one event', async () => {
     const { employee } = await createRecentOrganization(server);
 
-    const responses = await Promise.all(Array.from({ length: 20 }, () => postSelfClock(employee, 'in', NOW)));
+    const responses = await Promise.all(
+      Array.from({ length: 20 }, () => postSelfClock(employee, 'in', NOW)),
+    );
 
     expect(responses.map(({ status }) => status).sort()).toEqual([201, ...Array(19).fill(409)]);
     expect(await listStoredClocks(employee)).toHaveLength(1);
@@ -22,7 +32,9 @@ describe('duplicates and replays', () => {
     const { employee } = await createRecentOrganization(server);
     const clock = buildSelfClock(employee, 'in', NOW);
 
-    const responses = await Promise.all(Array.from({ length: 20 }, () => employee.api.post('/clock-events', clock)));
+    const responses = await Promise.all(
+      Array.from({ length: 20 }, () => employee.api.post('/clock-events', clock)),
+    );
 
     expect(responses.map(({ body }) => body)).toEqual(Array(20).fill(responses[0].body));
     expect(await listStoredClocks(employee)).toMatchObject([clock]);
@@ -85,13 +97,16 @@ describe('requirements', () => {
     expect(await listStoredClocks(employee)).toEqual([]);
   });
 
-  test.each([toOctoberInstant(7, '09:00'), '1970-01-01T00:00:00.000Z'])('a clock dated %s keeps its time', async (at) => {
-    const { employee } = await createRecentOrganization(server);
+  test.each([toOctoberInstant(7, '09:00'), '1970-01-01T00:00:00.000Z'])(
+    'a clock dated %s keeps its time',
+    async (at) => {
+      const { employee } = await createRecentOrganization(server);
 
-    await postUnlocatedClock(employee, 'in', at);
+      await postUnlocatedClock(employee, 'in', at);
 
-    expect(await listStoredClocks(employee)).toMatchObject([{ at }]);
-  });
+      expect(await listStoredClocks(employee)).toMatchObject([{ at }]);
+    },
+  );
 
   test('latitude and longitude 0 are a position', async () => {
     const { employee } = await createRecentOrganization(server, { locationRequired: true });
@@ -102,7 +117,9 @@ describe('requirements', () => {
   test('a PDF is not a photo', async () => {
     const { employee } = await createRecentOrganization(server, { photoRequired: true });
 
-    const { body } = await postSelfClock(employee, 'in', NOW, { photoPath: await uploadPdf(employee) });
+    const { body } = await postSelfClock(employee, 'in', NOW, {
+      photoPath: await uploadPdf(employee),
+    });
 
     expect(body.code).toBe('clock_photo_not_image');
   });
@@ -112,7 +129,9 @@ describe('requirements', () => {
     const photoPath = await uploadPhoto(employee);
     await postSelfClock(employee, 'in', toOctoberInstant(6, '08:00'), { photoPath });
 
-    expect((await postSelfClock(employee, 'out', NOW, { photoPath })).body.code).toBe('upload_not_found');
+    expect((await postSelfClock(employee, 'out', NOW, { photoPath })).body.code).toBe(
+      'upload_not_found',
+    );
   });
 });
 

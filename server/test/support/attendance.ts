@@ -18,7 +18,15 @@ export function createRecentOrganization(server, values = {}) {
 
 export function buildSelfClock(member, type, at, values = {}) {
   const position = { lat: 38.7223, lng: -9.1393, accuracyM: 12 };
-  return { id: randomUUID(), memberId: member.id, type, at, source: 'self', ...position, ...values };
+  return {
+    id: randomUUID(),
+    memberId: member.id,
+    type,
+    at,
+    source: 'self',
+    ...position,
+    ...values,
+  };
 }
 
 export function postSelfClock(member, type, at, values = {}) {

@@ -24,7 +24,10 @@ const confirmers = alias(members, 'confirmers');
 
 const TIMELINE_COLUMNS = sql`id, member_id as "memberId", type, ${formatInstant(clockEvents.at)} as at, timezone`;
 
-function buildWindowCondition(memberIds: readonly string[], window: Interval): SQL | undefined {
+export function buildWindowCondition(
+  memberIds: readonly string[],
+  window: Interval,
+): SQL | undefined {
   return and(
     equalsAny(clockEvents.memberId, memberIds),
     between(clockEvents.at, toInstant(window.startTime), toInstant(window.endTime)),

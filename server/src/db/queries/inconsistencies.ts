@@ -1,14 +1,14 @@
 import { dateSchema, type Page } from '@shiftlark/domain/schemas/common';
 import type { Inconsistency, InconsistencyQuery } from '@shiftlark/domain/schemas/inconsistencies';
 import type { DateRange, Instant } from '@shiftlark/domain/time/units';
-import { and, between, eq, getTableColumns, gte, lte, ne, sql, type SQL } from 'drizzle-orm';
+import { and, between, eq, getTableColumns, gte, lte, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { definePreparedQuery, type Database } from '../connection';
 import { definePagination } from '../pagination';
 import { equalsAny } from '../sql';
 import { inconsistencies, type InconsistencyRow } from '../tables/inconsistencies';
 import { members, type MemberRow } from '../tables/members';
-import { buildScopeCondition } from './scope';
+import { buildScopeCondition, buildSupervisedCondition } from './scope';
 
 export type NamedInconsistency = Omit<Inconsistency, 'canArchive'>;
 type InconsistencyKeys = Pick<InconsistencyRow, 'id' | 'memberId' | 'date' | 'kind'>;
@@ -93,7 +93,6 @@ export async function selectMemberInconsistencies(
 
 async function selectNamedInconsistencies(
   db: Database,
-  viewer: MemberRow,
   clauses: { condition: SQL | undefined; orderBy: SQL[]; limit: number },
 ): Promise<NamedInconsistency[]> {
   return db
@@ -105,7 +104,7 @@ async function selectNamedInconsistencies(
     .from(inconsistencies)
     .innerJoin(members, eq(members.id, inconsistencies.memberId))
     .leftJoin(archivers, eq(archivers.id, inconsistencies.archivedBy))
-    .where(and(buildScopeCondition(viewer), clauses.condition))
+    .where(clauses.condition)
     .orderBy(...clauses.orderBy)
     .limit(clauses.limit);
 }
@@ -116,8 +115,8 @@ export async function selectScopedInconsistencies(
   viewer: MemberRow,
   ids: readonly string[],
 ): Promise<NamedInconsistency[]> {
-  const condition = equalsAny(inconsistencies.id, ids);
-  return selectNamedInconsistencies(db, viewer, { condition, orderBy: [], limit: ids.length });
+  const condition = and(buildScopeCondition(viewer), equalsAny(inconsistencies.id, ids));
+  return selectNamedInconsistencies(db, { condition, orderBy: [], limit: ids.length });
 }
 
 const loadPageByDate = definePagination<InconsistencyKeys>({
@@ -134,7 +133,7 @@ export async function selectInconsistencyPage(
 ): Promise<Page<NamedInconsistency>> {
   const { from, includesOwn, kind, memberId, status, to } = query;
   const filter = and(
-    includesOwn ? undefined : ne(inconsistencies.memberId, viewer.id),
+    buildSupervisedCondition(viewer, includesOwn),
     status ? eq(inconsistencies.status, status) : undefined,
     memberId ? eq(inconsistencies.memberId, memberId) : undefined,
     kind ? eq(inconsistencies.kind, kind) : undefined,
@@ -142,6 +141,6 @@ export async function selectInconsistencyPage(
     to ? lte(inconsistencies.date, to) : undefined,
   );
   return loadPageByDate(query, ({ cursorCondition, ...clauses }) =>
-    selectNamedInconsistencies(db, viewer, { condition: and(filter, cursorCondition), ...clauses }),
+    selectNamedInconsistencies(db, { condition: and(filter, cursorCondition), ...clauses }),
   );
 }

@@ -9,6 +9,7 @@ const judgedMemberColumns = {
   id: members.id,
   companyId: members.companyId,
   managerId: members.managerId,
+  authUserId: members.authUserId,
   displayName: members.displayName,
   joinedAt: members.joinedAt,
   leftAt: members.leftAt,

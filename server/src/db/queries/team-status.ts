@@ -26,7 +26,7 @@ export async function selectStatusRows(
       ${members.displayName} as "displayName",
       ${members.teamId} as "teamId",
       ${teams.name} as "teamName",
-      ${members.joinedAt} is not null as "hasJoined",
+      ${members.authUserId} is not null as "hasJoined",
       (
         select count(*)::int from ${inconsistencies} where member_id = ${members.id} and ${IS_OPEN}
       ) as "openInconsistencyCount",

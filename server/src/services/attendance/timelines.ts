@@ -4,18 +4,23 @@ import {
   type ClockTimes,
   type Timeline,
 } from '@shiftlark/domain/attendance/timeline';
-import { expandRange, listWorkDays, type WorkDay } from '@shiftlark/domain/attendance/work-days';
+import { expandRange } from '@shiftlark/domain/attendance/work-days';
 import { groupBy } from '@shiftlark/domain/collections';
 import { addDays } from '@shiftlark/domain/time/dates';
 import { DAY_MS, HOUR_MS, type DateRange } from '@shiftlark/domain/time/units';
 import type { Context } from '../../core/context';
 import type { Database } from '../../db/connection';
-import { selectPayrollClocks, type PayrollClock } from '../../db/queries/clock-windows';
 import { selectShifts } from '../../db/queries/shifts';
 
 // Each clock has its own zone, so a window covers its dates in every zone.
 const MAX_EAST_OFFSET_MS = 14 * HOUR_MS;
 const MAX_WEST_OFFSET_MS = 12 * HOUR_MS;
+
+export type ClockSelector<Clock> = (
+  db: Database,
+  memberIds: readonly string[],
+  window: Interval,
+) => Promise<Clock[]>;
 
 /**
  * Returns a function that builds the timeline of one of `memberIds`. A timeline extends past
@@ -25,7 +30,7 @@ export async function loadTimelines<Clock extends ClockTimes & { memberId: strin
   context: Context,
   memberIds: readonly string[],
   range: DateRange,
-  selectClocks: (db: Database, memberIds: readonly string[], window: Interval) => Promise<Clock[]>,
+  selectClocks: ClockSelector<Clock>,
 ): Promise<(memberId: string) => Timeline<Clock>> {
   const { from, to } = expandRange(range);
   const clocks = await selectClocks(context.db, memberIds, {
@@ -39,14 +44,4 @@ export async function loadTimelines<Clock extends ClockTimes & { memberId: strin
   const shiftsByMember = groupBy(shifts, (shift) => shift.memberId);
   return (memberId) =>
     buildTimeline(clocksByMember.get(memberId) ?? [], shiftsByMember.get(memberId) ?? []);
-}
-
-/** For each of `memberIds`, the days of `range` that have a shift or a clock. */
-export async function loadWorkDays(
-  context: Context,
-  memberIds: readonly string[],
-  range: DateRange,
-): Promise<Map<string, WorkDay<PayrollClock>[]>> {
-  const getTimeline = await loadTimelines(context, memberIds, range, selectPayrollClocks);
-  return new Map(memberIds.map((id) => [id, listWorkDays(getTimeline(id), range)]));
 }

@@ -6,6 +6,7 @@ import { publishChange } from '../../core/events';
 import { getSupervisedMember } from '../../core/scope';
 import { runInTransaction } from '../../core/transaction';
 import { updateClockReview } from '../../db/queries/clock-events';
+import type { MemberRange } from '../../db/queries/judging-progress';
 import { lockMembers } from '../../db/queries/locks';
 import type { MemberRow } from '../../db/tables/members';
 import { reconcileAttendance } from '../inconsistencies/reconcile';
@@ -22,10 +23,26 @@ async function lockClockForReview(
   const member = await getSupervisedMember(context, actor, memberId);
   await lockMembers(context.db, [memberId]);
   const clock = await getClock(context, actor, clockId);
-  if (clock.voidedAt) {
-    throw new ApiError(409, 'clock_already_voided');
-  }
+  if (clock.voidedAt) throw new ApiError(409, 'clock_already_voided');
   return { clock, member };
+}
+
+/**
+ * Call it in a transaction, and pass its result to `reconcileAttendance` after adding any clock that
+ * replaces this one. Reconciling between the two would archive what is still true.
+ */
+export async function markClockVoided(
+  context: Context,
+  actor: Actor,
+  clockId: string,
+  reason: string,
+): Promise<MemberRange> {
+  const { clock, member } = await lockClockForReview(context, actor, clockId);
+  const after = { voidedAt: getCurrentInstant(context), voidReason: reason };
+  await updateClockReview(context.db, clockId, { ...after, voidedBy: actor.member.id });
+  await recordClockAudit(context, actor, clock, { before: {}, after });
+  publishChange(context, [member], 'clocks');
+  return { member, range: getCalendarRange([clock]) };
 }
 
 export async function voidClock(
@@ -35,17 +52,8 @@ export async function voidClock(
   reason: string,
 ): Promise<ClockDetail> {
   return runInTransaction(context, async (context) => {
-    const { clock, member } = await lockClockForReview(context, actor, clockId);
-    const after = { voidedAt: getCurrentInstant(context), voidReason: reason };
-    await updateClockReview(context.db, clockId, { ...after, voidedBy: actor.member.id });
-    await recordClockAudit(context, actor, clock, { before: {}, after });
-    await reconcileAttendance(
-      context,
-      actor.company,
-      [{ member, range: getCalendarRange([clock]) }],
-      'void',
-    );
-    publishChange(context, [member], 'clocks');
+    const change = await markClockVoided(context, actor, clockId, reason);
+    await reconcileAttendance(context, actor.company, [change], 'void');
     return getClock(context, actor, clockId);
   });
 }

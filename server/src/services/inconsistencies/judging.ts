@@ -21,7 +21,7 @@ import {
   type MemberDay,
 } from '../../db/queries/judging-progress';
 import { lockMembers } from '../../db/queries/locks';
-import { raiseInconsistencies } from './raise';
+import { raiseInconsistencies, type NewInconsistency } from './raise';
 import { loadVerdicts, splitIntoBatches } from './verdicts';
 
 /** Bounds the memory of a catch-up after a long downtime. */
@@ -38,6 +38,17 @@ function createRun(context: Context, company: Company): Run {
   return { company, groupKey: `nightly:${getCurrentInstant(context)}`, ignoresDueTime: false };
 }
 
+/** A member who could not follow the roster, for lack of a module or an account, is not flagged. */
+function canRaise(
+  { member, date, kind }: NewInconsistency,
+  company: Company,
+  exemptDates: Set<LocalDate>,
+): boolean {
+  if (!isRosterKind(kind)) return true;
+  if (kind === 'no_show' && !member.authUserId) return false;
+  return isModuleEnabled(company, 'schedule') && !exemptDates.has(date);
+}
+
 /** The locks make it safe against concurrent clocks and against a run on another server. */
 async function judgeBatch(context: Context, run: Run, days: readonly MemberDay[]): Promise<void> {
   const { company } = run;
@@ -47,15 +58,11 @@ async function judgeBatch(context: Context, run: Run, days: readonly MemberDay[]
   );
   const range = getEnclosingRange(days.map(({ date }) => date));
   const exemptDates = await selectRosterExemptDates(context.db, company.id, range);
-  const isRosterBinding = (date: LocalDate): boolean =>
-    isModuleEnabled(company, 'schedule') && !exemptDates.has(date);
 
   const verdicts = await loadVerdicts(context, company, days);
   const dueVerdicts = verdicts.filter(({ isDue }) => isDue);
   const items = (run.ignoresDueTime ? verdicts : dueVerdicts).flatMap(({ day, kinds }) =>
-    kinds
-      .filter((kind) => !isRosterKind(kind) || isRosterBinding(day.date))
-      .map((kind) => ({ ...day, kind })),
+    kinds.map((kind) => ({ ...day, kind })).filter((item) => canRaise(item, company, exemptDates)),
   );
   await raiseInconsistencies(context, company, items, run.groupKey);
 
