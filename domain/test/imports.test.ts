@@ -4,7 +4,7 @@ import { LANGUAGES, ROLES } from '../src/enums';
 import { formatDate } from '../src/format';
 import { inferDateOrder, isAmbiguousDate, parseDateCandidates } from '../src/imports/dates';
 import { FIELDS_BY_IMPORT_KIND, IMPORT_KINDS } from '../src/imports/fields';
-import { joinName } from '../src/imports/people';
+import { createPeopleFinder, joinName } from '../src/imports/people';
 import { parseBreakMinutes, parseTime } from '../src/imports/times';
 import { matchHeading, parseRole } from '../src/imports/vocabulary';
 import { SHARED_CATALOGS } from '../src/messages/catalog';
@@ -137,4 +137,19 @@ test.each([
   [{ firstName: 'Ana', lastName: '' }, 'Ana', false],
 ])('the cells %j give the name %s', (cells, name, isComplete) => {
   expect(joinName(cells)).toEqual({ name, isComplete });
+});
+
+describe('finding a person by name', () => {
+  const person = { id: '1', displayName: "João D'Ávila", active: true };
+
+  test('a typographic apostrophe matches a plain one', () => {
+    expect(createPeopleFinder([person])('displayName', 'João D’Ávila')).toEqual([person]);
+  });
+
+  test('a leaver does not make the name ambiguous', () => {
+    const leaver = { ...person, id: '2', active: false };
+    expect(createPeopleFinder([person, leaver])('displayName', person.displayName)).toEqual([
+      person,
+    ]);
+  });
 });

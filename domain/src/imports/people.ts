@@ -42,34 +42,46 @@ export function joinName({ displayName, firstName, lastName }: NameCells): {
   return { name: parts.join(' '), isComplete: parts.length === 2 };
 }
 
-function indexPeople(
+function normalizeName(name: string): string {
+  return normalizeSearchText(name)
+    .replace(/[‘’´`]/g, "'")
+    .replace(/[‐‑–]/g, '-');
+}
+
+/** Builds its index on the first call, because most files refer to people in only one way. */
+function createLookup(
   people: readonly Person[],
   getKey: (person: Person) => string | undefined,
-): Map<string | undefined, Person[]> {
-  const index = groupBy(
-    people.filter(({ active }) => !active),
-    getKey,
-  );
-  for (const [key, matches] of groupBy(
-    people.filter(({ active }) => active),
-    getKey,
-  ))
-    index.set(key, matches);
-  return index;
+): (key: string) => Person[] | undefined {
+  let peopleByKey: Map<string | undefined, Person[]> | undefined;
+  return (key) => {
+    // Active people come last, so that they replace the leavers who have the same key.
+    peopleByKey ??= new Map([
+      ...groupBy(
+        people.filter(({ active }) => !active),
+        getKey,
+      ),
+      ...groupBy(
+        people.filter(({ active }) => active),
+        getKey,
+      ),
+    ]);
+    return peopleByKey.get(key);
+  };
 }
 
 export function createPeopleFinder(people: readonly Person[]): FindPeople {
-  const byEmail = indexPeople(people, ({ email }) => email);
-  const byName = indexPeople(people, ({ displayName }) => normalizeSearchText(displayName));
-  const byNumber = indexPeople(people, ({ employeeNumber }) => employeeNumber?.toLowerCase());
-  const byNumericValue = indexPeople(people, ({ employeeNumber }) =>
+  const findByEmail = createLookup(people, ({ email }) => email);
+  const findByName = createLookup(people, ({ displayName }) => normalizeName(displayName));
+  const findByNumber = createLookup(people, ({ employeeNumber }) => employeeNumber?.toLowerCase());
+  const findByNumericValue = createLookup(people, ({ employeeNumber }) =>
     employeeNumber ? removeLeadingZeros(employeeNumber) : undefined,
   );
 
   return (key, text) => {
-    if (key === 'email') return byEmail.get(extractEmail(text)) ?? [];
-    if (key === 'displayName') return byName.get(normalizeSearchText(text)) ?? [];
+    if (key === 'email') return findByEmail(extractEmail(text)) ?? [];
+    if (key === 'displayName') return findByName(normalizeName(text)) ?? [];
     const employeeNumber = extractEmployeeNumber(text).toLowerCase();
-    return byNumber.get(employeeNumber) ?? byNumericValue.get(employeeNumber) ?? [];
+    return findByNumber(employeeNumber) ?? findByNumericValue(employeeNumber) ?? [];
   };
 }

@@ -1,5 +1,6 @@
 // @ts-check
 // JavaScript, because a worker thread loads this file without the main thread's TypeScript loader.
+import { Buffer } from 'node:buffer';
 import chardet from 'chardet';
 import { unzipSync, zipSync } from 'fflate';
 import iconv from 'iconv-lite';
@@ -103,6 +104,16 @@ function readDelimitedText({ content, limits }) {
 }
 
 /**
+ * Marks error cells such as #N/A as text, because read-excel-file would report them as empty.
+ * @param {Uint8Array} part
+ */
+function exposeErrorCells(part) {
+  const xml = Buffer.from(part.buffer, part.byteOffset, part.length);
+  if (!xml.includes(' t="e"')) return part;
+  return Buffer.from(xml.toString().replaceAll(' t="e"', ' t="str"'));
+}
+
+/**
  * Rewrites the archive's XML parts without compression. fflate unpacks no more than the size that
  * each part declares, so the parser never receives more than `maxUnpackedBytes`.
  * @param {ReadTask} task
@@ -117,7 +128,8 @@ function decompressWorkbook({ content, limits }) {
       return true;
     },
   });
-  return Buffer.from(zipSync(parts, { level: 0 }).buffer);
+  const entries = Object.entries(parts).map(([name, part]) => [name, exposeErrorCells(part)]);
+  return Buffer.from(zipSync(Object.fromEntries(entries), { level: 0 }).buffer);
 }
 
 /** @param {ReadTask} task */

@@ -35,6 +35,10 @@ describe('layout', () => {
       ['Staff, October', '', 'name;email', 'Rui Faria;rui@example.test'],
     ],
     ['a separator hint', ['sep=|', 'name|email', 'Rui Faria|rui@example.test']],
+    [
+      'a row with only ignored cells',
+      ['name,email,salary', 'Rui Faria,rui@example.test,900', ',,900'],
+    ],
     ['a repeated header', ['name,email', 'Rui Faria,rui@example.test', 'name,email']],
     ['mixed line endings', ['Staff\r', 'name,email\rRui Faria,rui@example.test']],
     ['invisible characters', ['name,email', 'Rui\u00a0 Faria,\u200brui@example.test']],
@@ -53,6 +57,14 @@ describe('layout', () => {
     ]);
 
     expect(listErrorCodes(body)).toEqual([[5, 'invalid_email']]);
+  });
+
+  test('a cell with a formula error is an error, not an empty cell', async () => {
+    const { body } = await previewPeople(readFixture('people-formula-error.xlsx'));
+
+    expect(body.errors).toMatchObject([
+      { line: 2, message: expect.stringContaining('Team “#N/A”') },
+    ]);
   });
 
   describe('of a workbook with several sheets', () => {

@@ -14,6 +14,7 @@ export const imports = {
     import_outdated:
       'Nothing was saved, because the schedule has just changed. Check the file again.',
     import_value_missing: 'Fill it in, or delete the line.',
+    import_formula_error: 'The formula in this cell failed. Type the value instead.',
     import_email_repeated:
       'Line {{line}} has the same address. Give each person their own, or delete one line.',
     import_role_unknown: 'Use Employee, Manager or Admin.',

@@ -18,6 +18,7 @@ export const imports: Translation<typeof source> = {
     import_outdated:
       'No se ha guardado nada porque el horario acaba de cambiar. Revisa el archivo de nuevo.',
     import_value_missing: 'Rellénalo o elimina la línea.',
+    import_formula_error: 'La fórmula de esta celda ha fallado. Escribe el valor.',
     import_email_repeated:
       'La línea {{line}} tiene la misma dirección. Da a cada persona la suya o elimina una de las líneas.',
     import_role_unknown: 'Usa Empleado, Responsable o Administrador.',

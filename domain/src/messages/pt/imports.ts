@@ -20,6 +20,7 @@ export const imports: Translation<typeof source> = {
     import_outdated:
       'Nada foi guardado, porque o horário acabou de mudar. Verifique o ficheiro de novo.',
     import_value_missing: 'Preencha-o ou elimine a linha.',
+    import_formula_error: 'A fórmula desta célula falhou. Escreva o valor.',
     import_email_repeated:
       'A linha {{line}} tem o mesmo endereço. Dê a cada pessoa o seu ou elimine uma das linhas.',
     import_role_unknown: 'Use Colaborador, Gestor ou Administrador.',

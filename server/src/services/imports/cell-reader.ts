@@ -6,6 +6,9 @@ import type { z } from 'zod';
 import type { CellError } from './report';
 import type { ImportRecord } from './table';
 
+/** What a failed formula leaves in a cell, in any language: #N/A, #N/D, #REF!, #¿NOMBRE?. */
+const FORMULA_ERROR_PATTERN = /^#(N\/[AD]|\S+[!?])$/i;
+
 /** Reads the cells of one record. A method that fails appends to `errors` and returns undefined. */
 export class CellReader {
   constructor(
@@ -32,6 +35,7 @@ export class CellReader {
     text: string,
   ): Value | undefined {
     if (!text) return this.addError(field, 'import_value_missing');
+    if (FORMULA_ERROR_PATTERN.test(text)) return this.addError(field, 'import_formula_error');
     const result = validateInput(schema, text);
     if (result.success) return result.data;
     for (const { code, params } of Object.values(result.fieldErrors))

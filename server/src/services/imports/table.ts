@@ -95,7 +95,7 @@ async function buildRecords(columns: ImportColumn[], body: SheetRow[]): Promise<
     for (const [index, { field }] of columns.entries()) {
       if (field) record.cells[field] = cells[index] ?? '';
     }
-    records.push(record);
+    if (Object.values(record.cells).some(Boolean)) records.push(record);
   });
   return records;
 }
