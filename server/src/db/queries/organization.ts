@@ -115,27 +115,31 @@ async function updateMembers(
   }
 }
 
-/** Members and teams refer to each other, so new members are inserted first and linked afterwards. */
+/** Teams and managers refer to each other, so new managers are inserted first and linked afterwards. */
 export async function saveOrganizationPlan(
   db: Database,
   companyId: string,
   plan: OrganizationPlan,
   now: Instant,
 ): Promise<void> {
-  const newMemberRows = plan.members
-    .filter(({ before }) => !before)
-    .map(({ after }) => ({ ...addSearchName(after), companyId, teamId: null, managerId: null }));
+  const existingMembers = plan.members.flatMap(({ before, after }) => (before ? after : []));
+  const newMembers = plan.members.flatMap(({ before, after }) =>
+    before ? [] : { ...addSearchName(after), companyId },
+  );
+  const newEmployees = newMembers.filter(({ role }) => role === 'employee');
+  const newManagers = newMembers.filter(({ role }) => role !== 'employee');
+  const unlinkedManagers = newManagers.map((row) => ({ ...row, teamId: null, managerId: null }));
   const teamRows = plan.teams.map(({ after }) => ({ ...after, companyId }));
-  const memberRows = plan.members.map(({ after }) => after);
   const deletedTeamIds = plan.deletedTeams.map(({ id }) => id);
 
-  await insertInBulk(db, members, newMemberRows);
+  await insertInBulk(db, members, unlinkedManagers);
   await insertInBulk(
     db,
     teams,
     teamRows,
     sql`on conflict (id) do update set name = excluded.name, manager_id = excluded.manager_id`,
   );
-  await updateMembers(db, memberRows, now);
+  await updateMembers(db, [...existingMembers, ...newManagers], now);
+  await insertInBulk(db, members, newEmployees);
   await db.delete(teams).where(equalsAny(teams.id, deletedTeamIds));
 }
