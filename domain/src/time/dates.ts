@@ -1,14 +1,19 @@
+import { memoize } from '../memoize';
 import { DAY_MS, toInstant, type DateRange, type LocalDate } from './units';
 
 // `Date.parse` reads a LocalDate as UTC midnight, so the process's time zone affects nothing here.
 
+/** Days since 1970-01-01. Cached, as is its inverse, because conversions dominate bulk work. */
+export const toDayIndex = memoize((date: LocalDate) => Date.parse(date) / DAY_MS);
+export const fromDayIndex = memoize((index: number): LocalDate => toInstant(index * DAY_MS).slice(0, 10));
+
 export function addDays(date: LocalDate, dayCount: number): LocalDate {
-  return toInstant(Date.parse(date) + dayCount * DAY_MS).slice(0, 10);
+  return fromDayIndex(toDayIndex(date) + dayCount);
 }
 
 /** `to` minus `from`, in days. */
 export function countDaysBetween(from: LocalDate, to: LocalDate): number {
-  return (Date.parse(to) - Date.parse(from)) / DAY_MS;
+  return toDayIndex(to) - toDayIndex(from);
 }
 
 export function listDates({ from, to }: DateRange): LocalDate[] {

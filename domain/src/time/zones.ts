@@ -1,62 +1,66 @@
 import { tzOffset } from '@date-fns/tz';
+import { memoize } from '../memoize';
+import { fromDayIndex, toDayIndex } from './dates';
 import {
   DAY_MS,
+  HOUR_MS,
   MINUTE_MS,
+  SECOND_MS,
   toInstant,
   type EpochMs,
   type LocalDate,
   type LocalTime,
 } from './units';
 
-const MAX_CACHED_DAYS_PER_ZONE = 5000;
-const dayStartOffsetsByZone = new Map<string, Map<number, number>>();
+/** The offset that holds throughout a UTC hour, or null if a transition falls within it. */
+function findHourOffset(hourIndex: number, timezone: string): number | null {
+  const offset = tzOffset(timezone, new Date(hourIndex * HOUR_MS));
+  const endOffset = tzOffset(timezone, new Date((hourIndex + 1) * HOUR_MS - 1));
+  return offset === endOffset ? offset : null;
+}
 
 /** Cached because each `tzOffset` call formats a date through Intl, which dominates bulk work. */
-function getDayStartOffset(utcDayIndex: number, timezone: string): number {
-  let offsets = dayStartOffsetsByZone.get(timezone);
-  if (!offsets || offsets.size > MAX_CACHED_DAYS_PER_ZONE) {
-    offsets = new Map();
-    dayStartOffsetsByZone.set(timezone, offsets);
-  }
-  let offset = offsets.get(utcDayIndex);
-  if (offset === undefined) {
-    offset = tzOffset(timezone, new Date(utcDayIndex * DAY_MS));
-    offsets.set(utcDayIndex, offset);
-  }
-  return offset;
-}
+const getHourOffsetLookup = memoize((timezone: string) =>
+  memoize((hourIndex: number) => findHourOffset(hourIndex, timezone)),
+);
+
+/** Converts a minute of the day to `HH:mm`. */
+const formatMinuteIndex = memoize((index: number): LocalTime => toInstant(index * MINUTE_MS).slice(11, 16));
+const parseTimeOfDayMs = memoize((time: LocalTime) => Date.parse(`1970-01-01T${time}:00Z`));
 
 /** The UTC offset of `timezone` at `time`, in minutes east of UTC. */
 export function getOffsetMinutes(time: EpochMs, timezone: string): number {
-  const utcDayIndex = Math.floor(time / DAY_MS);
-  const offset = getDayStartOffset(utcDayIndex, timezone);
-  const isTransitionDay = offset !== getDayStartOffset(utcDayIndex + 1, timezone);
-  return isTransitionDay ? tzOffset(timezone, new Date(time)) : offset;
+  const hourOffset = getHourOffsetLookup(timezone)(Math.floor(time / HOUR_MS));
+  return hourOffset ?? tzOffset(timezone, new Date(time));
 }
 
-function toWallClockText(time: EpochMs, timezone: string): string {
-  return toInstant(time + getOffsetMinutes(time, timezone) * MINUTE_MS);
+function readWallClock(time: EpochMs, timezone: string): { dayIndex: number; timeOfDayMs: number } {
+  const wallClock = time + getOffsetMinutes(time, timezone) * MINUTE_MS;
+  const dayIndex = Math.floor(wallClock / DAY_MS);
+  return { dayIndex, timeOfDayMs: wallClock - dayIndex * DAY_MS };
 }
 
 export function toLocalDate(time: EpochMs, timezone: string): LocalDate {
-  return toWallClockText(time, timezone).slice(0, 10);
+  return fromDayIndex(readWallClock(time, timezone).dayIndex);
 }
 
 export function toLocalTime(time: EpochMs, timezone: string): LocalTime {
-  return toWallClockText(time, timezone).slice(11, 16);
+  return formatMinuteIndex(Math.floor(readWallClock(time, timezone).timeOfDayMs / MINUTE_MS));
 }
 
 /** ISO 8601 to the second with the offset of `timezone`, such as "2026-10-24T22:00:00+01:00". */
 export function toOffsetTimestamp(time: EpochMs, timezone: string): string {
+  const { dayIndex, timeOfDayMs } = readWallClock(time, timezone);
+  const localTime = formatMinuteIndex(Math.floor(timeOfDayMs / MINUTE_MS));
+  const seconds = String(Math.floor((timeOfDayMs % MINUTE_MS) / SECOND_MS)).padStart(2, '0');
   const offset = getOffsetMinutes(time, timezone);
-  const hours = String(Math.trunc(Math.abs(offset) / 60)).padStart(2, '0');
-  const minutes = String(Math.trunc(Math.abs(offset) % 60)).padStart(2, '0');
-  return `${toWallClockText(time, timezone).slice(0, 19)}${offset < 0 ? '-' : '+'}${hours}:${minutes}`;
+  const offsetText = (offset < 0 ? '-' : '+') + formatMinuteIndex(Math.abs(offset));
+  return `${fromDayIndex(dayIndex)}T${localTime}:${seconds}${offsetText}`;
 }
 
 /** The wall-clock time read with the offset in force before, then after, a nearby transition. */
 function getCandidateTimes(date: LocalDate, time: LocalTime, timezone: string): [EpochMs, EpochMs] {
-  const wallClock = Date.parse(`${date}T${time}:00Z`);
+  const wallClock = toDayIndex(date) * DAY_MS + parseTimeOfDayMs(time);
   return [
     wallClock - getOffsetMinutes(wallClock - DAY_MS, timezone) * MINUTE_MS,
     wallClock - getOffsetMinutes(wallClock + DAY_MS, timezone) * MINUTE_MS,
