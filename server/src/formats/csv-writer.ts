@@ -1,32 +1,38 @@
 import { Readable } from 'node:stream';
 import type { Language } from '@shiftlark/domain/enums';
-import papaparse from 'papaparse';
-import type { Table, TableRow } from './table';
+import type { Table, TableCell, TableRow } from './table';
 
 /** Without a byte order mark, Excel reads UTF-8 as the system's legacy encoding. */
 const BYTE_ORDER_MARK = '\ufeff';
 const LINE_BREAK = '\r\n';
-/** Unlike papaparse's default, this matches multi-line text and spares a decimal such as "-0,5". */
-const FORMULA_PATTERN = /^(?!-\d+,\d+$)[=+\-@\t\r]/;
+const FORMULA_START = /^[=+\-@\t\r]/;
+const NEEDS_QUOTES = /[",;\t\r\n]/;
 
 /** Excel splits and sums a CSV file only if it has the separators of the reader's locale. */
-const USES_DECIMAL_COMMA: Record<Language, boolean> = { en: false, pt: true, es: true };
+const SEPARATORS: Record<Language, { field: string; decimal: string }> = {
+  en: { field: ',', decimal: '.' },
+  pt: { field: ';', decimal: ',' },
+  es: { field: ';', decimal: ',' },
+};
 
-function applyDecimalComma(row: TableRow): TableRow {
-  return row.map((cell) =>
-    typeof cell === 'number' && !Number.isInteger(cell) ? String(cell).replace('.', ',') : cell,
-  );
+function quoteText(text: string): string {
+  return `"${text.replaceAll('"', '""')}"`;
+}
+
+/** papaparse's writer has no decimal comma, and its cost per cell dominates a large export. */
+function formatCell(cell: TableCell, decimalSeparator: string): string {
+  if (cell === null) return '';
+  if (typeof cell === 'number') {
+    return Number.isInteger(cell) ? String(cell) : String(cell).replace('.', decimalSeparator);
+  }
+  // The apostrophe keeps a spreadsheet from evaluating the text.
+  if (FORMULA_START.test(cell)) return quoteText(`'${cell}`);
+  return NEEDS_QUOTES.test(cell) ? quoteText(cell) : cell;
 }
 
 function formatRows(rows: TableRow[], language: Language): string {
-  if (rows.length === 0) return '';
-  const usesDecimalComma = USES_DECIMAL_COMMA[language];
-  const lines = papaparse.unparse(usesDecimalComma ? rows.map(applyDecimalComma) : rows, {
-    delimiter: usesDecimalComma ? ';' : ',',
-    newline: LINE_BREAK,
-    escapeFormulae: FORMULA_PATTERN,
-  });
-  return lines + LINE_BREAK;
+  const { field, decimal } = SEPARATORS[language];
+  return rows.map((row) => row.map((cell) => formatCell(cell, decimal)).join(field) + LINE_BREAK).join('');
 }
 
 async function* generateCsv(table: Table, language: Language): AsyncGenerator<string> {

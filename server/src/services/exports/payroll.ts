@@ -4,7 +4,7 @@ import { getDaySpan } from '@shiftlark/domain/timesheets/day-span';
 import { MAX_MEMBER_DAYS } from '@shiftlark/domain/timesheets/limits';
 import { getDayTotals, sumDays } from '@shiftlark/domain/timesheets/totals';
 import type { Actor, Context } from '../../core/context';
-import { selectPayrollClocks } from '../../db/queries/clock-windows';
+import { selectClockTimes } from '../../db/queries/clock-times';
 import type { Table, TableRow } from '../../formats/table';
 import { createTableDownload } from '../../formats/table-download';
 import type { Download } from '../../http/route';
@@ -69,7 +69,7 @@ export async function exportPayroll(
     isByDay && format === 'xlsx' ? MAX_MEMBER_DAYS.xlsxByDay : MAX_MEMBER_DAYS.csv;
   const selection = await loadSelection(context, actor, filter, maxMemberDays);
 
-  const chunks = generateTimesheetChunks(context, selection, selectPayrollClocks);
+  const chunks = generateTimesheetChunks(context, selection, selectClockTimes);
   const table = isByDay
     ? createPayrollTable(chunks, listDayColumns(selection), listDayEntries, language)
     : createPayrollTable(chunks, listPersonColumns(selection), listPersonEntries, language);

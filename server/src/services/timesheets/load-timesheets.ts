@@ -3,22 +3,20 @@ import type { ClockTimes } from '@shiftlark/domain/attendance/timeline';
 import { groupBy, splitIntoChunks } from '@shiftlark/domain/collections';
 import { listTimesheetDays, type TimesheetDay } from '@shiftlark/domain/timesheets/timesheet-days';
 import type { Context } from '../../core/context';
-import type { PayrollClock } from '../../db/queries/clock-windows';
 import { selectDayInconsistencies, type TimesheetMember } from '../../db/queries/timesheets';
-import { loadTimelines } from '../attendance/timelines';
+import { loadTimelines, type ClockSelector } from '../attendance/timelines';
 import { loadLeaveDays } from '../leave/leave-days';
 import { getMemberCapacity, type Selection } from './selection';
 
-/** A month for 100 members: small enough that one chunk does not delay other requests noticeably. */
-const CHUNK_MEMBER_DAYS = 3100;
+/** A month for 50 members: small enough that one chunk does not delay other requests noticeably. */
+const CHUNK_MEMBER_DAYS = 1550;
 
-export interface Timesheet<Clock = PayrollClock> {
+export interface Timesheet<Clock = ClockTimes> {
   member: TimesheetMember;
   days: TimesheetDay<Clock>[];
 }
 
 type MemberClock = ClockTimes & { memberId: string };
-type ClockSelector<Clock extends MemberClock> = Parameters<typeof loadTimelines<Clock>>[3];
 
 async function loadTimesheets<Clock extends MemberClock>(
   context: Context,
@@ -45,14 +43,23 @@ async function loadTimesheets<Clock extends MemberClock>(
   }));
 }
 
-/** Loads the timesheets of `selection` a chunk at a time, so that memory use stays bounded. */
+/**
+ * Loads the timesheets of `selection` a chunk at a time, so that memory use stays bounded. The
+ * database works on the next chunk while the caller consumes the current one.
+ */
 export async function* generateTimesheetChunks<Clock extends MemberClock>(
   context: Context,
   selection: Selection,
   selectClocks: ClockSelector<Clock>,
 ): AsyncGenerator<Timesheet<Clock>[]> {
   const chunkSize = getMemberCapacity(CHUNK_MEMBER_DAYS, selection.range);
+  let currentChunk: Promise<Timesheet<Clock>[]> | undefined;
   for (const members of splitIntoChunks(selection.members, chunkSize)) {
-    yield await loadTimesheets(context, { ...selection, members }, selectClocks);
+    const nextChunk = loadTimesheets(context, { ...selection, members }, selectClocks);
+    // A failure is thrown when its chunk is yielded; until then it must not count as unhandled.
+    nextChunk.catch(() => undefined);
+    if (currentChunk) yield await currentChunk;
+    currentChunk = nextChunk;
   }
+  if (currentChunk) yield await currentChunk;
 }

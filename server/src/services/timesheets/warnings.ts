@@ -3,12 +3,12 @@ import type { TimesheetWarning } from '@shiftlark/domain/schemas/timesheets';
 import { compareByDate } from '@shiftlark/domain/timesheets/timesheet-days';
 import { listDayWarnings, type MemberWarning } from '@shiftlark/domain/timesheets/warnings';
 import type { Context } from '../../core/context';
-import { selectPayrollClocks } from '../../db/queries/clock-windows';
+import { selectPayrollClocks, type PayrollClock } from '../../db/queries/clock-windows';
 import { selectPendingPayrollRequests, type PendingRequest } from '../../db/queries/timesheets';
 import { generateTimesheetChunks, type Timesheet } from './load-timesheets';
 import type { Selection } from './selection';
 
-export interface TimesheetWithWarnings extends Timesheet {
+export interface TimesheetWithWarnings extends Timesheet<PayrollClock> {
   /** Oldest first. */
   warnings: TimesheetWarning[];
 }
