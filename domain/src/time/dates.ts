@@ -5,7 +5,9 @@ import { DAY_MS, toInstant, type DateRange, type LocalDate } from './units';
 
 /** Days since 1970-01-01. Cached, as is its inverse, because conversions dominate bulk work. */
 export const toDayIndex = memoize((date: LocalDate) => Date.parse(date) / DAY_MS);
-export const fromDayIndex = memoize((index: number): LocalDate => toInstant(index * DAY_MS).slice(0, 10));
+export const fromDayIndex = memoize((index: number): LocalDate =>
+  toInstant(index * DAY_MS).slice(0, 10),
+);
 
 export function addDays(date: LocalDate, dayCount: number): LocalDate {
   return fromDayIndex(toDayIndex(date) + dayCount);

@@ -25,7 +25,9 @@ const getHourOffsetLookup = memoize((timezone: string) =>
 );
 
 /** Converts a minute of the day to `HH:mm`. */
-const formatMinuteIndex = memoize((index: number): LocalTime => toInstant(index * MINUTE_MS).slice(11, 16));
+const formatMinuteIndex = memoize((index: number): LocalTime =>
+  toInstant(index * MINUTE_MS).slice(11, 16),
+);
 const parseTimeOfDayMs = memoize((time: LocalTime) => Date.parse(`1970-01-01T${time}:00Z`));
 
 /** The UTC offset of `timezone` at `time`, in minutes east of UTC. */

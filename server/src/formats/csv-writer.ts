@@ -32,7 +32,9 @@ function formatCell(cell: TableCell, decimalSeparator: string): string {
 
 function formatRows(rows: TableRow[], language: Language): string {
   const { field, decimal } = SEPARATORS[language];
-  return rows.map((row) => row.map((cell) => formatCell(cell, decimal)).join(field) + LINE_BREAK).join('');
+  return rows
+    .map((row) => row.map((cell) => formatCell(cell, decimal)).join(field) + LINE_BREAK)
+    .join('');
 }
 
 async function* generateCsv(table: Table, language: Language): AsyncGenerator<string> {

@@ -30,5 +30,7 @@ export function buildErrorResponse(error: ApiError, language: Language): ErrorRe
 export function sendError(error: HttpError, request: FastifyRequest, reply: FastifyReply): void {
   const apiError = toApiError(error);
   if (apiError.status === 500) request.log.error({ err: error }, 'request failed');
+  // A streamed download that fails before its first byte has already set these.
+  reply.removeHeader('content-type').removeHeader('content-disposition');
   reply.status(apiError.status).send(buildErrorResponse(apiError, getRequestLanguage(request)));
 }

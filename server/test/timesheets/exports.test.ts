@@ -7,14 +7,17 @@ import { createRecordWriter, OCTOBER } from './records';
 import { createSampleMonth } from './sample-month';
 
 const server = await startTestServer();
-const { company, manager, employee, colleague, nightWorker, otherTeam } = await createSampleMonth(server);
+const { company, manager, employee, colleague, nightWorker, otherTeam } =
+  await createSampleMonth(server);
 const { insertPayment } = createRecordWriter(server, employee);
 await insertPayment('42.50');
 await insertPayment('9.99', { type: 'allowance', currency: 'CHF' });
 
 describe.each(['csv', 'xlsx'])('the payroll %s', (format) => {
   test('gives each timestamp its own offset', async () => {
-    expect(await readPayrollRows(nightWorker.api, format, 'from=2026-10-24&to=2026-10-24')).toMatchObject([
+    expect(
+      await readPayrollRows(nightWorker.api, format, 'from=2026-10-24&to=2026-10-24'),
+    ).toMatchObject([
       { 'First in': '2026-10-24T22:00:00+01:00', 'Last out': '2026-10-25T08:00:00+00:00' },
     ]);
   });
@@ -41,7 +44,9 @@ describe.each(['csv', 'xlsx'])('the payroll %s', (format) => {
 
 test("payroll headings are in the reader's language", async () => {
   const api = createApiClient(server.url, manager.token, 'pt');
-  expect(String((await api.get(`/exports/payroll?${OCTOBER}`)).body)).toContain(';Horas trabalhadas;');
+  expect(String((await api.get(`/exports/payroll?${OCTOBER}`)).body)).toContain(
+    ';Horas trabalhadas;',
+  );
 });
 
 describe('the working-time PDF', async () => {
@@ -52,11 +57,15 @@ describe('the working-time PDF', async () => {
   });
 
   test('says who added a manual clock, when and why', () => {
-    expect(ownPage).toContain('Out · 8 Oct 2026, 17:30 Added Marta Lopes 9 Oct 2026, 10:05 Saída confirmada na receção');
+    expect(ownPage).toContain(
+      'Out · 8 Oct 2026, 17:30 Added Marta Lopes 9 Oct 2026, 10:05 Saída confirmada na receção',
+    );
   });
 
   test('says who voided a clock, when and why', () => {
-    expect(ownPage).toContain('Out · 8 Oct 2026, 11:00 Voided Marta Lopes 9 Oct 2026, 10:00 =Tapped by mistake');
+    expect(ownPage).toContain(
+      'Out · 8 Oct 2026, 11:00 Voided Marta Lopes 9 Oct 2026, 10:00 =Tapped by mistake',
+    );
   });
 
   test('notes an unpaired clock', () => {
@@ -78,12 +87,17 @@ describe('the working-time PDF', async () => {
   });
 
   test("is in the reader's language", async () => {
-    const [page] = await readRecordPages(createApiClient(server.url, employee.token, 'es'), OCTOBER);
+    const [page] = await readRecordPages(
+      createApiClient(server.url, employee.token, 'es'),
+      OCTOBER,
+    );
     expect(page).toContain('Registro de jornada');
   });
 
   test('is refused when nobody matches', async () => {
-    const { body } = await manager.api.get(`/exports/working-time?${OCTOBER}&teamId=${otherTeam.id}`);
+    const { body } = await manager.api.get(
+      `/exports/working-time?${OCTOBER}&teamId=${otherTeam.id}`,
+    );
     expect(body.code).toBe('export_empty');
   });
 });

@@ -12,7 +12,14 @@ const company = await createCompany(server);
 const admin = await createSignedInMember(server, company, { role: 'admin', displayName: 'Ada' });
 const employees = Array.from({ length: 200 }, (_, index) => {
   const name = `member ${1000 + index}`;
-  return { id: randomUUID(), companyId: company.id, email: `${index}@example.test`, displayName: name, searchName: name, role: 'employee' };
+  return {
+    id: randomUUID(),
+    companyId: company.id,
+    email: `${index}@example.test`,
+    displayName: name,
+    searchName: name,
+    role: 'employee',
+  };
 });
 await insertInBulk(server.context.db, members, employees);
 
@@ -31,7 +38,9 @@ function failClockQuery(member) {
 
 test('an export of several chunks has each member once, in order', async () => {
   const rows = await readPayrollRows(admin.api, 'csv', `${OCTOBER}&by=person`);
-  expect(rows.map(({ Name }) => Name)).toEqual([admin, ...employees].map(({ displayName }) => displayName));
+  expect(rows.map(({ Name }) => Name)).toEqual(
+    [admin, ...employees].map(({ displayName }) => displayName),
+  );
 });
 
 test.each([
@@ -49,7 +58,10 @@ test.each(['payroll', 'working-time'])('%s answers 500 if its first chunk fails'
   expect(response).toMatchObject({ status: 500, body: { code: 'internal_error' } });
 });
 
-test.each(['payroll', 'working-time'])('%s aborts the download if a later chunk fails', async (path) => {
-  failClockQuery(employees[60]);
-  await expect(admin.api.get(`/exports/${path}?${OCTOBER}`)).rejects.toThrow(TypeError);
-});
+test.each(['payroll', 'working-time'])(
+  '%s aborts the download if a later chunk fails',
+  async (path) => {
+    failClockQuery(employees[60]);
+    await expect(admin.api.get(`/exports/${path}?${OCTOBER}`)).rejects.toThrow(TypeError);
+  },
+);

@@ -22,7 +22,10 @@ describe('the list', async () => {
   });
 
   test('filters by team', async () => {
-    expect(await listNames(admin, `${OCTOBER}&teamId=${otherTeam.id}`)).toEqual(['Olga Reis', 'Otto Weber']);
+    expect(await listNames(admin, `${OCTOBER}&teamId=${otherTeam.id}`)).toEqual([
+      'Olga Reis',
+      'Otto Weber',
+    ]);
   });
 
   test('is empty for a team outside the scope', async () => {
@@ -82,7 +85,8 @@ describe('a member who was not employed during the period', () => {
 describe('totals', () => {
   async function createEmployee() {
     const { employee } = await createOrganization(server);
-    const getDetail = async () => (await employee.api.get(`/timesheets/${employee.id}?${OCTOBER}`)).body;
+    const getDetail = async () =>
+      (await employee.api.get(`/timesheets/${employee.id}?${OCTOBER}`)).body;
     return { getDetail, ...createRecordWriter(server, employee) };
   }
 
@@ -95,7 +99,10 @@ describe('totals', () => {
     await insertPayment('99.00', { status: 'rejected' });
 
     expect((await getDetail()).totals).toMatchObject({
-      expenses: [{ amount: '0.30', currency: 'EUR' }, { amount: '5.00', currency: 'USD' }],
+      expenses: [
+        { amount: '0.30', currency: 'EUR' },
+        { amount: '5.00', currency: 'USD' },
+      ],
       allowances: [{ amount: '7.50', currency: 'EUR' }],
     });
   });
@@ -106,12 +113,19 @@ describe('totals', () => {
     await insertPayment('2.00', { decidedAt: '2026-10-01T00:00:00+01:00' });
     await insertPayment('4.00', { decidedAt: '2026-11-01T00:00:00+00:00' });
 
-    expect((await getDetail()).days).toMatchObject([{ date: '2026-10-01', payments: [{ amount: '2.00' }] }]);
+    expect((await getDetail()).days).toMatchObject([
+      { date: '2026-10-01', payments: [{ amount: '2.00' }] },
+    ]);
   });
 
   test('count only the working days of a vacation that fall in the period', async () => {
     const { getDetail, insertRequest } = await createEmployee();
-    await insertRequest({ type: 'vacation', status: 'approved', startDate: '2026-10-29', endDate: '2026-11-03' });
+    await insertRequest({
+      type: 'vacation',
+      status: 'approved',
+      startDate: '2026-10-29',
+      endDate: '2026-11-03',
+    });
 
     expect((await getDetail()).totals).toMatchObject({ vacationDays: 2, absenceDays: 0 });
   });
@@ -122,6 +136,9 @@ describe('totals', () => {
     await insertInconsistency({ date: '2026-10-05', kind: 'no_show', status: 'archived' });
     await insertInconsistency({ date: '2026-09-30', kind: 'late_in' });
 
-    expect((await getDetail()).totals).toMatchObject({ inconsistencyCount: 2, openInconsistencyCount: 1 });
+    expect((await getDetail()).totals).toMatchObject({
+      inconsistencyCount: 2,
+      openInconsistencyCount: 1,
+    });
   });
 });

@@ -8,7 +8,8 @@ const server = await startTestServer();
 
 async function createEmployee() {
   const { manager, employee } = await createOrganization(server);
-  const getSummary = async (query = OCTOBER) => (await manager.api.get(`/timesheets/summary?${query}`)).body;
+  const getSummary = async (query = OCTOBER) =>
+    (await manager.api.get(`/timesheets/summary?${query}`)).body;
   const listWarnings = async () => (await getSummary()).warnings;
   return { employee, getSummary, listWarnings, ...createRecordWriter(server, employee) };
 }
@@ -19,7 +20,14 @@ test('an open missing clock points at its inconsistency', async () => {
   const { id } = await insertInconsistency({ date: '2026-10-02', kind: 'missing_out' });
 
   expect(await listWarnings()).toEqual([
-    { kind: 'missing_out', memberId: employee.id, memberName: 'Eva Pinto', date: '2026-10-02', targetType: 'inconsistency', targetId: id },
+    {
+      kind: 'missing_out',
+      memberId: employee.id,
+      memberName: 'Eva Pinto',
+      date: '2026-10-02',
+      targetType: 'inconsistency',
+      targetId: id,
+    },
   ]);
 });
 
@@ -27,7 +35,9 @@ test('a missing clock that the job has not judged points at the unpaired clock',
   const { listWarnings, insertClock } = await createEmployee();
   const { id } = await insertClock('out', '2026-10-05T17:00:00Z');
 
-  expect(await listWarnings()).toMatchObject([{ kind: 'missing_in', targetType: 'clock', targetId: id }]);
+  expect(await listWarnings()).toMatchObject([
+    { kind: 'missing_in', targetType: 'clock', targetId: id },
+  ]);
 });
 
 test('an archived missing clock is not a warning', async () => {
@@ -56,7 +66,9 @@ test("a marked clock in November warns in its work day's month", async () => {
 
 test('a confirmed clock is not a warning', async () => {
   const { listWarnings, insertPair } = await createEmployee();
-  await insertPair('2026-10-01T22:00:00Z', '2026-10-02T20:00:00Z', { confirmedAt: '2026-10-03T09:00:00Z' });
+  await insertPair('2026-10-01T22:00:00Z', '2026-10-02T20:00:00Z', {
+    confirmedAt: '2026-10-03T09:00:00Z',
+  });
 
   expect(await listWarnings()).toEqual([]);
 });
@@ -73,7 +85,9 @@ test.each([
   const { listWarnings, insertRequest } = await createEmployee();
   const { id } = await insertRequest({ type, startDate: date, endDate: date });
 
-  expect(await listWarnings()).toMatchObject(kinds.map((kind) => ({ kind, targetType: 'request', targetId: id })));
+  expect(await listWarnings()).toMatchObject(
+    kinds.map((kind) => ({ kind, targetType: 'request', targetId: id })),
+  );
 });
 
 test('the summary counts every warning but lists only the oldest 200', async () => {
