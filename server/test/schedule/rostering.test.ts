@@ -6,6 +6,7 @@ import {
   createShift,
   DAY_SHIFT,
   insertLeave,
+  listAuditedChanges,
   listShifts,
   NIGHT_SHIFT,
 } from '../support/schedule';
@@ -39,6 +40,14 @@ describe('a pattern', () => {
     const { body } = await postPattern({ from: '2026-10-15', to: '2026-10-19' });
     expect(body).toMatchObject({ addedCount: 6, memberCount: 2 });
     expect(await listShiftDates(colleague)).toEqual(['2026-10-15', '2026-10-16', '2026-10-19']);
+  });
+
+  test('is audited in one entry for each member', async () => {
+    await postPattern({ to: '2026-10-13' });
+    const shifts = ['2026-10-12 09:00–17:00 (−60 min)', '2026-10-13 09:00–17:00 (−60 min)'];
+    expect(await listAuditedChanges(server, employee.id, 'created')).toEqual([
+      { field: 'shifts', from: null, to: shifts },
+    ]);
   });
 
   test('its preview saves nothing', async () => {

@@ -16,11 +16,14 @@ export async function selectShifts(
   memberIds: readonly string[],
   range: DateRange,
 ): Promise<Shift[]> {
-  return db
-    .select()
-    .from(shifts)
-    .where(buildShiftCondition(memberIds, range))
-    .orderBy(shifts.date, shifts.start);
+  // Bypasses the query builder, whose row mapping costs more than the query for a large roster.
+  const { rows } = await db.execute<Shift>(sql`
+    select id, member_id as "memberId", date, left(start_time::text, 5) as start,
+      left(end_time::text, 5) as "end", break_minutes as "breakMinutes", timezone
+    from ${shifts}
+    where ${buildShiftCondition(memberIds, range)}
+    order by date, start_time`);
+  return rows;
 }
 
 /** The dates within `range` on which each member has a shift. A member with none has no row. */

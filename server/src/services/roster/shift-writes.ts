@@ -1,4 +1,3 @@
-import type { AuditSnapshot } from '@shiftlark/domain/audit';
 import { groupBy, splitIntoChunks } from '@shiftlark/domain/collections';
 import type { Shift } from '@shiftlark/domain/schemas/shift';
 import { getEnclosingRange } from '@shiftlark/domain/time/ranges';
@@ -9,8 +8,9 @@ import { getScopedMembers } from '../../core/scope';
 import { lockCompany, lockMembers } from '../../db/queries/locks';
 import { deleteShifts, upsertShifts } from '../../db/queries/shifts';
 import type { MemberRow } from '../../db/tables/members';
-import { recordAudit, type AuditedWrite } from '../audit/record-audit';
+import { recordAudit } from '../audit/record-audit';
 import { reconcileAttendance } from '../inconsistencies/reconcile';
+import { buildGroupedAudit, buildUpdateAudit } from './shift-audit';
 
 /** Small enough that preparing one chunk does not delay other requests noticeably. */
 const WRITE_CHUNK_SIZE = 2000;
@@ -19,28 +19,27 @@ export type ShiftWrite =
   | { action: 'create' | 'delete'; shift: Shift }
   | { action: 'update'; shift: Shift; previousShift: Shift };
 
-function toSnapshot({ date, start, end, breakMinutes }: Shift): AuditSnapshot {
-  return { date, start, end, breakMinutes };
-}
-
-function toAuditedWrite(write: ShiftWrite): AuditedWrite {
-  const { id, memberId, date } = write.shift;
-  const entity = { entityType: 'shift', entityId: id, entityLabel: date, memberId } as const;
-  const snapshot = toSnapshot(write.shift);
-  switch (write.action) {
-    case 'create':
-      return { ...entity, after: snapshot };
-    case 'update':
-      return { ...entity, before: toSnapshot(write.previousShift), after: snapshot };
-    case 'delete':
-      return { ...entity, before: snapshot };
-  }
-}
-
 function listAffectedDates(write: ShiftWrite): LocalDate[] {
   return write.action === 'update'
     ? [write.previousShift.date, write.shift.date]
     : [write.shift.date];
+}
+
+async function storeWrites(context: Context, actor: Actor, writes: ShiftWrite[]): Promise<void> {
+  const listShifts = (action: ShiftWrite['action']): Shift[] =>
+    writes.filter((write) => write.action === action).map(({ shift }) => shift);
+  const updates = writes.filter((write) => write.action === 'update');
+
+  await deleteShifts(
+    context.db,
+    listShifts('delete').map(({ id }) => id),
+  );
+  await upsertShifts(context.db, [...listShifts('create'), ...listShifts('update')]);
+  await recordAudit(context, actor, [
+    ...buildGroupedAudit(listShifts('delete'), 'before'),
+    ...buildGroupedAudit(listShifts('create'), 'after'),
+    ...updates.map(({ previousShift, shift }) => buildUpdateAudit(previousShift, shift)),
+  ]);
 }
 
 /**
@@ -65,21 +64,11 @@ export async function applyShiftWrites(
 ): Promise<void> {
   if (writes.length === 0) return;
 
-  for (const chunk of splitIntoChunks(writes, WRITE_CHUNK_SIZE)) {
-    const deletions = chunk.filter(({ action }) => action === 'delete');
-    const upserts = chunk.filter(({ action }) => action !== 'delete');
-    await deleteShifts(
-      context.db,
-      deletions.map(({ shift }) => shift.id),
-    );
-    await upsertShifts(
-      context.db,
-      upserts.map(({ shift }) => shift),
-    );
-    await recordAudit(context, actor, chunk.map(toAuditedWrite));
+  const writesByMemberId = groupBy(writes, ({ shift }) => shift.memberId);
+  for (const chunk of splitIntoChunks([...writesByMemberId.values()].flat(), WRITE_CHUNK_SIZE)) {
+    await storeWrites(context, actor, chunk);
   }
 
-  const writesByMemberId = groupBy(writes, ({ shift }) => shift.memberId);
   const changedMembers = members.filter(({ id }) => writesByMemberId.has(id));
   const changes = changedMembers.map((member) => {
     const memberWrites = writesByMemberId.get(member.id) ?? [];
