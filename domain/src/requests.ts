@@ -3,7 +3,7 @@ import type { RequestRecord } from './schemas/requests';
 import type { DateRange } from './time/units';
 
 export const MAX_LEAVE_DAY_COUNT = 731;
-export const MAX_BULK_APPROVAL_COUNT = 200;
+export const MAX_BULK_APPROVAL_COUNT = 100;
 
 type RequestState = Pick<RequestRecord, 'type' | 'status' | 'cancelledAt'>;
 

@@ -59,9 +59,9 @@ const correctionSchema = baseSchema
   .extend({
     type: z.literal('correction'),
     reason: reasonSchema,
-    clockType: z.enum(CLOCK_TYPES).nullish(),
-    clockAt: instantInputSchema.nullish(),
-    wrongClockId: idSchema.nullish(),
+    clockType: z.enum(CLOCK_TYPES).nullable().default(null),
+    clockAt: instantInputSchema.nullable().default(null),
+    wrongClockId: idSchema.nullable().default(null),
   })
   .superRefine((correction, context) => {
     const isRemovalOnly = correction.wrongClockId && !correction.clockType && !correction.clockAt;

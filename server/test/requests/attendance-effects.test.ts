@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createOrganization } from '@shiftlark/dev/factories';
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { judgeDueDays } from '../../src/services/inconsistencies/judging';
 import {
   ABSENCE,
@@ -20,6 +20,8 @@ beforeEach(async () => {
   const shift = { memberId: employee.id, date: ABSENCE.startDate, start: '09:00', end: '17:00' };
   await manager.api.post('/shifts', shift);
 });
+
+const getShiftDayInstant = (time) => `${ABSENCE.startDate}T${time}:00+01:00`;
 
 async function runNightlyJobTwoDaysLater() {
   server.setTime('2026-10-08T09:00:00+01:00');
@@ -58,17 +60,39 @@ test('cancelled leave no longer excuses a day that was already judged', async ()
   expect(await listInconsistencies()).toMatchObject([{ kind: 'no_show', status: 'open' }]);
 });
 
-test('a missing_out is archived by an approved correction', async () => {
-  const clock = { id: randomUUID(), memberId: employee.id, source: 'self', lat: 38.7, lng: -9.1 };
-  await employee.api.post('/clock-events', { ...clock, type: 'in', at: '2026-10-06T08:00:00Z' });
-  await runNightlyJobTwoDaysLater();
-  await createApprovedRequest(employee, manager, {
-    type: 'correction',
-    clockType: 'out',
-    clockAt: '2026-10-06T17:00:00+01:00',
-    reason: 'Forgot to clock out',
+describe('an approved correction', () => {
+  async function createClock(type, time) {
+    const clock = { id: randomUUID(), memberId: employee.id, type, at: getShiftDayInstant(time) };
+    await employee.api.post('/clock-events', { ...clock, source: 'self', lat: 38.7, lng: -9.1 });
+    return clock.id;
+  }
+
+  function approveCorrection(clockType, time, wrongClockId) {
+    const clocks = { clockType, clockAt: getShiftDayInstant(time), wrongClockId };
+    return createApprovedRequest(employee, manager, {
+      type: 'correction',
+      reason: 'No signal',
+      ...clocks,
+    });
+  }
+
+  test('archives the missing_out that it fixes', async () => {
+    await createClock('in', '09:00');
+    await runNightlyJobTwoDaysLater();
+    await approveCorrection('out', '17:00');
+    expect(await listInconsistencies()).toMatchObject([
+      { kind: 'missing_out', archiveNote: 'resolved by manual clock' },
+    ]);
   });
-  expect(await listInconsistencies()).toMatchObject([
-    { kind: 'missing_out', archiveNote: 'resolved by manual clock' },
-  ]);
+
+  test.each([
+    ['09:00', { status: 'archived', archiveNote: 'resolved by manual clock' }],
+    ['09:30', { status: 'open' }],
+  ])('that moves a 10:00 arrival to %s leaves the late_in %o', async (time, expected) => {
+    const wrongClockId = await createClock('in', '10:00');
+    await createClock('out', '17:00');
+    await runNightlyJobTwoDaysLater();
+    await approveCorrection('in', time, wrongClockId);
+    expect(await listInconsistencies()).toMatchObject([{ kind: 'late_in', ...expected }]);
+  });
 });

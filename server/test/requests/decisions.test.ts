@@ -8,6 +8,7 @@ import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { auditEntries } from '../../src/db/tables/audit-entries';
 import { listAlerts } from '../support/alerts';
+import { overwriteMember } from '../support/overwrite-member';
 import {
   ABSENCE,
   approveRequest,
@@ -62,6 +63,13 @@ describe('a decision', () => {
     await approveRequest(admin, request);
     const unreadAlerts = (await listAlerts(manager)).filter(({ read }) => !read);
     expect(unreadAlerts).toMatchObject([{ targetId: otherRequest.id }]);
+  });
+
+  test('does not alert an owner who has left', async () => {
+    await overwriteMember(server, employee, { active: false });
+    expect((await approveRequest(manager, request)).status).toBe(200);
+    await overwriteMember(server, employee, { active: true });
+    expect(await listAlerts(employee)).toEqual([]);
   });
 
   test('is audited', async () => {

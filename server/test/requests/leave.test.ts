@@ -1,4 +1,8 @@
-import { createOrganization, createSignedInMember } from '@shiftlark/dev/factories';
+import {
+  createOrganization,
+  createSignedInMember,
+  overwriteCompany,
+} from '@shiftlark/dev/factories';
 import { beforeEach, describe, expect, test } from 'vitest';
 import {
   ABSENCE,
@@ -61,6 +65,12 @@ describe('vacation overlap', () => {
     await createApprovedRequest(employee, manager, VACATION);
     expect((await rejectRequest(manager, overlapping)).status).toBe(200);
   });
+});
+
+test('approving a vacation fixes its cost', async () => {
+  const { id } = await createApprovedRequest(employee, manager, VACATION);
+  await overwriteCompany(server, company, { workingWeekdays: [1] });
+  expect((await employee.api.get(`/requests/${id}/vacation-cost`)).body.costDays).toBe(5);
 });
 
 describe('a justification', () => {

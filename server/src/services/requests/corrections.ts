@@ -10,7 +10,8 @@ import { selectPayrollClocks } from '../../db/queries/clock-windows';
 import { hasPendingCorrection } from '../../db/queries/requests';
 import type { RequestRow } from '../../db/tables/requests';
 import { addManualClock } from '../clocks/manual-clocks';
-import { voidClock } from '../clocks/review';
+import { markClockVoided } from '../clocks/review';
+import { reconcileAttendance } from '../inconsistencies/reconcile';
 
 async function getCorrectableClock(
   context: Context,
@@ -32,7 +33,7 @@ async function assertClockAddable(
   context: Context,
   actor: Actor,
   clock: Pick<ClockEvent, 'type' | 'at'>,
-  wrongClockId: NewCorrection['wrongClockId'],
+  wrongClockId: string | null,
 ): Promise<void> {
   const time = Date.parse(clock.at);
   if (time > context.clock.getTime()) throw createFieldError('clockAt', 'clock_in_future');
@@ -68,9 +69,13 @@ export async function applyCorrection(
   { memberId, reason, clockType, clockAt, wrongClockId }: RequestRow,
 ): Promise<void> {
   // The void comes first, so that the new clock is not a duplicate of the one that it replaces.
-  if (wrongClockId) await voidClock(context, actor, wrongClockId, reason);
+  const voidedRanges = wrongClockId
+    ? [await markClockVoided(context, actor, wrongClockId, reason)]
+    : [];
   if (clockType && clockAt) {
     const clock = { id: randomUUID(), memberId, type: clockType, at: clockAt, reason };
     await addManualClock(context, actor, clock);
   }
+  // Only now, since the void alone may disprove an inconsistency that the new clock still shows.
+  await reconcileAttendance(context, actor.company, voidedRanges, 'void');
 }
