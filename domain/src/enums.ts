@@ -1,6 +1,9 @@
 export const LANGUAGES = ['en', 'pt', 'es'] as const;
 export type Language = (typeof LANGUAGES)[number];
 
+/** Plain `pt` has Brazil's number formats and plural rules, in which zero is singular. */
+export const LOCALE_BY_LANGUAGE: Record<Language, string> = { en: 'en', pt: 'pt-PT', es: 'es' };
+
 /** Ordered from the least privileged to the most. */
 export const ROLES = ['employee', 'manager', 'admin'] as const;
 export type Role = (typeof ROLES)[number];

@@ -3,13 +3,12 @@ import { enGB } from 'date-fns/locale/en-GB';
 import { es } from 'date-fns/locale/es';
 import { pt } from 'date-fns/locale/pt';
 import { parseISO } from 'date-fns/parseISO';
-import type { Language } from './enums';
+import { LOCALE_BY_LANGUAGE, type Language } from './enums';
 import { getYear } from './time/dates';
 import type { DateRange, Instant, LocalDate, LocalTime } from './time/units';
 import { toLocalDate, toLocalTime } from './time/zones';
 
 const DATE_LOCALES = { en: enGB, pt, es };
-export const INTL_LOCALES: Record<Language, string> = { en: 'en', pt: 'pt-PT', es: 'es' };
 
 const DATE_PATTERNS = {
   /** 6 Oct 2026 */
@@ -72,12 +71,14 @@ export function formatDifference(seconds: number): string {
 }
 
 export function formatNumber(value: number, language: Language): string {
-  return new Intl.NumberFormat(INTL_LOCALES[language], { maximumFractionDigits: 2 }).format(value);
+  return new Intl.NumberFormat(LOCALE_BY_LANGUAGE[language], { maximumFractionDigits: 2 }).format(
+    value,
+  );
 }
 
 /** Always shows two decimals, the precision of `amount`, so that no currency rounds it. */
 export function formatMoney(amount: string, currency: string, language: Language): string {
-  return new Intl.NumberFormat(INTL_LOCALES[language], {
+  return new Intl.NumberFormat(LOCALE_BY_LANGUAGE[language], {
     style: 'currency',
     currency,
     minimumFractionDigits: 2,

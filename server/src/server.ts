@@ -1,5 +1,6 @@
 import type { Context } from './core/context';
 import { createApp } from './http/app';
+import { registerWebApp } from './http/web-app';
 import { startWorker } from './jobs/worker';
 import { ALL_ROUTES } from './routes';
 import { openRuntime, type Dependencies } from './runtime';
@@ -13,10 +14,15 @@ export interface RunningServer {
   stop(): Promise<void>;
 }
 
-export async function startServer(dependencies: Dependencies): Promise<RunningServer> {
+/** Without a `webAppDirectory`, the server offers the API alone. */
+export async function startServer(
+  dependencies: Dependencies,
+  webAppDirectory?: string,
+): Promise<RunningServer> {
   const runtime = await openRuntime(dependencies);
   const { context, realtime } = runtime;
   const app = await createApp(context, ALL_ROUTES);
+  if (webAppDirectory) await registerWebApp(app, webAppDirectory);
   realtime.acceptConnections(app.server);
   app.addHook('preClose', async () => realtime.closeConnections());
   const url = await app.listen({ host: context.settings.HOST, port: context.settings.PORT });

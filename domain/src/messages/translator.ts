@@ -1,5 +1,5 @@
 import { createInstance } from 'i18next';
-import { LANGUAGES, type Language } from '../enums';
+import { LANGUAGES, LOCALE_BY_LANGUAGE, type Language } from '../enums';
 
 export type MessageParams = Record<string, string | number>;
 
@@ -36,5 +36,5 @@ export function createTranslator<Catalog extends object>(
   // The app declares i18next's global key type for its own catalog, which `Catalog` need not be.
   const translate = instance.t as (key: string, options: object) => string;
   return (language, key, params) =>
-    translate(key, { lng: language, count: params?.count, replace: params });
+    translate(key, { lng: LOCALE_BY_LANGUAGE[language], count: params?.count, replace: params });
 }

@@ -13,6 +13,7 @@ import { registerRoutes } from './register-routes';
 import type { Route } from './route';
 
 const MAX_JSON_BYTES = 1024 * 1024;
+const LOCAL_SOURCES = ["'self'", 'blob:', 'data:'];
 
 export async function createApp(context: Context, routes: Route[]): Promise<FastifyInstance> {
   const app = fastify({
@@ -46,7 +47,12 @@ export async function createApp(context: Context, routes: Route[]): Promise<Fast
   app.setErrorHandler(sendError);
   app.setNotFoundHandler((request, reply) => sendError(createNotFoundError(), request, reply));
 
-  await app.register(helmet);
+  await app.register(helmet, {
+    contentSecurityPolicy: {
+      // The browser app holds photos and picked files as blob and data URLs.
+      directives: { imgSrc: LOCAL_SOURCES, connectSrc: LOCAL_SOURCES },
+    },
+  });
   await app.register(cors, {
     origin: context.settings.CORS_ORIGINS,
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],

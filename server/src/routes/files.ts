@@ -21,11 +21,14 @@ export const fileRoutes: Route[] = [
     summary: 'Upload a JPEG, PNG or PDF in the multipart field `file`',
     access: 'employee',
     module: 'none',
+    query: z.object({ name: z.string().optional().describe("Replaces the part's file name") }),
     isMultipart: true,
     response: storedFileSchema,
     status: 201,
-    handler: async ({ context, actor, request }) =>
-      storeUpload(context, actor, await readUpload(request, MAX_FILE_BYTES)),
+    async handler({ context, actor, query, request }) {
+      const { name, content } = await readUpload(request, MAX_FILE_BYTES);
+      return storeUpload(context, actor, { name: query.name ?? name, content });
+    },
   }),
   defineRoute({
     method: 'GET',
