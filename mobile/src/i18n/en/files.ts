@@ -1,1 +1,16 @@
-export const files = {};
+export const files = {
+  camera: 'Camera',
+  gallery: 'Gallery',
+  pdf: 'PDF',
+  photoName: 'Photo',
+  limits_one: 'One JPEG, PNG or PDF, up to 10 MB.',
+  limits_other: 'Up to {{count}} files: JPEG, PNG or PDF, 10 MB each.',
+  cameraDenied: 'Shiftlark is not allowed to use the camera.',
+  uploading: 'Uploading {{name}}',
+  remove: 'Remove {{name}}',
+  retry: 'Retry {{name}}',
+  open: 'Open {{name}}',
+  uploadFailed: 'A file was not uploaded. Retry it or remove it.',
+  imageUnavailable: 'The picture could not be loaded.',
+  openFullSize: 'Open at full size',
+};

@@ -1,1 +1,28 @@
-export const navigation = {};
+export const navigation = {
+  menu: 'Main menu',
+  badgeLabel: '{{label}}, {{count}} waiting',
+  sections: {
+    personal: 'My work',
+    management: 'Manage',
+  },
+  destinations: {
+    Home: 'Home',
+    MyClocks: 'Clocks',
+    MyRequests: 'Requests',
+    Schedule: 'Schedule',
+    Documents: 'Documents',
+    Insurance: 'Insurance',
+    Projects: 'Projects',
+    TeamDashboard: 'Team',
+    Approvals: 'Approvals',
+    Inconsistencies: 'Inconsistencies',
+    AddClock: 'Add Clock',
+    Roster: 'Roster',
+    LeaveCalendar: 'Leave Calendar',
+    Timesheets: 'Timesheets',
+    EmployeeDocuments: 'Employee Documents',
+    CompanySettings: 'Company Settings',
+    Alerts: 'Alerts',
+    Profile: 'Profile',
+  },
+};

@@ -1,1 +1,22 @@
-export const profile = {};
+export const profile = {
+  title: 'Profile',
+  email: 'E-mail address',
+  manager: 'Manager',
+  employeeNumber: 'Employee number',
+  preferences: 'Preferences',
+  appearance: 'Appearance',
+  appearances: {
+    system: 'System',
+    light: 'Light',
+    dark: 'Dark',
+  },
+  language: 'Language',
+  systemLanguage: 'Same as this device',
+  signOut: 'Sign out',
+  signOutTitle: 'Sign out?',
+  signOutMessage: 'You will need a new code from your e-mail to sign in again.',
+  notifications: 'Notifications',
+  notificationsHint: 'What reaches you, and how',
+  privacy: 'Privacy and account',
+  privacyHint: 'Your data and who sees it',
+};

@@ -1,4 +1,30 @@
 import type { Translation } from '@shiftlark/domain/messages/translation';
 import type { auth as source } from '../en/auth';
 
-export const auth: Translation<typeof source> = {};
+export const auth: Translation<typeof source> = {
+  tagline: 'Ficha. Pide. Aprobado.',
+  signIn: 'Iniciar sesión',
+  signInHint: 'Te enviaremos un código por correo.',
+  email: 'Correo electrónico',
+  sendCode: 'Enviar código',
+  codeTitle: 'Revisa tu correo',
+  codeHint: 'Escribe el código de 6 dígitos enviado a {{email}}.',
+  code: 'Código de acceso',
+  resend: 'Reenviar código',
+  resendIn: 'Reenviar en {{seconds}} s',
+  codeResent: 'Te hemos enviado un código nuevo.',
+  changeEmail: 'Cambiar correo',
+  joinTab: 'Unirme',
+  createTab: 'Crear',
+  joinTitle: 'Únete a tu empresa',
+  joinHint: 'Escribe el código de invitación enviado a {{email}}.',
+  inviteCode: 'Código de invitación',
+  join: 'Unirme a la empresa',
+  createTitle: 'Crea una empresa',
+  createHint: 'Serás su administrador y podrás invitar a tu equipo.',
+  companyName: 'Nombre de la empresa',
+  yourName: 'Tu nombre',
+  timezone: 'Zona horaria',
+  create: 'Crear empresa',
+  useAnotherEmail: 'Usar otro correo',
+};

@@ -1,4 +1,45 @@
 import type { Translation } from '@shiftlark/domain/messages/translation';
 import type { common as source } from '../en/common';
 
-export const common: Translation<typeof source> = {};
+export const common: Translation<typeof source> = {
+  appName: 'Shiftlark',
+  back: 'Atrás',
+  cancel: 'Cancelar',
+  close: 'Cerrar',
+  done: 'Listo',
+  save: 'Guardar',
+  delete: 'Eliminar',
+  retry: 'Reintentar',
+  search: 'Buscar',
+  choose: 'Elegir',
+  clearField: 'Borrar {{label}}',
+  optionalLabel: '{{label}} (opcional)',
+  loading: 'Cargando',
+  all: 'Todos',
+  seeAll: 'Ver todo',
+  today: 'Hoy',
+  previous: 'Anterior',
+  next: 'Siguiente',
+  noMatches: 'Sin resultados',
+  noMatchesHint: 'Prueba con otra búsqueda u otro filtro.',
+  offline: 'No tienes conexión. Conéctate a internet y vuelve a intentarlo.',
+  unreachable: 'Shiftlark no puede conectar con el servidor.',
+  unexpected: 'No ha funcionado. Vuelve a intentarlo.',
+  timezoneNote: 'Las horas están en la zona {{timezone}}.',
+  openSettings: 'Abrir Ajustes',
+  browserPermissionHint:
+    'Permítelo en los ajustes del sitio, junto a la dirección en el navegador.',
+  chooseDays: 'Toca el primer día y luego el último.',
+  dayCount_one: '{{count}} día',
+  dayCount_other: '{{count}} días',
+  person: 'Persona',
+  everyone: 'Todas las personas',
+  team: 'Equipo',
+  allTeams: 'Todos los equipos',
+  discard: {
+    title: '¿Descartar los cambios?',
+    message: 'Lo que has escrito aquí no se ha guardado.',
+    confirm: 'Descartar',
+    cancel: 'Seguir editando',
+  },
+};

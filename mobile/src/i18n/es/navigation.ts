@@ -1,4 +1,31 @@
 import type { Translation } from '@shiftlark/domain/messages/translation';
 import type { navigation as source } from '../en/navigation';
 
-export const navigation: Translation<typeof source> = {};
+export const navigation: Translation<typeof source> = {
+  menu: 'Menú principal',
+  badgeLabel: '{{label}}, {{count}} en espera',
+  sections: {
+    personal: 'Mi trabajo',
+    management: 'Gestionar',
+  },
+  destinations: {
+    Home: 'Inicio',
+    MyClocks: 'Fichajes',
+    MyRequests: 'Solicitudes',
+    Schedule: 'Horario',
+    Documents: 'Documentos',
+    Insurance: 'Seguros',
+    Projects: 'Proyectos',
+    TeamDashboard: 'Equipo',
+    Approvals: 'Aprobaciones',
+    Inconsistencies: 'Incidencias',
+    AddClock: 'Añadir fichaje',
+    Roster: 'Turnos',
+    LeaveCalendar: 'Calendario de ausencias',
+    Timesheets: 'Partes de horas',
+    EmployeeDocuments: 'Documentos del equipo',
+    CompanySettings: 'Ajustes de empresa',
+    Alerts: 'Avisos',
+    Profile: 'Perfil',
+  },
+};

@@ -1,4 +1,30 @@
 import type { Translation } from '@shiftlark/domain/messages/translation';
 import type { auth as source } from '../en/auth';
 
-export const auth: Translation<typeof source> = {};
+export const auth: Translation<typeof source> = {
+  tagline: 'Pique o ponto. Peça. Fica aprovado.',
+  signIn: 'Iniciar sessão',
+  signInHint: 'Vamos enviar-lhe um código por e-mail.',
+  email: 'Endereço de e-mail',
+  sendCode: 'Enviar código',
+  codeTitle: 'Veja o seu e-mail',
+  codeHint: 'Introduza o código de 6 dígitos enviado para {{email}}.',
+  code: 'Código de acesso',
+  resend: 'Reenviar código',
+  resendIn: 'Reenviar em {{seconds}} s',
+  codeResent: 'Enviámos um novo código.',
+  changeEmail: 'Mudar e-mail',
+  joinTab: 'Aderir',
+  createTab: 'Criar',
+  joinTitle: 'Junte-se à sua empresa',
+  joinHint: 'Introduza o código do convite enviado para {{email}}.',
+  inviteCode: 'Código do convite',
+  join: 'Aderir à empresa',
+  createTitle: 'Crie uma empresa',
+  createHint: 'Ficará como administrador e poderá convidar a sua equipa.',
+  companyName: 'Nome da empresa',
+  yourName: 'O seu nome',
+  timezone: 'Fuso horário',
+  create: 'Criar empresa',
+  useAnotherEmail: 'Usar outro endereço de e-mail',
+};

@@ -1,4 +1,6 @@
 import type { Translation } from '@shiftlark/domain/messages/translation';
 import type { home as source } from '../en/home';
 
-export const home: Translation<typeof source> = {};
+export const home: Translation<typeof source> = {
+  greeting: 'Olá, {{name}}',
+};

@@ -1,4 +1,31 @@
 import type { Translation } from '@shiftlark/domain/messages/translation';
 import type { navigation as source } from '../en/navigation';
 
-export const navigation: Translation<typeof source> = {};
+export const navigation: Translation<typeof source> = {
+  menu: 'Menu principal',
+  badgeLabel: '{{label}}, {{count}} em espera',
+  sections: {
+    personal: 'O meu trabalho',
+    management: 'Gerir',
+  },
+  destinations: {
+    Home: 'Início',
+    MyClocks: 'Ponto',
+    MyRequests: 'Pedidos',
+    Schedule: 'Horário',
+    Documents: 'Documentos',
+    Insurance: 'Seguros',
+    Projects: 'Projetos',
+    TeamDashboard: 'Equipa',
+    Approvals: 'Aprovações',
+    Inconsistencies: 'Anomalias',
+    AddClock: 'Novo registo',
+    Roster: 'Escala',
+    LeaveCalendar: 'Mapa de ausências',
+    Timesheets: 'Folhas de horas',
+    EmployeeDocuments: 'Documentos da equipa',
+    CompanySettings: 'Definições da empresa',
+    Alerts: 'Alertas',
+    Profile: 'Perfil',
+  },
+};

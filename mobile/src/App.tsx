@@ -1,0 +1,53 @@
+import './i18n/i18n';
+import { useFonts } from 'expo-font';
+import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState, type ReactNode } from 'react';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider as StoreProvider } from 'react-redux';
+import { ICON_FONT_ASSETS } from './components/Icon';
+import { RootView } from './components/layout/RootView';
+import { ToastHost } from './components/ToastHost';
+import { useAppLifecycle } from './hooks/useAppLifecycle';
+import { useLanguagePreference } from './hooks/useLanguage';
+import { SessionGate } from './navigation/SessionGate';
+import { useAppSelector } from './store/hooks';
+import { loadStore, type AppStore } from './store/store';
+import { ThemeProvider } from './theme/ThemeProvider';
+import { FONT_ASSETS } from './theme/typography';
+
+void preventAutoHideAsync();
+
+function AppContent(): ReactNode {
+  const appearance = useAppSelector((state) => state.preferences.appearance);
+  useLanguagePreference();
+  useAppLifecycle();
+  useEffect(() => hideSplashScreen(), []);
+
+  return (
+    <ThemeProvider appearance={appearance}>
+      <StatusBar style="light" />
+      <SessionGate />
+      <ToastHost />
+    </ThemeProvider>
+  );
+}
+
+export function App(): ReactNode {
+  const [areFontsLoaded, fontError] = useFonts({ ...FONT_ASSETS, ...ICON_FONT_ASSETS });
+  const [store, setStore] = useState<AppStore>();
+  useEffect(() => {
+    void loadStore().then(setStore);
+  }, []);
+
+  if (!store || !(areFontsLoaded || fontError)) return null;
+  return (
+    <RootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <StoreProvider store={store}>
+          <AppContent />
+        </StoreProvider>
+      </SafeAreaProvider>
+    </RootView>
+  );
+}

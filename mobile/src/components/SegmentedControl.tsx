@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { radii, sizes, spacing } from '../theme/metrics';
+import { createThemedStyles, useHue } from '../theme/theme';
+import { AppText } from './AppText';
+import type { Option } from './option';
+import { Touchable } from './Touchable';
+
+interface SegmentedControlProps<Value extends string> {
+  options: Option<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+/** Switches between two to four views of a screen. */
+export function SegmentedControl<Value extends string>({
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>): ReactNode {
+  const styles = useStyles();
+  const [selectedColor] = useHue().gradient;
+  return (
+    <View role="tablist" style={styles.track}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => onChange(option.value)}
+            style={[styles.segment, isSelected && { backgroundColor: selectedColor }]}
+          >
+            <AppText
+              variant={options.length > 3 ? 'caption' : 'row'}
+              color={isSelected ? 'onGradient' : 'muted'}
+              isCentered
+            >
+              {option.label}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    padding: 3,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  segment: {
+    flexGrow: 1,
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.input,
+  },
+}));

@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+
+export interface TouchableProps extends Omit<PressableProps, 'style'> {
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The base of every tappable element: it has a role and shows that it is pressed or disabled. */
+export function Touchable({ style, ...pressableProps }: TouchableProps): ReactNode {
+  return (
+    <Pressable
+      role="button"
+      style={({ pressed }) => [
+        style,
+        pressed && styles.pressed,
+        pressableProps.disabled && styles.disabled,
+      ]}
+      {...pressableProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ pressed: { opacity: 0.7 }, disabled: { opacity: 0.6 } });

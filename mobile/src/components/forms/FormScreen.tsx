@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { useFormState, type FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { radii, spacing } from '../../theme/metrics';
+import { AppText } from '../AppText';
+import { ErrorBanner } from '../Banner';
+import { Button } from '../Button';
+import { Card } from '../Card';
+import type { IconName } from '../Icon';
+import { Screen, type ScreenProps } from '../layout/Screen';
+import { ScrollBody } from '../layout/ScrollBody';
+import { DiscardGuard } from './DiscardGuard';
+import { useFormSubmit, type SubmitProps } from './useFormSubmit';
+
+interface FormScreenProps<Values extends FieldValues, Output>
+  extends Omit<ScreenProps, 'footer'>, SubmitProps<Values, Output> {
+  submitLabel: string;
+  submitIcon?: IconName;
+}
+
+/** A screen of `FormCard`s with a pinned submit button. `onSubmit` may leave the screen once it has saved. */
+export function FormScreen<Values extends FieldValues, Output>({
+  form,
+  onSubmit,
+  submitLabel,
+  submitIcon,
+  children,
+  ...screenProps
+}: FormScreenProps<Values, Output>): ReactNode {
+  const { t } = useTranslation();
+  const { errors, isDirty, isSubmitting } = useFormState({ control: form.control });
+  const { submitForm, failure } = useFormSubmit(form, onSubmit);
+  // The invalid field can be scrolled out of view.
+  const hasFieldErrors = !failure && Object.keys(errors).length > 0;
+
+  return (
+    <Screen
+      {...screenProps}
+      footer={
+        <>
+          <ErrorBanner error={failure} onRetry={submitForm} />
+          {hasFieldErrors && (
+            <AppText variant="caption" color="error" isCentered>
+              {t('errors.validation_failed')}
+            </AppText>
+          )}
+          <Button
+            label={submitLabel}
+            icon={submitIcon}
+            isBusy={isSubmitting}
+            onPress={submitForm}
+          />
+        </>
+      }
+    >
+      <ScrollBody>{children}</ScrollBody>
+      <DiscardGuard hasUnsavedInput={isDirty && !isSubmitting} />
+    </Screen>
+  );
+}
+
+export function FormCard({ children }: { children: ReactNode }): ReactNode {
+  return <Card style={styles.card}>{children}</Card>;
+}
+
+const styles = StyleSheet.create({ card: { borderRadius: radii.tile, gap: spacing.lg } });

@@ -1,0 +1,62 @@
+import { useState, type ReactNode, type Ref } from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { useTheme } from '../../theme/theme';
+import { typography } from '../../theme/typography';
+import { Icon, type IconName } from '../Icon';
+import { useInputStyles } from './input-styles';
+
+export interface TextBoxProps extends TextInputProps {
+  ref?: Ref<TextInput>;
+  icon?: IconName;
+  isInvalid?: boolean;
+  trailing?: ReactNode;
+}
+
+/** A text input that is not bound to a form. Give it an `aria-label`. */
+export function TextBox({
+  icon,
+  isInvalid,
+  trailing,
+  onFocus,
+  onBlur,
+  style,
+  ...inputProps
+}: TextBoxProps): ReactNode {
+  const inputStyles = useInputStyles();
+  const { colors } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+
+  return (
+    <View
+      style={[inputStyles.box, isFocused && inputStyles.focused, isInvalid && inputStyles.invalid]}
+    >
+      {icon && <Icon name={icon} color={colors.muted} />}
+      <TextInput
+        placeholderTextColor={colors.muted}
+        onFocus={(event) => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        style={[typography.input, styles.input, { color: colors.strong }, style]}
+        {...inputProps}
+      />
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The box shows the focus, so the input's own outline is removed.
+  input: {
+    flex: 1,
+    minWidth: 0,
+    alignSelf: 'stretch',
+    paddingVertical: 14,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+});

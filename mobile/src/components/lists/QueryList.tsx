@@ -1,0 +1,77 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, type FlatListProps } from 'react-native';
+import { ErrorBanner } from '../Banner';
+import { EmptyState, type EmptyStateProps } from '../EmptyState';
+import { useScrollContentStyle } from '../layout/content-width';
+import type { QueryState } from '../layout/ScrollBody';
+import { Column } from '../layout/Stack';
+import { useRefreshControl } from '../layout/useRefreshControl';
+import { Skeleton } from '../Skeleton';
+
+export interface ListProps<Item> {
+  renderItem: (item: Item, index: number) => ReactElement;
+  /** Defaults to the item's `id`. */
+  getKey?: (item: Item) => string;
+  empty: EmptyStateProps;
+  /** A search or filter is active, so an empty list says that nothing matches it. */
+  isFiltered?: boolean;
+  /** Scrolls with the list: filters, a search box, a summary. */
+  header?: ReactNode;
+}
+
+interface QueryListProps<Item>
+  extends ListProps<Item>, Pick<FlatListProps<Item>, 'onEndReached' | 'ListFooterComponent'> {
+  query: QueryState<unknown>;
+  /** Undefined until loaded. */
+  items: readonly Item[] | undefined;
+}
+
+/** A virtualized list with its loading, empty and error states and pull to refresh. */
+export function QueryList<Item>({
+  query,
+  items,
+  renderItem,
+  getKey,
+  empty,
+  isFiltered,
+  header,
+  ...listProps
+}: QueryListProps<Item>): ReactNode {
+  const { t } = useTranslation();
+  const contentStyle = useScrollContentStyle();
+  const refreshControl = useRefreshControl(query.refetch);
+
+  function renderPlaceholder(): ReactElement | null {
+    if (query.error) return null;
+    if (!items) return <Skeleton />;
+    if (isFiltered)
+      return (
+        <EmptyState icon="search" title={t('common.noMatches')} hint={t('common.noMatchesHint')} />
+      );
+    return <EmptyState {...empty} />;
+  }
+
+  return (
+    <FlatList
+      data={items}
+      renderItem={({ item, index }) => renderItem(item, index)}
+      keyExtractor={getKey}
+      ListHeaderComponent={
+        header || query.error ? (
+          <Column gap="md">
+            <ErrorBanner error={query.error} onRetry={query.refetch} />
+            {header}
+          </Column>
+        ) : null
+      }
+      ListEmptyComponent={renderPlaceholder()}
+      contentContainerStyle={contentStyle}
+      refreshControl={refreshControl}
+      keyboardShouldPersistTaps="handled"
+      tabIndex={0}
+      windowSize={7}
+      {...listProps}
+    />
+  );
+}

@@ -1,0 +1,6 @@
+import { useWindowDimensions } from 'react-native';
+import { sizes } from '../theme/metrics';
+
+export function useIsWideWindow(): boolean {
+  return useWindowDimensions().width >= sizes.wideBreakpoint;
+}

@@ -1,0 +1,127 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import {
+  DarkTheme,
+  DefaultTheme,
+  getFocusedRouteNameFromRoute,
+  NavigationContainer,
+  type LinkingOptions,
+  type NavigationState,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useContext, useMemo, type ComponentType, type ReactElement, type ReactNode } from 'react';
+import { Column, layoutStyles } from '../components/layout/Stack';
+import { useIsWideWindow } from '../hooks/useIsWideWindow';
+import { useMembership } from '../hooks/useMembership';
+import { HueContext, useTheme } from '../theme/theme';
+import { StyleSheet, View } from 'react-native';
+import {
+  AvailableScreensContext,
+  selectAvailableScreens,
+  type AvailableScreens,
+  type NamedScreen,
+} from './available-screens';
+import { navigationRef, TABS_ROUTE_NAME, type RootParams } from './navigate';
+import { SCREENS } from './screens';
+import { SideRail } from './SideRail';
+import { TabBar } from './TabBar';
+
+const Stack = createNativeStackNavigator();
+const Tabs = createBottomTabNavigator();
+
+interface RouteConfig {
+  name: string;
+  component: ComponentType;
+  layout: (props: { children: ReactElement }) => ReactElement;
+}
+
+function toRouteConfig({ name, component, hue }: NamedScreen): RouteConfig {
+  return {
+    name,
+    // `ScreenDefinitions` has already matched each component's props to its name.
+    component: component as ComponentType,
+    layout: ({ children }) => <HueContext value={hue}>{children}</HueContext>,
+  };
+}
+
+function buildLinkingOptions({ tabs, stack }: AvailableScreens): LinkingOptions<RootParams> {
+  const mapPaths = (screens: NamedScreen[]): Record<string, string> =>
+    Object.fromEntries(screens.map(({ name, path }) => [name, path]));
+  return {
+    prefixes: ['shiftlark://'],
+    config: {
+      path: 'app',
+      // A screen that is opened by its address still has Home behind it.
+      initialRouteName: TABS_ROUTE_NAME,
+      screens: { [TABS_ROUTE_NAME]: { screens: mapPaths(tabs) }, ...mapPaths(stack) },
+    },
+  };
+}
+
+function TabNavigator(): ReactNode {
+  const { tabs } = useContext(AvailableScreensContext);
+  const isWideWindow = useIsWideWindow();
+  return (
+    <Tabs.Navigator
+      backBehavior="history"
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => !isWideWindow && <TabBar {...props} />}
+    >
+      {tabs.map((screen) => (
+        <Tabs.Screen key={screen.name} {...toRouteConfig(screen)} />
+      ))}
+    </Tabs.Navigator>
+  );
+}
+
+function WindowLayout({
+  state,
+  children,
+}: {
+  state: NavigationState;
+  children: ReactNode;
+}): ReactNode {
+  const isWideWindow = useIsWideWindow();
+  const openRouteNames = state.routes.map((route) =>
+    route.name === TABS_ROUTE_NAME ? (getFocusedRouteNameFromRoute(route) ?? 'Home') : route.name,
+  );
+  return (
+    <View style={[layoutStyles.flexible, styles.window]}>
+      {isWideWindow && <SideRail openRouteNames={openRouteNames} />}
+      <Column role="main" isFlexible>
+        {children}
+      </Column>
+    </View>
+  );
+}
+
+/** `children` render above every screen, and can navigate. */
+export function MemberNavigator({ children }: { children?: ReactNode }): ReactNode {
+  const membership = useMembership();
+  const { scheme, colors } = useTheme();
+  const screens = useMemo(() => selectAvailableScreens(SCREENS, membership), [membership]);
+  const linking = useMemo(() => buildLinkingOptions(screens), [screens]);
+
+  return (
+    <AvailableScreensContext value={screens}>
+      <NavigationContainer
+        ref={navigationRef}
+        linking={linking}
+        theme={scheme === 'dark' ? DarkTheme : DefaultTheme}
+        documentTitle={{ enabled: false }}
+      >
+        <Stack.Navigator
+          screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.page } }}
+          layout={(props) => <WindowLayout {...props} />}
+        >
+          <Stack.Screen name={TABS_ROUTE_NAME} component={TabNavigator} />
+          {screens.stack.map((screen) => (
+            <Stack.Screen key={screen.name} {...toRouteConfig(screen)} />
+          ))}
+        </Stack.Navigator>
+        {children}
+      </NavigationContainer>
+    </AvailableScreensContext>
+  );
+}
+
+const styles = StyleSheet.create({ window: { flexDirection: 'row' } });

@@ -1,0 +1,109 @@
+import { groupBy } from '@shiftlark/domain/collections';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppText } from '../components/AppText';
+import { BrandMark } from '../components/BrandMark';
+import { CountBadge } from '../components/CountBadge';
+import { Icon } from '../components/Icon';
+import { layoutStyles, Row } from '../components/layout/Stack';
+import { Touchable } from '../components/Touchable';
+import { radii, sizes, spacing } from '../theme/metrics';
+import { createThemedStyles, useHue } from '../theme/theme';
+import { useDestinations, type Destination } from './destinations';
+import { switchToScreen } from './navigate';
+
+function RailItem({
+  destination,
+  isActive,
+}: {
+  destination: Destination;
+  isActive: boolean;
+}): ReactNode {
+  const styles = useStyles();
+  const hue = useHue(destination.hue);
+  return (
+    <Touchable
+      role="tab"
+      aria-label={destination.accessibleName}
+      aria-selected={isActive}
+      onPress={() => switchToScreen(destination.name)}
+      style={[styles.item, isActive && { backgroundColor: hue.fill }]}
+    >
+      <Icon name={destination.icon} color={hue.text} />
+      <AppText
+        variant="row"
+        color="label"
+        style={[layoutStyles.flexible, isActive && { color: hue.text }]}
+      >
+        {destination.label}
+      </AppText>
+      <CountBadge count={destination.count} />
+    </Touchable>
+  );
+}
+
+/** Replaces the tab bar in a wide window. `openRouteNames` runs from the active tab to the top screen. */
+export function SideRail({ openRouteNames }: { openRouteNames: string[] }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const [brandColor] = useHue('brand').gradient;
+  const destinations = useDestinations();
+  const activeName = openRouteNames
+    .filter((routeName) => destinations.some(({ name }) => name === routeName))
+    .at(-1);
+
+  return (
+    <View
+      role="navigation"
+      aria-label={t('navigation.menu')}
+      style={[styles.rail, { paddingTop: insets.top, paddingLeft: insets.left }]}
+    >
+      <ScrollView contentContainerStyle={styles.content}>
+        <Row style={styles.brand}>
+          <BrandMark size={36} color={brandColor} />
+          <AppText variant="stat">{t('common.appName')}</AppText>
+        </Row>
+        {[...groupBy(destinations, (destination) => destination.section)].map(
+          ([section, items]) => (
+            <View key={section}>
+              <AppText variant="caption" color="muted" style={styles.sectionTitle}>
+                {t(`navigation.sections.${section}`)}
+              </AppText>
+              <View role="tablist">
+                {items.map((destination) => (
+                  <RailItem
+                    key={destination.name}
+                    destination={destination}
+                    isActive={destination.name === activeName}
+                  />
+                ))}
+              </View>
+            </View>
+          ),
+        )}
+      </ScrollView>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  rail: { borderRightWidth: 1, borderRightColor: colors.border, backgroundColor: colors.card },
+  content: { width: sizes.sideRail, padding: spacing.md },
+  brand: { padding: spacing.xs },
+  sectionTitle: {
+    paddingHorizontal: spacing.md,
+    paddingTop: spacing.lg,
+    paddingBottom: spacing.xs,
+  },
+  item: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.input,
+  },
+}));

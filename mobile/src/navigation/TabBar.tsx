@@ -1,0 +1,71 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../components/AppText';
+import { CountBadge } from '../components/CountBadge';
+import { Icon, type IconName } from '../components/Icon';
+import { Touchable } from '../components/Touchable';
+import { radii, sizes } from '../theme/metrics';
+import { createThemedStyles, useTheme } from '../theme/theme';
+import { useDestinations } from './destinations';
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const tabs = useDestinations().filter((destination) => destination.isTab);
+
+  return (
+    <View
+      role="tablist"
+      style={[
+        styles.bar,
+        { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right },
+      ]}
+    >
+      {tabs.map(({ name, icon, label, accessibleName, count }) => {
+        const isActive = state.routes[state.index]?.name === name;
+        const color = isActive ? 'link' : 'muted';
+        return (
+          <Touchable
+            key={name}
+            role="tab"
+            aria-label={accessibleName}
+            aria-selected={isActive}
+            onPress={() => navigation.navigate(name)}
+            style={styles.tab}
+          >
+            <Icon
+              name={isActive ? icon : (`${icon}-outline` as IconName)}
+              size={24}
+              color={colors[color]}
+            />
+            <CountBadge count={count} style={styles.badge} />
+            <AppText variant="tiny" color={color} numberOfLines={1} maxFontSizeMultiplier={1.15}>
+              {label}
+            </AppText>
+            <View style={[styles.underline, isActive && { backgroundColor: colors.link }]} />
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  bar: {
+    flexDirection: 'row',
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  tab: {
+    flex: 1,
+    height: sizes.tabBar,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 3,
+    paddingTop: 4,
+  },
+  badge: { position: 'absolute', top: 6, left: '50%', marginLeft: 4 },
+  underline: { width: 24, height: 3, borderRadius: radii.full },
+}));

@@ -1,0 +1,13 @@
+import { HomeScreen } from '../../screens/home/HomeScreen';
+import { ProfileScreen } from '../../screens/profile/ProfileScreen';
+import type { ScreenDefinitions } from '../screen-definition';
+
+export type AccountScreenParams = {
+  Home: undefined;
+  Profile: undefined;
+};
+
+export const accountScreens: ScreenDefinitions<AccountScreenParams> = {
+  Home: { component: HomeScreen, path: '', hue: 'clocks' },
+  Profile: { component: ProfileScreen, path: 'profile', hue: 'profile' },
+};

@@ -1,0 +1,34 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { useAppDispatch } from '../../store/hooks';
+import { signOut } from '../../store/sign-out';
+import { AuthFrame } from './AuthFrame';
+import { CreateCompanyForm } from './CreateCompanyForm';
+import { InviteCodeForm } from './InviteCodeForm';
+
+export function JoinCompanyScreen({ email }: { email: string }): ReactNode {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const [mode, setMode] = useState<'join' | 'create'>('join');
+  return (
+    <AuthFrame>
+      <SegmentedControl
+        options={[
+          { value: 'join', label: t('auth.joinTab') },
+          { value: 'create', label: t('auth.createTab') },
+        ]}
+        value={mode}
+        onChange={setMode}
+      />
+      {mode === 'join' ? <InviteCodeForm email={email} /> : <CreateCompanyForm />}
+      <Button
+        variant="text"
+        size="small"
+        label={t('auth.useAnotherEmail')}
+        onPress={() => dispatch(signOut)}
+      />
+    </AuthFrame>
+  );
+}
