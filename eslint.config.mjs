@@ -3,7 +3,7 @@ import expoConfig from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
 
-const APP_FILES = ['mobile/**/*.{js,ts,tsx}', 'dev/app/**/*.{ts,tsx}'];
+const APP_FILES = ['mobile/**/*.{js,ts,tsx}', 'dev/app/**/*.{ts,tsx}', 'dev/*.cjs'];
 const TEST_FILES = ['test/**', '*/test/**'];
 
 /** Matches a workspace by its package name or by a relative path into it. */

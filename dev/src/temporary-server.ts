@@ -19,6 +19,7 @@ export type TemporaryServer = RunningServer & TemporaryServices;
 
 export interface TemporaryServerOptions extends Partial<Omit<Dependencies, 'settings'>> {
   environment?: Environment;
+  webAppDirectory?: string;
 }
 
 /** An empty database, an inbox and a files directory, all removed by `stop`. */
@@ -49,14 +50,18 @@ export async function startTemporaryServices(): Promise<TemporaryServices> {
 /** The real server on temporary services, for tests, screenshots and benchmarks. */
 export async function startTemporaryServer({
   environment: overrides,
+  webAppDirectory,
   ...dependencies
 }: TemporaryServerOptions = {}): Promise<TemporaryServer> {
   const services = await startTemporaryServices();
   const environment = { ...services.environment, ...overrides };
-  const server = await startServer({
-    ...createDependencies(parseSettings(environment)),
-    ...dependencies,
-  });
+  const server = await startServer(
+    {
+      ...createDependencies(parseSettings(environment)),
+      ...dependencies,
+    },
+    webAppDirectory,
+  );
   return {
     ...server,
     environment,

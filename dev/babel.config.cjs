@@ -1,0 +1,1 @@
+module.exports = { extends: '../mobile/babel.config.js' };
