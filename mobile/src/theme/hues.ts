@@ -2,6 +2,14 @@ import type { ColorScheme, Tone } from './palettes';
 
 export type Gradient = readonly [string, string, ...string[]];
 
+interface HueDefinition {
+  gradient: Gradient;
+  well: string;
+  /** Defaults to the gradient's first color. */
+  lightIcon?: string;
+  darkIcon: string;
+}
+
 const HUES = {
   brand: { gradient: ['#4f46e5', '#764ba2'], well: '#eef2ff', darkIcon: '#a5b4fc' },
   clocks: { gradient: ['#2563eb', '#1e40af'], well: '#eff6ff', darkIcon: '#93c5fd' },
@@ -15,7 +23,12 @@ const HUES = {
   profile: { gradient: ['#4f46e5', '#4338ca'], well: '#eef2ff', darkIcon: '#a5b4fc' },
   alerts: { gradient: ['#1e3a8a', '#1e3a8a'], well: '#eff6ff', darkIcon: '#93c5fd' },
   positive: { gradient: ['#15803d', '#166534'], well: '#f0fdf4', darkIcon: '#86efac' },
-  negative: { gradient: ['#dc2626', '#b91c1c'], well: '#fff7f7', darkIcon: '#fca5a5' },
+  negative: {
+    gradient: ['#dc2626', '#b91c1c'],
+    well: '#fee2e2',
+    lightIcon: '#b91c1c',
+    darkIcon: '#fca5a5',
+  },
 } as const;
 
 export type HueName = keyof typeof HUES;
@@ -31,8 +44,8 @@ export const SIGN_IN_GRADIENT: Gradient = [...HUES.brand.gradient, '#f093fb'];
 const DARK_WELL_ALPHA = '1f';
 
 export function getHue(name: HueName, scheme: ColorScheme): Hue {
-  const { gradient, well, darkIcon } = HUES[name];
+  const { gradient, well, darkIcon, lightIcon = gradient[0] }: HueDefinition = HUES[name];
   return scheme === 'light'
-    ? { gradient, fill: well, text: gradient[0] }
+    ? { gradient, fill: well, text: lightIcon }
     : { gradient, fill: darkIcon + DARK_WELL_ALPHA, text: darkIcon };
 }

@@ -1,5 +1,4 @@
-import type { Language } from '@shiftlark/domain/enums';
-import { INTL_LOCALES } from '@shiftlark/domain/format';
+import { LOCALE_BY_LANGUAGE, type Language } from '@shiftlark/domain/enums';
 import type { Page } from '@shiftlark/domain/schemas/common';
 import type { HolidayArea, HolidayFill, NewHoliday } from '@shiftlark/domain/schemas/holidays';
 import { listDates } from '@shiftlark/domain/time/dates';
@@ -39,7 +38,7 @@ function listRegions(calendar: Holidays, country: string, language: Language): R
 }
 
 function toSortedPage(areas: HolidayArea[], language: Language): Page<HolidayArea> {
-  const collator = new Intl.Collator(INTL_LOCALES[language]);
+  const collator = new Intl.Collator(LOCALE_BY_LANGUAGE[language]);
   const items = [...areas].sort((first, second) => collator.compare(first.name, second.name));
   return { items, nextCursor: null };
 }
@@ -47,7 +46,7 @@ function toSortedPage(areas: HolidayArea[], language: Language): Page<HolidayAre
 export async function listHolidayCountries(language: Language): Promise<Page<HolidayArea>> {
   const calendar = await createCalendar();
   // The library names most countries only in English and their own language.
-  const countryNames = new Intl.DisplayNames(INTL_LOCALES[language], {
+  const countryNames = new Intl.DisplayNames(LOCALE_BY_LANGUAGE[language], {
     type: 'region',
     fallback: 'none',
   });
