@@ -3,7 +3,7 @@ import type { Inconsistency, InconsistencyQuery } from '@shiftlark/domain/schema
 import type { DateRange, Instant } from '@shiftlark/domain/time/units';
 import { and, between, eq, getTableColumns, gte, lte, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
-import { definePreparedQuery, type Database } from '../connection';
+import type { Database } from '../connection';
 import { definePagination } from '../pagination';
 import { equalsAny } from '../sql';
 import { inconsistencies, type InconsistencyRow } from '../tables/inconsistencies';
@@ -11,7 +11,7 @@ import { members, type MemberRow } from '../tables/members';
 import { buildScopeCondition, buildSupervisedCondition } from './scope';
 
 export type NamedInconsistency = Omit<Inconsistency, 'canArchive'>;
-type InconsistencyKeys = Pick<InconsistencyRow, 'id' | 'memberId' | 'date' | 'kind'>;
+export type InconsistencyKeys = Pick<InconsistencyRow, 'id' | 'memberId' | 'date' | 'kind'>;
 type Archival = Pick<
   InconsistencyRow,
   'archivedBy' | 'archivedAt' | 'archiveNote' | 'archiveCause'
@@ -54,29 +54,6 @@ export async function findInconsistency(
 ): Promise<InconsistencyRow | undefined> {
   const [row] = await db.select().from(inconsistencies).where(eq(inconsistencies.id, id));
   return row;
-}
-
-const prepareOpenSelect = definePreparedQuery((db) => {
-  const { id, memberId, date, kind } = getTableColumns(inconsistencies);
-  return db
-    .select({ id, memberId, date, kind })
-    .from(inconsistencies)
-    .where(
-      and(
-        IS_OPEN,
-        sql`${memberId} = any(${sql.placeholder('memberIds')})`,
-        between(date, sql.placeholder('from'), sql.placeholder('to')),
-      ),
-    )
-    .prepare('select_open_inconsistencies');
-});
-
-export async function selectOpenInconsistencies(
-  db: Database,
-  memberIds: readonly string[],
-  range: DateRange,
-): Promise<InconsistencyKeys[]> {
-  return prepareOpenSelect(db).execute({ memberIds, ...range });
 }
 
 export async function selectMemberInconsistencies(

@@ -1,9 +1,12 @@
+import { getEnclosingRange } from '@shiftlark/domain/time/ranges';
 import type { DateRange, LocalDate } from '@shiftlark/domain/time/units';
 import { and, between, eq, lte, sql } from 'drizzle-orm';
 import { definePreparedQuery, type Database } from '../connection';
 import { insertInBulk } from '../sql';
+import { inconsistencies } from '../tables/inconsistencies';
 import { judgingCursors, pendingWorkDays, rosterExemptDates } from '../tables/judging-progress';
 import { members, type MemberRow } from '../tables/members';
+import { IS_OPEN, type InconsistencyKeys } from './inconsistencies';
 
 const judgedMemberColumns = {
   id: members.id,
@@ -60,32 +63,59 @@ export async function upsertJudgingCursor(
     .onConflictDoUpdate({ target: judgingCursors.companyId, set: { date } });
 }
 
-const preparePendingDayInsert = definePreparedQuery((db) =>
-  db
-    .insert(pendingWorkDays)
-    .select(
-      sql`
-        select member_id, from_date + generate_series(0, to_date - from_date)
-        from unnest(
-          ${sql.placeholder('memberIds')}::uuid[],
-          ${sql.placeholder('fromDates')}::date[],
-          ${sql.placeholder('toDates')}::date[]
-        ) as ranges (member_id, from_date, to_date)`,
+const prepareInvalidation = definePreparedQuery((db) => {
+  const insertion = db.$with('insertion').as(
+    db
+      .insert(pendingWorkDays)
+      .select(
+        sql`
+          select member_id, from_date + generate_series(0, least(to_date, ${sql.placeholder('latestDate')}) - from_date)
+          from unnest(
+            ${sql.placeholder('memberIds')}::uuid[],
+            ${sql.placeholder('fromDates')}::date[],
+            ${sql.placeholder('toDates')}::date[]
+          ) as ranges (member_id, from_date, to_date)`,
+      )
+      .onConflictDoNothing(),
+  );
+  const { id, memberId, date, kind } = inconsistencies;
+  return db
+    .with(insertion)
+    .select({ id, memberId, date, kind })
+    .from(inconsistencies)
+    .where(
+      and(
+        IS_OPEN,
+        sql`${memberId} = any(${sql.placeholder('memberIds')})`,
+        between(date, sql.placeholder('from'), sql.placeholder('to')),
+      ),
     )
-    .onConflictDoNothing()
-    .prepare('insert_pending_days'),
-);
+    .prepare('invalidate_work_days');
+});
 
-export async function insertPendingDays(
+/**
+ * Makes the days of `ranges` up to `latestDate` pending, and returns their members' inconsistencies
+ * that are open within the span of all `ranges`. It is one statement because every clock runs it.
+ */
+export async function invalidateWorkDays(
   db: Database,
   ranges: readonly MemberRange[],
-): Promise<void> {
-  if (ranges.length === 0) return;
-  await preparePendingDayInsert(db).execute({
+  latestDate: LocalDate,
+): Promise<InconsistencyKeys[]> {
+  const fromDates = ranges.map(({ range }) => range.from);
+  const toDates = ranges.map(({ range }) => range.to);
+  return prepareInvalidation(db).execute({
     memberIds: ranges.map(({ member }) => member.id),
-    fromDates: ranges.map(({ range }) => range.from),
-    toDates: ranges.map(({ range }) => range.to),
+    fromDates,
+    toDates,
+    latestDate,
+    ...getEnclosingRange([...fromDates, ...toDates]),
   });
+}
+
+export async function insertPendingDays(db: Database, days: readonly MemberDay[]): Promise<void> {
+  const rows = days.map(({ member, date }) => ({ memberId: member.id, date }));
+  await insertInBulk(db, pendingWorkDays, rows, sql`on conflict do nothing`);
 }
 
 export async function selectPendingDays(

@@ -66,10 +66,8 @@ async function judgeBatch(context: Context, run: Run, days: readonly MemberDay[]
   );
   await raiseInconsistencies(context, company, items, run.groupKey);
 
-  const deferredRanges = verdicts
-    .filter(({ isDue }) => !isDue)
-    .map(({ day: { member, date } }) => ({ member, range: { from: date, to: date } }));
-  await insertPendingDays(context.db, deferredRanges);
+  const deferredDays = verdicts.filter(({ isDue }) => !isDue).map(({ day }) => day);
+  await insertPendingDays(context.db, deferredDays);
   await deletePendingDays(
     context.db,
     dueVerdicts.map(({ day }) => day),
