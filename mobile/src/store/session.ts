@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Profile, SignInResult } from '@shiftlark/domain/schemas/account';
+import type { Company } from '@shiftlark/domain/schemas/company';
 
 export interface SessionState {
   token: string | null;
@@ -24,6 +25,9 @@ export const sessionSlice = createSlice({
       // An answer can arrive after its account has signed out.
       if (state.profile?.email === payload.email) state.profile = payload;
     },
+    companyReceived(state, { payload }: PayloadAction<Company>) {
+      if (state.profile?.company?.id === payload.id) state.profile.company = payload;
+    },
     sessionEnded: (state) => ({ ...state, token: null, profile: null }),
     tokenRetired(state) {
       if (state.token) state.retiredTokens.push(state.token);
@@ -38,6 +42,12 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const { signedIn, profileReceived, sessionEnded, tokenRetired, tokenRevoked } =
-  sessionSlice.actions;
+export const {
+  signedIn,
+  profileReceived,
+  companyReceived,
+  sessionEnded,
+  tokenRetired,
+  tokenRevoked,
+} = sessionSlice.actions;
 export const { selectToken, selectProfile } = sessionSlice.selectors;
