@@ -61,6 +61,11 @@ describe('XLSX', () => {
     expect(row).toEqual([text, null, 1]);
   });
 
+  test('drops a control character that XML forbids', async () => {
+    const [, row] = await readSheet(await writeXlsx(createTable([['In\u0001ês', null, 1]])));
+    expect(row).toEqual(['Inês', null, 1]);
+  });
+
   test('has a header when there are no rows', async () => {
     expect(await readSheet(await writeXlsx(createTable()))).toEqual([['Name', 'Date', 'Hours']]);
   });

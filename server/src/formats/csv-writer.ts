@@ -32,9 +32,16 @@ function formatCell(cell: TableCell, decimalSeparator: string): string {
 
 function formatRows(rows: TableRow[], language: Language): string {
   const { field, decimal } = SEPARATORS[language];
-  return rows
-    .map((row) => row.map((cell) => formatCell(cell, decimal)).join(field) + LINE_BREAK)
-    .join('');
+  let text = '';
+  for (const row of rows) {
+    let separator = '';
+    for (const cell of row) {
+      text += separator + formatCell(cell, decimal);
+      separator = field;
+    }
+    text += LINE_BREAK;
+  }
+  return text;
 }
 
 async function* generateCsv(table: Table, language: Language): AsyncGenerator<string> {
