@@ -30,7 +30,7 @@ export function FormScreen<Values extends FieldValues, Output>({
 }: FormScreenProps<Values, Output>): ReactNode {
   const { t } = useTranslation();
   const { errors, isDirty, isSubmitting } = useFormState({ control: form.control });
-  const { submitForm, failure } = useFormSubmit(form, onSubmit);
+  const { submitForm, isBusy, failure } = useFormSubmit(form, onSubmit);
   // The invalid field can be scrolled out of view.
   const hasFieldErrors = !failure && Object.keys(errors).length > 0;
 
@@ -45,12 +45,7 @@ export function FormScreen<Values extends FieldValues, Output>({
               {t('errors.validation_failed')}
             </AppText>
           )}
-          <Button
-            label={submitLabel}
-            icon={submitIcon}
-            isBusy={isSubmitting}
-            onPress={submitForm}
-          />
+          <Button label={submitLabel} icon={submitIcon} isBusy={isBusy} onPress={submitForm} />
         </>
       }
     >

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import type { FieldErrors, FieldPath, FieldValues } from 'react-hook-form';
 import { toFailure, type Failure } from '../../services/failure';
 import type { SchemaForm } from './useSchemaForm';
@@ -11,6 +11,8 @@ export interface SubmitProps<Values extends FieldValues, Output> {
 
 interface FormSubmit {
   submitForm: () => Promise<void>;
+  /** Unlike the form's `isSubmitting`, this includes the wait for its `submitGuards`. */
+  isBusy: boolean;
   /** The last attempt's failure, unless it is shown under its fields. */
   failure: Failure | undefined;
 }
@@ -32,6 +34,15 @@ export function useFormSubmit<Values extends FieldValues, Output>(
   const [failure, setFailure] = useState<Failure>();
   // A second tap or Enter can arrive before the button has rendered as busy.
   const isSubmittingRef = useRef(false);
+  const [isBusy, setIsBusy] = useState(false);
+  const isMountedRef = useRef(false);
+
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
 
   const findHiddenError = (entries: [string, string][]): [string, string] | undefined =>
     entries.find(([name]) => !form.visibleFieldNames.has(name));
@@ -51,14 +62,19 @@ export function useFormSubmit<Values extends FieldValues, Output>(
   async function submitForm(): Promise<void> {
     if (isSubmittingRef.current) return;
     isSubmittingRef.current = true;
+    setIsBusy(true);
     setFailure(undefined);
     try {
-      await form.handleSubmit((values) => onSubmit(values), showHiddenError)();
+      const guardResults = await Promise.all([...form.submitGuards].map((runGuard) => runGuard()));
+      // The form can be discarded while a guard waits.
+      if (isMountedRef.current && guardResults.every(Boolean))
+        await form.handleSubmit((values) => onSubmit(values), showHiddenError)();
     } catch (error) {
       showServerFailure(toFailure(error));
     }
     isSubmittingRef.current = false;
+    setIsBusy(false);
   }
 
-  return { submitForm, failure };
+  return { submitForm, isBusy, failure };
 }

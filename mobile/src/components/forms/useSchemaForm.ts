@@ -19,6 +19,8 @@ export interface SchemaForm<Values extends FieldValues, Output> extends UseFormR
 > {
   /** The fields on screen. An error on any other field is shown in the form's banner. */
   visibleFieldNames: Set<string>;
+  /** Awaited before validation, for a field's unfinished work. Any that resolves false stops the submit. */
+  submitGuards: Set<() => Promise<boolean>>;
 }
 
 /** A form that validates with a route's schema, and so shows the errors that the server would. */
@@ -27,6 +29,7 @@ export function useSchemaForm<Values extends FieldValues, Output>(
   defaultValues: Values,
 ): SchemaForm<Values, Output> {
   const [visibleFieldNames] = useState(() => new Set<string>());
+  const [submitGuards] = useState(() => new Set<() => Promise<boolean>>());
   const form = useForm<Values, unknown, Output>({
     defaultValues: defaultValues as DefaultValues<Values>,
     resolver(values) {
@@ -42,5 +45,5 @@ export function useSchemaForm<Values extends FieldValues, Output>(
       return { values: {}, errors };
     },
   });
-  return { ...form, visibleFieldNames };
+  return { ...form, visibleFieldNames, submitGuards };
 }

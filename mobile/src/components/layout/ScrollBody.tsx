@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { ScrollView } from 'react-native';
 import { toFailure } from '../../services/failure';
 import { ErrorBanner } from '../Banner';
@@ -7,9 +7,11 @@ import { useScrollContentStyle } from './content-width';
 import { useRefreshControl } from './useRefreshControl';
 
 export function ScrollBody({
+  ref,
   children,
   onRefresh,
 }: {
+  ref?: Ref<ScrollView>;
   children: ReactNode;
   onRefresh?: () => unknown;
 }): ReactNode {
@@ -17,6 +19,7 @@ export function ScrollBody({
   const refreshControl = useRefreshControl(onRefresh);
   return (
     <ScrollView
+      ref={ref}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={contentStyle}
@@ -36,9 +39,11 @@ export interface QueryState<Data> {
 
 /** The body of a screen that shows one query, with its loading and error states. */
 export function QueryBody<Data>({
+  ref,
   query,
   children,
 }: {
+  ref?: Ref<ScrollView>;
   query: QueryState<Data>;
   children: (data: Data) => ReactNode;
 }): ReactNode {
@@ -46,7 +51,7 @@ export function QueryBody<Data>({
   const isGone = query.error !== undefined && toFailure(query.error).status === 404;
   const data = isGone ? undefined : query.currentData;
   return (
-    <ScrollBody onRefresh={query.refetch}>
+    <ScrollBody ref={ref} onRefresh={query.refetch}>
       <ErrorBanner error={query.error} onRetry={query.refetch} />
       {data === undefined ? !query.error && <Skeleton /> : children(data)}
     </ScrollBody>

@@ -12,8 +12,8 @@ export function FormDialog<Values extends FieldValues, Output>({
   children,
   ...dialogProps
 }: DialogProps & SubmitProps<Values, Output>): ReactNode {
-  const { isDirty, isSubmitting } = useFormState({ control: form.control });
-  const { submitForm, failure } = useFormSubmit(form, async (values) => {
+  const { isDirty } = useFormState({ control: form.control });
+  const { submitForm, isBusy, failure } = useFormSubmit(form, async (values) => {
     await onSubmit(values);
     dialogProps.onClose();
   });
@@ -22,7 +22,7 @@ export function FormDialog<Values extends FieldValues, Output>({
     // Once something is typed, only Cancel discards it.
     <Dialog
       {...dialogProps}
-      isBusy={isSubmitting}
+      isBusy={isBusy}
       onConfirm={submitForm}
       onDismiss={isDirty ? Keyboard.dismiss : undefined}
     >

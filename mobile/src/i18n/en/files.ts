@@ -9,8 +9,10 @@ export const files = {
   uploading: 'Uploading {{name}}',
   remove: 'Remove {{name}}',
   retry: 'Retry {{name}}',
-  open: 'Open {{name}}',
   uploadFailed: 'A file was not uploaded. Retry it or remove it.',
   imageUnavailable: 'The picture could not be loaded.',
   openFullSize: 'Open at full size',
+  attached: 'Attached',
+  unreadable: 'That file could not be read. Choose another.',
+  tooMany: 'Some files were left out. The limit is {{maximum}}.',
 };

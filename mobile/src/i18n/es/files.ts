@@ -12,8 +12,10 @@ export const files: Translation<typeof source> = {
   uploading: 'Subiendo {{name}}',
   remove: 'Quitar {{name}}',
   retry: 'Reintentar {{name}}',
-  open: 'Abrir {{name}}',
   uploadFailed: 'Un archivo no se ha subido. Reinténtalo o quítalo.',
   imageUnavailable: 'No se ha podido cargar la imagen.',
   openFullSize: 'Abrir a tamaño completo',
+  attached: 'Adjuntado',
+  unreadable: 'No se ha podido leer ese archivo. Elige otro.',
+  tooMany: 'Algunos archivos se han quedado fuera. El límite es {{maximum}}.',
 };

@@ -12,8 +12,10 @@ export const files: Translation<typeof source> = {
   uploading: 'A enviar {{name}}',
   remove: 'Remover {{name}}',
   retry: 'Reenviar {{name}}',
-  open: 'Abrir {{name}}',
   uploadFailed: 'Um ficheiro não foi enviado. Reenvie-o ou remova-o.',
   imageUnavailable: 'Não foi possível carregar a imagem.',
   openFullSize: 'Abrir em tamanho real',
+  attached: 'Anexado',
+  unreadable: 'Não foi possível ler esse ficheiro. Escolha outro.',
+  tooMany: 'Alguns ficheiros ficaram de fora. O limite é {{maximum}}.',
 };

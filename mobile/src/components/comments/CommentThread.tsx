@@ -1,0 +1,69 @@
+import { formatDateTime } from '@shiftlark/domain/format';
+import type { CommentRecord, CommentTarget } from '@shiftlark/domain/schemas/comments';
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useListCommentsInfiniteQuery } from '../../api/comments';
+import { useLanguage } from '../../hooks/useLanguage';
+import { useMembership } from '../../hooks/useMembership';
+import { spacing } from '../../theme/metrics';
+import { AppText } from '../AppText';
+import { Avatar } from '../Avatar';
+import { ErrorBanner } from '../Banner';
+import { RowGroup } from '../Card';
+import { Column, Row } from '../layout/Stack';
+import { usePagedItems } from '../lists/PagedList';
+import { Section } from '../Section';
+import { Skeleton } from '../Skeleton';
+
+function CommentRow({ comment }: { comment: CommentRecord }): ReactNode {
+  const language = useLanguage();
+  const { member, company } = useMembership();
+  const isOwn = comment.authorId === member.id;
+  return (
+    <Row style={styles.row}>
+      <Avatar name={comment.authorName} size={36} tone={isOwn ? undefined : 'neutral'} />
+      <Column gap="xs" isFlexible>
+        <Row isWrapping style={styles.byline}>
+          <AppText variant="row">{comment.authorName}</AppText>
+          <AppText variant="hint" color="muted">
+            {formatDateTime(comment.at, company.timezone, language)}
+          </AppText>
+        </Row>
+        <AppText selectable>{comment.body}</AppText>
+      </Column>
+    </Row>
+  );
+}
+
+export function CommentThread({ target }: { target: CommentTarget }): ReactNode {
+  const { t } = useTranslation();
+  const query = useListCommentsInfiniteQuery(target);
+  const comments = usePagedItems(query);
+  const { hasNextPage, isFetching, error, fetchNextPage } = query;
+
+  // The newest comment is on the last page.
+  useEffect(() => {
+    if (hasNextPage && !isFetching && !error) void fetchNextPage();
+  }, [hasNextPage, isFetching, error, fetchNextPage]);
+
+  return (
+    <Section title={t('requests.comments.title')}>
+      <ErrorBanner error={error} onRetry={query.refetch} />
+      {!comments && !error && <Skeleton rowCount={1} />}
+      {comments?.length === 0 && <AppText color="muted">{t('requests.comments.empty')}</AppText>}
+      {comments && comments.length > 0 && (
+        <RowGroup>
+          {comments.map((comment) => (
+            <CommentRow key={comment.id} comment={comment} />
+          ))}
+        </RowGroup>
+      )}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { alignItems: 'flex-start', padding: spacing.lg },
+  byline: { justifyContent: 'space-between', rowGap: 0 },
+});
