@@ -1,4 +1,3 @@
-import type { Shift } from '../schemas/shift';
 import { isDateInRange } from '../time/dates';
 import { getEnclosingRange, padRange } from '../time/ranges';
 import { SECOND_MS, type DateRange, type LocalDate } from '../time/units';
