@@ -58,6 +58,20 @@ export async function overwriteCompany(
   await context.db.update(companies).set(values).where(eq(companies.id, company.id));
 }
 
+export async function signInMember(
+  { context, url }: Server,
+  member: MemberRow,
+): Promise<SignedInMember> {
+  if (!member.authUserId) throw new Error(`Member ${member.id} has no account`);
+  const token = randomBytes(32).toString('base64url');
+  await insertSession(context.db, {
+    id: getSessionId(token),
+    accountId: member.authUserId,
+    expiresAt: SESSION_EXPIRY,
+  });
+  return { ...member, token, api: createApiClient(url, token) };
+}
+
 export async function createSignedInMember(
   { context, url }: Server,
   company: Company,
@@ -78,13 +92,7 @@ export async function createSignedInMember(
     joinedAt: CREATION_INSTANT,
     ...values,
   });
-  const token = randomBytes(32).toString('base64url');
-  await insertSession(context.db, {
-    id: getSessionId(token),
-    accountId: account.id,
-    expiresAt: SESSION_EXPIRY,
-  });
-  return { ...member, token, api: createApiClient(url, token) };
+  return signInMember({ context, url }, member);
 }
 
 export async function createTeamWithManager(

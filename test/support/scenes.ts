@@ -1,5 +1,5 @@
 import { AxeBuilder } from '@axe-core/playwright';
-import { createOrganization } from '@shiftlark/dev/factories';
+import { seedDemoCompany } from '@shiftlark/dev/demo/seed';
 import { saveContactSheet } from './contact-sheet';
 import { test as journeyTest, expect } from './fixtures';
 import { captureScreen, captureVariants, waitForRender } from './scene-variants';
@@ -10,7 +10,7 @@ const test = journeyTest.extend({
   demo: [
     async ({ server }, provide) => {
       server.setTime(START_INSTANT);
-      await provide(await createOrganization(server));
+      await provide(await seedDemoCompany(server));
     },
     { scope: 'worker', timeout: 240_000 },
   ],
