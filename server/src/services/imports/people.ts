@@ -1,7 +1,8 @@
 import { setImmediate } from 'node:timers/promises';
+import { isDeepStrictEqual } from 'node:util';
 import { MAX_IMPORT_REPORT_ITEMS } from '@shiftlark/domain/imports/limits';
 import { planOrganizationChange } from '@shiftlark/domain/organization/plan';
-import type { OrganizationChange } from '@shiftlark/domain/organization/types';
+import type { Organization, OrganizationChange } from '@shiftlark/domain/organization/types';
 import type { PeopleImportQuery, PeopleImportReport } from '@shiftlark/domain/schemas/imports';
 import type { Actor, Context } from '../../core/context';
 import { publishToMember } from '../../core/events';
@@ -16,13 +17,12 @@ import { readPeopleRows } from './people-rows';
 import { assertCanSave, buildReport } from './report';
 import { readImportTable, type ImportRequest, type ImportTable } from './table';
 
+/** Yields between its synchronous steps, each of which visits every member. */
 async function planPeopleImport(
-  context: Context,
-  actor: Actor,
+  organization: Organization,
   table: ImportTable,
   request: ImportRequest<PeopleImportQuery>,
 ): Promise<{ report: PeopleImportReport; change: OrganizationChange }> {
-  const organization = await selectOrganization(context.db, actor.company.id);
   const {
     people,
     errors: rowErrors,
@@ -30,8 +30,8 @@ async function planPeopleImport(
   } = await readPeopleRows(table.records, organization.members);
   const managers = await resolveManagers(people, organization.members, request);
   const change = await buildOrganizationChange(organization, people, managers.managerIdByPersonId);
+  await setImmediate();
   const plan = planOrganizationChange(organization, change);
-  // Planning is the longest synchronous step, so waiting requests run before the next one.
   await setImmediate();
 
   const errors = [...rowErrors, ...managers.errors, ...listPlanErrors(plan, people)];
@@ -59,7 +59,8 @@ export async function previewPeopleImport(
   request: ImportRequest<PeopleImportQuery>,
 ): Promise<PeopleImportReport> {
   const table = await readImportTable('people', request);
-  return (await planPeopleImport(context, actor, table, request)).report;
+  const organization = await selectOrganization(context.db, actor.company.id);
+  return (await planPeopleImport(organization, table, request)).report;
 }
 
 /** Saves every person of the file, or none. New people are invited. */
@@ -71,14 +72,18 @@ export async function importPeople(
   publishToMember(context, actor.member.id, 'importStage', 'reading');
   const table = await readImportTable('people', request);
   publishToMember(context, actor.member.id, 'importStage', 'checking');
-  const { report: preview } = await planPeopleImport(context, actor, table, request);
-  assertCanSave(preview);
-  await consumeInviteQuota(context, actor, preview.counts.added);
+  const unlockedOrganization = await selectOrganization(context.db, actor.company.id);
+  const preview = await planPeopleImport(unlockedOrganization, table, request);
+  assertCanSave(preview.report);
+  if (preview.report.changes.length === 0) return preview.report;
+  await consumeInviteQuota(context, actor, preview.report.counts.added);
 
   publishToMember(context, actor.member.id, 'importStage', 'saving');
   return runWithCompanyLock(context, actor.company.id, async (context) => {
-    // The company can have changed since the preview, which held no lock.
-    const { report, change } = await planPeopleImport(context, actor, table, request);
+    const organization = await selectOrganization(context.db, actor.company.id);
+    const { report, change } = isDeepStrictEqual(organization, unlockedOrganization)
+      ? preview
+      : await planPeopleImport(organization, table, request);
     assertCanSave(report);
     await applyOrganizationChange(context, actor, change, request.language);
     return report;
