@@ -33,8 +33,11 @@ function updateRecord<Entity extends object>(
 ): Entity {
   const record = records.get(update.id);
   if (!record) throw new Error(`The organization has no record with id ${update.id}`);
-  const definedEntries = Object.entries(update).filter(([, value]) => value !== undefined);
-  return Object.assign(record, Object.fromEntries(definedEntries));
+  for (const field of Object.keys(update) as (keyof Entity)[]) {
+    const value = update[field];
+    if (value !== undefined) record[field] = value as Entity[keyof Entity];
+  }
+  return record;
 }
 
 function editTeams(draft: OrganizationIndex, change: OrganizationChange): void {

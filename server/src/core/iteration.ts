@@ -1,6 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 
-const MAX_BLOCKING_MS = 3;
+const MAX_BLOCKING_MS = 2;
 
 /** Visits `items` in order, and lets the event loop serve other requests every few milliseconds. */
 export async function forEachWithYield<Item>(

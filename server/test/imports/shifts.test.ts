@@ -44,7 +44,7 @@ test('a repeated row counts once', async () => {
 
 test.each([
   ['2027-02-30,09:00,17:00', 'import_date_invalid'],
-  ['3027-04-10,09:00,17:00', 'year_out_of_range'],
+  ['3027-04-10,09:00,17:00', 'import_date_invalid'],
   ['2027-04-10,,17:00', 'import_value_missing'],
   ['2027-04-10,09:00,25:00', 'import_time_invalid'],
   ['2027-04-10,09:00,17:00,1', 'import_break_invalid'],

@@ -116,13 +116,12 @@ async function updateMembers(
 }
 
 /** Teams and managers refer to each other, so new managers are inserted first and linked afterwards. */
-export async function saveOrganizationPlan(
+export async function saveTeamsAndNewMembers(
   db: Database,
   companyId: string,
   plan: OrganizationPlan,
   now: Instant,
 ): Promise<void> {
-  const existingMembers = plan.members.flatMap(({ before, after }) => (before ? after : []));
   const newMembers = plan.members.flatMap(({ before, after }) =>
     before ? [] : { ...addSearchName(after), companyId },
   );
@@ -130,7 +129,6 @@ export async function saveOrganizationPlan(
   const newManagers = newMembers.filter(({ role }) => role !== 'employee');
   const unlinkedManagers = newManagers.map((row) => ({ ...row, teamId: null, managerId: null }));
   const teamRows = plan.teams.map(({ after }) => ({ ...after, companyId }));
-  const deletedTeamIds = plan.deletedTeams.map(({ id }) => id);
 
   await insertInBulk(db, members, unlinkedManagers);
   await insertInBulk(
@@ -139,7 +137,18 @@ export async function saveOrganizationPlan(
     teamRows,
     sql`on conflict (id) do update set name = excluded.name, manager_id = excluded.manager_id`,
   );
-  await updateMembers(db, [...existingMembers, ...newManagers], now);
+  await updateMembers(db, newManagers, now);
   await insertInBulk(db, members, newEmployees);
+}
+
+/** Call it after `saveTeamsAndNewMembers`. It also deletes `plan.deletedTeams`. */
+export async function saveExistingMembers(
+  db: Database,
+  plan: OrganizationPlan,
+  now: Instant,
+): Promise<void> {
+  const existingMembers = plan.members.flatMap(({ before, after }) => (before ? after : []));
+  const deletedTeamIds = plan.deletedTeams.map(({ id }) => id);
+  await updateMembers(db, existingMembers, now);
   await db.delete(teams).where(equalsAny(teams.id, deletedTeamIds));
 }

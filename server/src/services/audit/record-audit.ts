@@ -4,8 +4,12 @@ import {
   type AuditEntityType,
   type AuditSnapshot,
 } from '@shiftlark/domain/audit';
+import { splitIntoChunks } from '@shiftlark/domain/collections';
 import { getCurrentInstant, type Actor, type Context } from '../../core/context';
 import { insertAuditEntries } from '../../db/queries/audit-entries';
+
+/** Small enough that comparing one chunk's snapshots does not delay other requests noticeably. */
+const WRITE_CHUNK_SIZE = 1000;
 
 export interface AuditedWrite {
   entityType: AuditEntityType;
@@ -36,12 +40,19 @@ export async function recordAudit(
     actorId: actor.member.id,
     at: getCurrentInstant(context),
   };
-  const rows = writes.map((write) => {
-    const { before = {}, after = {}, ...entity } = write;
-    return { ...origin, ...entity, action: getAction(write), changes: listChanges(before, after) };
-  });
-  await insertAuditEntries(
-    context.db,
-    rows.filter((row) => row.changes.length > 0),
-  );
+  for (const chunk of splitIntoChunks(writes, WRITE_CHUNK_SIZE)) {
+    const rows = chunk.map((write) => {
+      const { before = {}, after = {}, ...entity } = write;
+      return {
+        ...origin,
+        ...entity,
+        action: getAction(write),
+        changes: listChanges(before, after),
+      };
+    });
+    await insertAuditEntries(
+      context.db,
+      rows.filter((row) => row.changes.length > 0),
+    );
+  }
 }

@@ -6,6 +6,7 @@ import {
   type DateCandidates,
 } from '@shiftlark/domain/imports/dates';
 import { DATE_ORDERS, type DateOrder } from '@shiftlark/domain/imports/fields';
+import { dateSchema } from '@shiftlark/domain/schemas/common';
 import type { ImportQuestion } from '@shiftlark/domain/schemas/imports';
 import type { LocalDate } from '@shiftlark/domain/time/units';
 import { forEachWithYield } from '../../core/iteration';
@@ -21,6 +22,14 @@ interface DateParser {
   question?: ImportQuestion;
 }
 
+function parseSupportedDates(text: string, currentYear: number): DateCandidates {
+  const candidates = parseDateCandidates(text, currentYear);
+  // Both candidates have the same year, which is what the schema limits.
+  return dateSchema.safeParse(candidates.day_first ?? candidates.month_first).success
+    ? candidates
+    : {};
+}
+
 /** Settles one day and month order for the whole file. `chosenOrder` overrides the file's evidence. */
 export async function createDateParser(
   records: readonly ImportRecord[],
@@ -30,7 +39,7 @@ export async function createDateParser(
 ): Promise<DateParser> {
   const candidatesByText = new Map<string, DateCandidates>();
   function getCandidates(text = ''): DateCandidates {
-    const candidates = candidatesByText.get(text) ?? parseDateCandidates(text, currentYear);
+    const candidates = candidatesByText.get(text) ?? parseSupportedDates(text, currentYear);
     candidatesByText.set(text, candidates);
     return candidates;
   }

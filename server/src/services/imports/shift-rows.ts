@@ -2,7 +2,6 @@ import { isOvernight } from '@shiftlark/domain/attendance/shift-times';
 import type { ImportField } from '@shiftlark/domain/imports/fields';
 import { joinName, type FindPeople, type Person } from '@shiftlark/domain/imports/people';
 import { parseBreakMinutes, parseTime } from '@shiftlark/domain/imports/times';
-import { dateSchema } from '@shiftlark/domain/schemas/common';
 import type { NewShift } from '@shiftlark/domain/schemas/shift';
 import { addDays } from '@shiftlark/domain/time/dates';
 import { forEachWithYield } from '../../core/iteration';
@@ -50,8 +49,7 @@ function readShift(
 ): ImportedShift | undefined {
   const { record } = reader;
   const member = readMember(reader, findPeople);
-  const parsedDate = reader.parseCell('date', parseDate, 'import_date_invalid');
-  const date = parsedDate && reader.validateValue('date', dateSchema, parsedDate);
+  const date = reader.parseCell('date', parseDate, 'import_date_invalid');
   const start = reader.parseCell('start', parseTime, 'import_time_invalid');
   const end = reader.parseCell('end', parseTime, 'import_time_invalid');
   const breakMinutes = reader.parseCell('breakMinutes', parseBreakMinutes, 'import_break_invalid');

@@ -8,7 +8,11 @@ import type {
 import { getCurrentInstant, type Actor, type Context } from '../../core/context';
 import { ApiError } from '../../core/errors';
 import { lockMembers } from '../../db/queries/locks';
-import { saveOrganizationPlan, selectAffectedOrganization } from '../../db/queries/organization';
+import {
+  saveExistingMembers,
+  saveTeamsAndNewMembers,
+  selectAffectedOrganization,
+} from '../../db/queries/organization';
 import { recordAudit } from '../audit/record-audit';
 import { issueInvites } from '../invites/delivery';
 import { buildOrganizationAudit } from './audit';
@@ -24,7 +28,8 @@ function toApiError({ field, code }: OrganizationIssue): ApiError {
 /**
  * Saves any number of new or changed members and teams, with their invites, audit entries and
  * events, or throws for the first violated rule. Every id that `change` updates must be in the
- * actor's company. `language` is that of the invite mails.
+ * actor's company, and a new member cannot take an address that the same change frees.
+ * `language` is that of the invite mails.
  */
 export async function applyOrganizationChange(
   context: Context,
@@ -46,10 +51,13 @@ export async function applyOrganizationChange(
       .filter(({ before, after }) => before?.active && !after.active)
       .map(({ after }) => after.id);
 
-    await lockMembers(context.db, updatedIds);
-    await saveOrganizationPlan(context.db, companyId, plan, getCurrentInstant(context));
+    const now = getCurrentInstant(context);
+    await saveTeamsAndNewMembers(context.db, companyId, plan, now);
     await recordAudit(context, actor, buildOrganizationAudit(organization, plan));
     await issueInvites(context, actor, invitees, language);
+    // Locked members cannot clock until the commit, so the bulk inserts of an import come first.
+    await lockMembers(context.db, updatedIds);
+    await saveExistingMembers(context.db, plan, now);
     await offboardMembers(context, actor, leaverIds);
     publishOrganizationChange(context, actor, organization, plan);
     return plan;

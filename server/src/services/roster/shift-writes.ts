@@ -1,8 +1,10 @@
+import { expandRange } from '@shiftlark/domain/attendance/work-days';
 import { groupBy, splitIntoChunks } from '@shiftlark/domain/collections';
 import type { Shift } from '@shiftlark/domain/schemas/shift';
+import { addDays } from '@shiftlark/domain/time/dates';
 import { getEnclosingRange } from '@shiftlark/domain/time/ranges';
 import type { LocalDate } from '@shiftlark/domain/time/units';
-import type { Actor, Context } from '../../core/context';
+import { getCurrentDate, type Actor, type Context } from '../../core/context';
 import { publishChange } from '../../core/events';
 import { getScopedMembers } from '../../core/scope';
 import { lockCompany, lockMembers } from '../../db/queries/locks';
@@ -14,6 +16,8 @@ import { buildGroupedAudit, buildUpdateAudit } from './shift-audit';
 
 /** Small enough that preparing one chunk does not delay other requests noticeably. */
 const WRITE_CHUNK_SIZE = 2000;
+/** A clock can be 24 h ahead, which is two dates ahead across a daylight-saving change. */
+const MAX_CLOCK_LEAD_DAYS = 2;
 
 export type ShiftWrite =
   | { action: 'create' | 'delete'; shift: Shift }
@@ -40,6 +44,30 @@ async function storeWrites(context: Context, actor: Actor, writes: ShiftWrite[])
     ...buildGroupedAudit(listShifts('create'), 'after'),
     ...updates.map(({ previousShift, shift }) => buildUpdateAudit(previousShift, shift)),
   ]);
+}
+
+/** A new shift beyond the reach of any clock disproves nothing, so its member is not locked. */
+async function reconcileWrites(
+  context: Context,
+  { company }: Actor,
+  members: readonly MemberRow[],
+  writes: readonly ShiftWrite[],
+): Promise<void> {
+  const today = getCurrentDate(context, company);
+  const { to: lastRelevantDate } = expandRange({
+    from: today,
+    to: addDays(today, MAX_CLOCK_LEAD_DAYS),
+  });
+  const writesByMemberId = groupBy(
+    writes.filter(({ action, shift }) => action !== 'create' || shift.date <= lastRelevantDate),
+    ({ shift }) => shift.memberId,
+  );
+  const changes = members.flatMap((member) => {
+    const dates = writesByMemberId.get(member.id)?.flatMap(listAffectedDates);
+    return dates ? { member, range: getEnclosingRange(dates) } : [];
+  });
+  await lockMembers(context.db, [...writesByMemberId.keys()]);
+  await reconcileAttendance(context, company, changes, 'roster');
 }
 
 /**
@@ -70,12 +98,7 @@ export async function applyShiftWrites(
   }
 
   const changedMembers = members.filter(({ id }) => writesByMemberId.has(id));
-  const changes = changedMembers.map((member) => {
-    const memberWrites = writesByMemberId.get(member.id) ?? [];
-    return { member, range: getEnclosingRange(memberWrites.flatMap(listAffectedDates)) };
-  });
-  await lockMembers(context.db, [...writesByMemberId.keys()]);
-  await reconcileAttendance(context, actor.company, changes, 'roster');
+  await reconcileWrites(context, actor, changedMembers, writes);
 
   publishChange(context, changedMembers, 'shifts');
   // The cost of a pending vacation follows the roster.
