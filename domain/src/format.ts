@@ -65,6 +65,11 @@ export function formatDuration(seconds: number): string {
   return `${sign}${hours} h ${String(minutes).padStart(2, '0')} min`;
 }
 
+/** `formatDuration` for a narrow space: "152 h 04", "8 h" or "25 min". */
+export function formatShortDuration(seconds: number): string {
+  return formatDuration(seconds).replace(/(h \d+) min$/, '$1');
+}
+
 /** `formatDuration` with a plus sign on a surplus: "+25 min", "−1 h" or "0 h". */
 export function formatDifference(seconds: number): string {
   return (Math.round(seconds / 60) > 0 ? '+' : '') + formatDuration(seconds);

@@ -1,4 +1,5 @@
 import { useMemo, type ReactNode } from 'react';
+import { useClockSync } from '../hooks/useClockSync';
 import { MembershipContext } from '../hooks/useMembership';
 import { useProfileSync } from '../hooks/useProfileSync';
 import { useRealtime } from '../hooks/useRealtime';
@@ -20,6 +21,7 @@ function SignedInApp({
 }): ReactNode {
   useRealtime(token);
   useProfileSync();
+  useClockSync(member?.id);
   const membership = useMemo(() => member && company && { member, company }, [member, company]);
 
   if (!membership) return <JoinCompanyScreen email={email} />;

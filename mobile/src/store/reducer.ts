@@ -1,13 +1,22 @@
 import { combineSlices } from '@reduxjs/toolkit';
 import { baseApi } from '../api/base';
+import { clockQueueSlice } from './clock-queue/slice';
 import { preferencesSlice } from './preferences';
+import { recentWorkDaysSlice } from './recent-work-days';
 import { sessionSlice } from './session';
 
-export const rootReducer = combineSlices(baseApi, sessionSlice, preferencesSlice);
+export const rootReducer = combineSlices(
+  baseApi,
+  sessionSlice,
+  preferencesSlice,
+  clockQueueSlice,
+  recentWorkDaysSlice,
+);
 export type RootState = ReturnType<typeof rootReducer>;
 
 /** The slices that are written to the device on each change and restored at start. */
 export const PERSISTED_SLICE_NAMES = [
   'session',
   'preferences',
+  'recentWorkDays',
 ] as const satisfies (keyof RootState)[];

@@ -39,6 +39,7 @@ export const sessionSlice = createSlice({
   selectors: {
     selectToken: (state) => state.token,
     selectProfile: (state) => state.profile,
+    selectMemberId: (state) => state.profile?.member?.id,
   },
 });
 
@@ -50,4 +51,4 @@ export const {
   tokenRetired,
   tokenRevoked,
 } = sessionSlice.actions;
-export const { selectToken, selectProfile } = sessionSlice.selectors;
+export const { selectToken, selectProfile, selectMemberId } = sessionSlice.selectors;

@@ -3,17 +3,25 @@ import {
   createListenerMiddleware,
   type Middleware,
   type Store,
+  type ThunkAction,
   type ThunkDispatch,
   type UnknownAction,
 } from '@reduxjs/toolkit';
 import { Image } from 'expo-image';
 import { baseApi } from '../api/base';
+import { clearSyncedClocks } from '../services/clocks/queue-storage';
 import { deleteDeliveredFiles } from '../services/files/transfer';
 import { readStoredValue, writeStoredValue } from '../services/storage';
 import { PERSISTED_SLICE_NAMES, rootReducer, type RootState } from './reducer';
 import { sessionEnded } from './session';
 
 export type AppDispatch = ThunkDispatch<RootState, undefined, UnknownAction>;
+export type AppThunk<Result = Promise<void>> = ThunkAction<
+  Result,
+  RootState,
+  undefined,
+  UnknownAction
+>;
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 
 async function readPersistedState(): Promise<Partial<RootState>> {
@@ -39,6 +47,7 @@ function createEffectsMiddleware(): Middleware {
     async effect(_action, { dispatch }) {
       dispatch(baseApi.util.resetApiState());
       deleteDeliveredFiles();
+      await clearSyncedClocks();
       await Image.clearMemoryCache();
     },
   });
