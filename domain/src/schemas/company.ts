@@ -27,6 +27,14 @@ export const companySchema = z.object({
 });
 export type Company = z.infer<typeof companySchema>;
 
+export const companyCountsSchema = z.object({
+  /** The active members, including the invited. */
+  memberCount: z.number(),
+  invitedCount: z.number(),
+  teamCount: z.number(),
+});
+export type CompanyCounts = z.infer<typeof companyCountsSchema>;
+
 const timezoneSchema = nameSchema.refine(isValidTimezone, failWith('invalid_timezone'));
 
 export const newCompanySchema = z.object({

@@ -36,7 +36,9 @@ export type Member = z.infer<typeof memberSchema>;
 export const memberQuerySchema = pageQuerySchema.extend({
   search: searchSchema.optional(),
   teamId: idSchema.optional(),
+  role: z.enum(ROLES).optional(),
   minimumRole: z.enum(ROLES).optional(),
+  excludedId: idSchema.optional(),
   /** `active` includes the `invited`, who have not joined yet. */
   status: z.enum(['active', 'invited', 'inactive']).optional(),
 });

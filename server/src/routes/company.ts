@@ -1,11 +1,12 @@
 import { profileSchema } from '@shiftlark/domain/schemas/account';
 import {
   companyChangeSchema,
+  companyCountsSchema,
   companySchema,
   newCompanySchema,
 } from '@shiftlark/domain/schemas/company';
 import { defineRoute, type Route } from '../http/route';
-import { changeCompany } from '../services/company';
+import { changeCompany, getCompanyCounts } from '../services/company';
 import { createCompany } from '../services/onboarding';
 
 export const companyRoutes: Route[] = [
@@ -29,5 +30,14 @@ export const companyRoutes: Route[] = [
     body: companyChangeSchema,
     response: companySchema,
     handler: ({ context, actor, body }) => changeCompany(context, actor, body),
+  }),
+  defineRoute({
+    method: 'GET',
+    url: '/company/counts',
+    summary: "Count the company's members and teams",
+    access: 'admin',
+    module: 'none',
+    response: companyCountsSchema,
+    handler: ({ context, actor }) => getCompanyCounts(context, actor),
   }),
 ];

@@ -1,8 +1,9 @@
 import type { AuditSnapshot } from '@shiftlark/domain/audit';
-import type { Company, CompanyChange } from '@shiftlark/domain/schemas/company';
+import type { Company, CompanyChange, CompanyCounts } from '@shiftlark/domain/schemas/company';
 import type { Actor, Context } from '../core/context';
 import { publishCompanyChange } from '../core/events';
 import { selectCompany, updateCompany } from '../db/queries/companies';
+import { selectCompanyCounts } from '../db/queries/members';
 import { recordAudit, type AuditedWrite } from './audit/record-audit';
 import { runWithCompanyLock } from './organization/company-lock';
 
@@ -18,6 +19,10 @@ export function buildCompanyAudit(before: Company | undefined, after: Company): 
     before: before && toSnapshot(before),
     after: toSnapshot(after),
   };
+}
+
+export async function getCompanyCounts(context: Context, actor: Actor): Promise<CompanyCounts> {
+  return selectCompanyCounts(context.db, actor.company.id);
 }
 
 export async function changeCompany(

@@ -27,6 +27,7 @@ export const cases = [
     prepareRequest: () => ({ body: { photoRequired: true } }),
     expected: allowEveryAdmin(200),
   },
+  { route: 'GET /company/counts', expected: allowEveryAdmin(200) },
   { route: 'GET /teams', expected: allowEveryManager(200) },
   {
     route: 'GET /teams/:id',

@@ -2,9 +2,10 @@ import { hasRole } from '@shiftlark/domain/access';
 import { ROLES } from '@shiftlark/domain/enums';
 import { MAX_TEXT_LENGTH } from '@shiftlark/domain/limits';
 import { createTextSchema, type Page } from '@shiftlark/domain/schemas/common';
+import type { CompanyCounts } from '@shiftlark/domain/schemas/company';
 import type { Member, MemberQuery } from '@shiftlark/domain/schemas/members';
 import { normalizeSearchText } from '@shiftlark/domain/search';
-import { and, eq, getTableColumns, isNull, not, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, isNull, ne, not, or, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Database } from '../connection';
 import { definePagination } from '../pagination';
@@ -64,7 +65,7 @@ export async function selectMemberPage(
   viewer: MemberRow,
   query: MemberQuery,
 ): Promise<Page<Member>> {
-  const { minimumRole = 'employee', search, status, teamId } = query;
+  const { excludedId, minimumRole = 'employee', search, status, teamId } = query;
   const condition = and(
     buildScopeCondition(viewer),
     buildMemberSearchCondition(search),
@@ -72,12 +73,23 @@ export async function selectMemberPage(
       members.role,
       ROLES.filter((role) => hasRole({ role }, minimumRole)),
     ),
+    query.role ? eq(members.role, query.role) : undefined,
+    excludedId ? ne(members.id, excludedId) : undefined,
     teamId ? eq(members.teamId, teamId) : undefined,
     status ? CONDITION_BY_STATUS[status] : undefined,
   );
   return loadPageByMemberName(query, ({ cursorCondition, orderBy, limit }) =>
     selectMembersWithNames(db, and(condition, cursorCondition), orderBy, limit),
   );
+}
+
+export async function selectCompanyCounts(db: Database, companyId: string): Promise<CompanyCounts> {
+  const isInCompany = eq(members.companyId, companyId);
+  return {
+    memberCount: await db.$count(members, and(isInCompany, CONDITION_BY_STATUS.active)),
+    invitedCount: await db.$count(members, and(isInCompany, CONDITION_BY_STATUS.invited)),
+    teamCount: await db.$count(teams, eq(teams.companyId, companyId)),
+  };
 }
 
 export async function insertMember(db: Database, row: NewMemberRow): Promise<MemberRow> {
