@@ -23,7 +23,7 @@ interface MemberSheetProps extends MemberChoices {
 }
 
 /** The second line of a member's row, which tells namesakes apart. */
-export function describeMember({ teamName, email }: Member): string {
+export function describeMember({ teamName, email }: Pick<Member, 'teamName' | 'email'>): string {
   return teamName ? `${teamName} · ${email}` : email;
 }
 

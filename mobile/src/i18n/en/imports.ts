@@ -1,1 +1,81 @@
-export const imports = {};
+export const imports = {
+  people: {
+    title: 'Import people',
+    columnsHint:
+      'One row for each person, with their name and e-mail. Role, team, manager and employee number are optional.',
+    save_one: 'Import {{count}} person',
+    save_other: 'Import {{count, number}} people',
+    saved_one: '{{count}} person imported',
+    saved_other: '{{count, number}} people imported',
+    open: 'See people',
+  },
+  shifts: {
+    title: 'Import a roster',
+    columnsHint:
+      'One row for each shift, with its date, start and end, and the person’s e-mail, employee number or name. The break is optional.',
+    save_one: 'Import {{count}} shift',
+    save_other: 'Import {{count, number}} shifts',
+    saved_one: '{{count}} shift imported',
+    saved_other: '{{count, number}} shifts imported',
+    open: 'See the roster',
+  },
+  chooseFile: 'Choose a file',
+  chooseFileHint: 'Excel (XLSX) or CSV. You see a preview before anything is saved.',
+  chooseAnother: 'Choose another file',
+  limits:
+    'Up to {{rows}} rows, {{columns}} columns and {{size}} MB ({{unpackedSize}} MB once an Excel file is unpacked).',
+  template: 'Template',
+  formats: {
+    xlsx: 'Excel',
+    csv: 'CSV',
+  },
+  ownFileHint:
+    'Your own spreadsheet works too, with its columns in any order. Importing the same file twice changes nothing.',
+  counts: {
+    added: 'New',
+    changed: 'Changed',
+    unchanged: 'Same',
+    errors: 'Errors',
+  },
+  actions: {
+    added: 'New',
+    changed: 'Changed',
+  },
+  stages: {
+    uploading: 'Sending the file',
+    reading: 'Reading the file',
+    checking: 'Checking the rows',
+    saving: 'Saving',
+  },
+  uncheckedTitle: 'This file was not checked',
+  uncheckedHint: 'Nothing was saved. The reason is below.',
+  columns: 'How the file is read',
+  unnamedColumn: 'Column {{number}}',
+  ignored: 'Ignored',
+  ignoredHint: 'Nothing in this column is stored',
+  sheet: 'Worksheet',
+  dateOrder: 'Order in dates',
+  dateOrders: {
+    day_first: 'Day first',
+    month_first: 'Month first',
+  },
+  changes: 'What will be saved',
+  line: 'Line {{line}}',
+  showMore: 'Show more',
+  unlisted: 'And {{number, number}} more in the file.',
+  noValue: 'none',
+  timesWithBreak: '{{times}}, {{breakMinutes}} min break',
+  fixErrors_one: 'Nothing can be saved yet. Fix this error in the file, then choose it again.',
+  fixErrors_other:
+    'Nothing can be saved yet. Fix these {{count, number}} errors in the file, then choose it again.',
+  upToDate: 'Everything in this file is already in Shiftlark.',
+  ready: 'Nothing is saved until you import.',
+  willInvite_one: '{{count}} person will be invited by e-mail.',
+  willInvite_other: '{{count, number}} people will be invited by e-mail.',
+  newTeams_one: 'New team: {{names}}.',
+  newTeams_other: '{{count, number}} new teams: {{names}}.',
+  repeated_one: '{{count}} repeated row is skipped.',
+  repeated_other: '{{count, number}} repeated rows are skipped.',
+  invitedHint: 'The invitations are on their way. You can roster people before they join.',
+  savedHint: 'Everyone concerned can see the changes now.',
+};

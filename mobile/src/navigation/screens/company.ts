@@ -1,8 +1,36 @@
+import { CompanyDetailsScreen } from '../../screens/company/CompanyDetailsScreen';
+import { CompanySettingsScreen } from '../../screens/company/CompanySettingsScreen';
+import { EditMemberScreen } from '../../screens/company/EditMemberScreen';
+import { InvitesScreen } from '../../screens/company/InvitesScreen';
+import { MemberDetailScreen } from '../../screens/company/MemberDetailScreen';
+import { NewInviteScreen } from '../../screens/company/NewInviteScreen';
+import { PeopleScreen } from '../../screens/company/PeopleScreen';
+import { TeamDetailScreen } from '../../screens/company/TeamDetailScreen';
+import { TeamsScreen } from '../../screens/company/TeamsScreen';
 import type { ScreenDefinitions } from '../screen-definition';
 
 export type CompanyScreenParams = {
   CompanySettings: undefined;
+  CompanyDetails: undefined;
   People: undefined;
+  MemberDetail: { id: string };
+  EditMember: { id: string };
+  Teams: undefined;
+  TeamDetail: { id: string };
+  Invites: undefined;
+  NewInvite: { teamId?: string } | undefined;
 };
 
-export const companyScreens: ScreenDefinitions<CompanyScreenParams> = {};
+const ADMIN_SCREEN = { hue: 'brand', role: 'admin' } as const;
+
+export const companyScreens: ScreenDefinitions<CompanyScreenParams> = {
+  CompanySettings: { ...ADMIN_SCREEN, component: CompanySettingsScreen, path: 'company' },
+  CompanyDetails: { ...ADMIN_SCREEN, component: CompanyDetailsScreen, path: 'company/details' },
+  People: { ...ADMIN_SCREEN, component: PeopleScreen, path: 'people' },
+  MemberDetail: { ...ADMIN_SCREEN, component: MemberDetailScreen, path: 'people/:id' },
+  EditMember: { ...ADMIN_SCREEN, component: EditMemberScreen, path: 'people/:id/edit' },
+  Teams: { ...ADMIN_SCREEN, component: TeamsScreen, path: 'teams' },
+  TeamDetail: { ...ADMIN_SCREEN, component: TeamDetailScreen, path: 'teams/:id' },
+  Invites: { ...ADMIN_SCREEN, component: InvitesScreen, path: 'invites' },
+  NewInvite: { ...ADMIN_SCREEN, component: NewInviteScreen, path: 'invites/new' },
+};

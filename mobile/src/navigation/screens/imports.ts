@@ -1,7 +1,11 @@
+import type { ImportKind } from '@shiftlark/domain/imports/fields';
+import { ImportScreen } from '../../screens/imports/ImportScreen';
 import type { ScreenDefinitions } from '../screen-definition';
 
 export type ImportScreenParams = {
-  Import: { kind: 'people' | 'shifts' };
+  Import: { kind: ImportKind };
 };
 
-export const importScreens: ScreenDefinitions<ImportScreenParams> = {};
+export const importScreens: ScreenDefinitions<ImportScreenParams> = {
+  Import: { component: ImportScreen, path: 'import/:kind', hue: 'brand', role: 'admin' },
+};

@@ -1,0 +1,51 @@
+import { companyChangeSchema, type CompanyChange } from '@shiftlark/domain/schemas/company';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useChangeCompanyMutation } from '../../api/company';
+import { FormCard, FormScreen } from '../../components/forms/FormScreen';
+import { TextField } from '../../components/forms/TextField';
+import { TimezoneField } from '../../components/forms/TimezoneField';
+import { useSchemaForm } from '../../components/forms/useSchemaForm';
+import { useMembership } from '../../hooks/useMembership';
+import { goBack } from '../../navigation/navigate';
+import { showToast } from '../../services/feedback';
+
+export function CompanyDetailsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { name, timezone, currency } = useMembership().company;
+  const [changeCompany] = useChangeCompanyMutation();
+  const form = useSchemaForm(companyChangeSchema, { name, timezone, currency });
+
+  async function saveDetails(change: CompanyChange): Promise<void> {
+    await changeCompany(change).unwrap();
+    showToast(t('company.saved'));
+    goBack();
+  }
+
+  return (
+    <FormScreen
+      title={t('company.details.title')}
+      form={form}
+      onSubmit={saveDetails}
+      submitLabel={t('common.save')}
+    >
+      <FormCard>
+        <TextField form={form} name="name" label={t('auth.companyName')} autoCapitalize="words" />
+        <TimezoneField
+          form={form}
+          name="timezone"
+          label={t('auth.timezone')}
+          hint={t('company.details.timezoneHint')}
+        />
+        <TextField
+          form={form}
+          name="currency"
+          label={t('company.details.currency')}
+          hint={t('company.details.currencyHint')}
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
+      </FormCard>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,80 @@
+import { ROLES, type Role } from '@shiftlark/domain/enums';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useListMembersInfiniteQuery } from '../../api/members';
+import { FilterChip } from '../../components/FilterChip';
+import { SearchBox } from '../../components/forms/SearchBox';
+import { Screen } from '../../components/layout/Screen';
+import { Row } from '../../components/layout/Stack';
+import { PagedList } from '../../components/lists/PagedList';
+import { TeamFilter } from '../../components/people/TeamFilter';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { openScreen } from '../../navigation/navigate';
+import { MemberCard } from './MemberCard';
+
+const STATUS_FILTERS = ['invited', 'inactive'] as const;
+
+export function PeopleScreen(): ReactNode {
+  const { t } = useTranslation();
+  const [search, setSearch] = useState('');
+  const [status, setStatus] = useState<(typeof STATUS_FILTERS)[number]>();
+  const [teamId, setTeamId] = useState<string>();
+  const [role, setRole] = useState<Role>();
+  const query = useListMembersInfiniteQuery({
+    search: useDebouncedValue(search),
+    status: status ?? 'active',
+    teamId,
+    role,
+  });
+
+  return (
+    <Screen
+      title={t('company.links.people.title')}
+      actions={[
+        {
+          icon: 'cloud-upload-outline',
+          label: t('company.links.importPeople.title'),
+          onPress: () => openScreen('Import', { kind: 'people' }),
+        },
+        {
+          icon: 'person-add',
+          label: t('company.invites.new'),
+          onPress: () => openScreen('NewInvite'),
+        },
+      ]}
+    >
+      <PagedList
+        query={query}
+        header={
+          <>
+            <SearchBox value={search} onChange={setSearch} />
+            <Row gap="sm" isWrapping>
+              <FilterChip
+                title={t('company.people.status')}
+                allLabel={t('company.people.filters.active')}
+                options={STATUS_FILTERS.map((value) => ({
+                  value,
+                  label: t(`company.people.filters.${value}`),
+                }))}
+                value={status}
+                onChange={setStatus}
+              />
+              <TeamFilter teamId={teamId} onChange={setTeamId} />
+              <FilterChip
+                icon="ribbon-outline"
+                title={t('company.member.role')}
+                allLabel={t('company.people.allRoles')}
+                options={ROLES.map((value) => ({ value, label: t(`terms.roles.${value}`) }))}
+                value={role}
+                onChange={setRole}
+              />
+            </Row>
+          </>
+        }
+        renderItem={(member) => <MemberCard member={member} />}
+        // The viewer is a member, so only a filter can leave the list empty.
+        empty={{ icon: 'search', title: t('common.noMatches'), hint: t('common.noMatchesHint') }}
+      />
+    </Screen>
+  );
+}
