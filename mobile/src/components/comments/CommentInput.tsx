@@ -47,8 +47,8 @@ export function CommentInput({ target, ...inputProps }: CommentInputProps): Reac
       <Row gap="sm" style={styles.row}>
         <Column isFlexible>
           <TextBox
-            aria-label={t('requests.comments.inputLabel')}
-            placeholder={t('requests.comments.placeholder')}
+            aria-label={t(`requests.comments.${target.targetType}.inputLabel`)}
+            placeholder={t(`requests.comments.${target.targetType}.placeholder`)}
             multiline
             maxLength={MAX_TEXT_LENGTH}
             value={draft?.body ?? ''}
@@ -58,7 +58,7 @@ export function CommentInput({ target, ...inputProps }: CommentInputProps): Reac
           />
         </Column>
         <Touchable
-          aria-label={t('requests.comments.send')}
+          aria-label={t(`requests.comments.${target.targetType}.send`)}
           disabled={!hasText || isLoading}
           onPress={sendDraft}
           style={[styles.button, { backgroundColor: buttonColor }]}

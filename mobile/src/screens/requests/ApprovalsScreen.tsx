@@ -1,0 +1,118 @@
+import { listEnabledRequestTypes } from '@shiftlark/domain/access';
+import type { RequestRecord } from '@shiftlark/domain/schemas/requests';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useGetBadgeCountsQuery } from '../../api/account';
+import { useListRequestsInfiniteQuery } from '../../api/requests';
+import { Button } from '../../components/Button';
+import type { IconAction } from '../../components/IconButton';
+import { Screen } from '../../components/layout/Screen';
+import { layoutStyles, Row } from '../../components/layout/Stack';
+import { PagedList, usePagedItems } from '../../components/lists/PagedList';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { useMembership } from '../../hooks/useMembership';
+import { ApprovalCard, SelectableApprovalCard } from './ApprovalCard';
+import { ApprovalFilters, type ApprovalFilter } from './ApprovalFilters';
+import { FailedApprovalsSheet } from './FailedApprovalsSheet';
+import { RejectDialog } from './RejectDialog';
+import { RequestRow } from './RequestRow';
+import { useBulkApproval } from './useBulkApproval';
+
+const TABS = ['pending', 'decided'] as const;
+
+export function ApprovalsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { company } = useMembership();
+  const [tab, setTab] = useState<(typeof TABS)[number]>('pending');
+  const [filter, setFilter] = useState<ApprovalFilter>({});
+  const [requestToReject, setRequestToReject] = useState<RequestRecord>();
+  const pendingCount = useGetBadgeCountsQuery().data?.pendingApprovals;
+  const query = useListRequestsInfiniteQuery({
+    ...filter,
+    view: 'approvals',
+    status: tab === 'pending' ? ['pending'] : ['approved', 'rejected'],
+    type: filter.type ? [filter.type] : listEnabledRequestTypes(company),
+  });
+  const requests = usePagedItems(query) ?? [];
+  const { selectedRequests, setSelectedIds, ...bulkApproval } = useBulkApproval(requests);
+
+  function listHeaderActions(): IconAction[] {
+    if (selectedRequests)
+      return [{ icon: 'close', label: t('requests.bulk.stop'), onPress: () => setSelectedIds(undefined) }];
+    if (tab === 'decided' || requests.length < 2) return [];
+    return [{ icon: 'checkmark-done', label: t('requests.bulk.start'), onPress: () => setSelectedIds([]) }];
+  }
+
+  function renderRequest(request: RequestRecord): ReactElement {
+    if (tab === 'decided') return <RequestRow request={request} hasMemberName />;
+    if (!selectedRequests) return <ApprovalCard request={request} onReject={setRequestToReject} />;
+    return (
+      <SelectableApprovalCard
+        request={request}
+        isSelected={selectedRequests.includes(request)}
+        onToggle={bulkApproval.toggleRequest}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      title={t('navigation.destinations.Approvals')}
+      subtitle={pendingCount ? t('requests.approvals.waiting', { count: pendingCount }) : undefined}
+      actions={listHeaderActions()}
+      footer={
+        selectedRequests && (
+          <Row>
+            <Button
+              variant="neutral"
+              label={t('requests.bulk.selectAll')}
+              onPress={() => setSelectedIds(requests.map(({ id }) => id))}
+              style={layoutStyles.flexible}
+            />
+            <Button
+              hue="schedule"
+              label={t('requests.bulk.approve', { total: selectedRequests.length })}
+              isDisabled={selectedRequests.length === 0}
+              isBusy={bulkApproval.isApproving}
+              onPress={bulkApproval.approveSelection}
+              style={layoutStyles.flexible}
+            />
+          </Row>
+        )
+      }
+    >
+      <PagedList
+        query={query}
+        header={
+          <>
+            <SegmentedControl
+              options={TABS.map((value) => ({ value, label: t(`requests.approvals.${value}.tab`) }))}
+              value={tab}
+              onChange={(newTab) => {
+                setSelectedIds(undefined);
+                setTab(newTab);
+              }}
+            />
+            <ApprovalFilters filter={filter} onChange={setFilter} />
+          </>
+        }
+        renderItem={renderRequest}
+        isFiltered={Object.values(filter).some(Boolean)}
+        empty={{
+          icon: 'checkmark-done',
+          title: t(`requests.approvals.${tab}.empty`),
+          hint: t(`requests.approvals.${tab}.emptyHint`),
+        }}
+      />
+      {requestToReject && (
+        <RejectDialog request={requestToReject} onClose={() => setRequestToReject(undefined)} />
+      )}
+      {bulkApproval.failedApprovals.length > 0 && (
+        <FailedApprovalsSheet
+          failures={bulkApproval.failedApprovals}
+          onClose={bulkApproval.clearFailedApprovals}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,66 @@
+import { formatDateTime } from '@shiftlark/domain/format';
+import type { RequestRecord } from '@shiftlark/domain/schemas/requests';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
+import { Banner } from '../../components/Banner';
+import { Card } from '../../components/Card';
+import { IconWell } from '../../components/IconWell';
+import { Column, Row } from '../../components/layout/Stack';
+import { Pill } from '../../components/Pill';
+import { useLanguage } from '../../hooks/useLanguage';
+import { useMembership } from '../../hooks/useMembership';
+import { getStatusDisplay, ICON_BY_REQUEST_TYPE, useRequestSummary } from './request-format';
+import { RequestActions } from './RequestActions';
+import { VacationCostNote } from './VacationCostNote';
+
+export function RequestOverview({ request }: { request: RequestRecord }): ReactNode {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { timezone } = useMembership().company;
+  const summary = useRequestSummary(request);
+  const status = getStatusDisplay(request);
+  const formatInstant = (instant: string): string => formatDateTime(instant, timezone, language);
+
+  function describeOutcome(): string | undefined {
+    const { withdrawnAt, cancelledAt, decidedAt, decidedByName, rejectReason: reason } = request;
+    if (withdrawnAt) return t('requests.detail.withdrawn', { time: formatInstant(withdrawnAt) });
+    if (!decidedAt) return undefined;
+    const decision = { name: decidedByName, time: formatInstant(decidedAt) };
+    if (reason) return t('requests.detail.rejected', { ...decision, reason });
+    const approval = t('requests.detail.approved', decision);
+    if (!cancelledAt) return approval;
+    return `${approval} ${t('requests.detail.cancelled', { time: formatInstant(cancelledAt) })}`;
+  }
+  const outcome = describeOutcome();
+
+  return (
+    <Card>
+      <Row>
+        <IconWell icon={ICON_BY_REQUEST_TYPE[request.type]} size={44} />
+        <Column isFlexible>
+          <AppText variant="row">{request.memberName}</AppText>
+          <AppText variant="hint" color="muted">
+            {t('requests.detail.sent', { time: formatInstant(request.createdAt) })}
+          </AppText>
+        </Column>
+        <Pill {...status} />
+      </Row>
+      <Column gap="xs">
+        {request.type !== 'other' && (
+          <AppText variant={request.type === 'correction' ? 'cardTitle' : 'title'} selectable>
+            {summary}
+          </AppText>
+        )}
+        {request.reason !== '' && (
+          <AppText color="label" selectable>
+            {request.reason}
+          </AppText>
+        )}
+      </Column>
+      <VacationCostNote cost={request.vacationCost} />
+      {outcome ? <Banner tone={status.tone} message={outcome} /> : null}
+      <RequestActions request={request} />
+    </Card>
+  );
+}
