@@ -10,6 +10,7 @@ import {
   reasonSchema,
 } from './common';
 import { storedFileSchema } from './files';
+import { vacationCostSchema } from './vacation-balance';
 
 export const requestSchema = z.object({
   id: z.string(),
@@ -43,6 +44,8 @@ export const requestSchema = z.object({
   /** Set on leave whose cancellation was approved. Its `status` stays `approved`. */
   cancelledAt: instantSchema.nullable(),
   hasPendingCancellation: z.boolean(),
+  /** The fixed cost of an approved vacation, or the current cost of a pending one. Null once cancelled. */
+  vacationCost: vacationCostSchema.nullable(),
   createdAt: instantSchema,
   // What the viewer may do now. All are false while the type's module is off.
   canDecide: z.boolean(),

@@ -22,7 +22,7 @@ import {
   setMemberAllowance,
 } from '../services/leave/vacation-allowances';
 import { getVacationBalance, listVacationBalances } from '../services/leave/vacation-balances';
-import { getRangeCost, getRequestCost } from '../services/leave/vacation-costs';
+import { getRangeCost } from '../services/leave/vacation-costs';
 
 export const leaveRoutes: Route[] = [
   defineRoute({
@@ -89,16 +89,6 @@ export const leaveRoutes: Route[] = [
     query: vacationCostQuerySchema,
     response: vacationCostSchema,
     handler: ({ context, actor, query }) => getRangeCost(context, actor, query),
-  }),
-  defineRoute({
-    method: 'GET',
-    url: '/requests/:id/vacation-cost',
-    summary: 'Get what a vacation request costs and leaves',
-    access: 'employee',
-    module: 'requests',
-    params: idParamsSchema,
-    response: vacationCostSchema,
-    handler: ({ context, actor, params }) => getRequestCost(context, actor, params.id),
   }),
   defineRoute({
     method: 'GET',

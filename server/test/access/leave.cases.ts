@@ -1,4 +1,3 @@
-import { insertLeave } from '../support/schedule';
 import { allowEveryManager, allowOwnAdmin, allowScope, MODULE_GATED } from './expectations';
 
 function buildAdjustment(employee) {
@@ -38,14 +37,6 @@ export const cases = [
     prepareRequest: ({ employee }) => ({
       url: `/vacation-cost?memberId=${employee.id}&from=2026-06-08&to=2026-06-14`,
     }),
-    expected: allowScope(200),
-  },
-  {
-    route: 'GET /requests/:id/vacation-cost',
-    prepareRequest: async ({ server, company, employee }) => {
-      const { id } = await insertLeave(server, company, employee, '2026-06-08', '2026-06-14');
-      return { url: `/requests/${id}/vacation-cost` };
-    },
     expected: allowScope(200),
   },
   {

@@ -70,7 +70,7 @@ describe('vacation overlap', () => {
 test('approving a vacation fixes its cost', async () => {
   const { id } = await createApprovedRequest(employee, manager, VACATION);
   await overwriteCompany(server, company, { workingWeekdays: [1] });
-  expect((await employee.api.get(`/requests/${id}/vacation-cost`)).body.costDays).toBe(5);
+  expect((await employee.api.get(`/requests/${id}`)).body.vacationCost.costDays).toBe(5);
 });
 
 describe('a justification', () => {

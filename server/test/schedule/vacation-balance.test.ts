@@ -37,7 +37,7 @@ async function getRangeCost(from, to) {
 }
 
 async function getRequestCost({ id }) {
-  return (await manager.api.get(`/requests/${id}/vacation-cost`)).body;
+  return (await manager.api.get(`/requests/${id}`)).body.vacationCost;
 }
 
 describe('the balance', () => {
@@ -164,11 +164,27 @@ describe('the cost', () => {
   test.each([
     ['an approved request stays fixed', {}, { costDays: 5, leftDays: 17 }],
     ['a pending request follows it', PENDING, { costDays: 1, leftDays: 21 }],
-    ['a cancelled request is zero', CANCELLED, { costDays: 0, leftDays: 22 }],
   ])('after a roster change, %s', async (_, values, expected) => {
     const request = await addLeave(...NOVEMBER_WEEK, values);
     await createShift(manager, employee, { date: '2026-11-07' });
     expect((await getRequestCost(request)).years).toMatchObject([expected]);
+  });
+
+  test('of a cancelled request is null', async () => {
+    expect(await getRequestCost(await addLeave(...NOVEMBER_WEEK, CANCELLED))).toBeNull();
+  });
+
+  test("of each listed request is split by year and uses its own member's balance", async () => {
+    const newYear = await addLeave('2026-12-30', '2027-01-05', PENDING);
+    const november = await insertLeave(server, company, colleague, ...NOVEMBER_WEEK, PENDING);
+    const { items } = (await manager.api.get('/requests?view=approvals')).body;
+    expect(Object.fromEntries(items.map((item) => [item.id, item.vacationCost.years]))).toEqual({
+      [newYear.id]: [
+        { year: 2026, costDays: 2, leftDays: 20 },
+        { year: 2027, costDays: 3, leftDays: 19 },
+      ],
+      [november.id]: [{ year: 2026, costDays: 5, leftDays: 17 }],
+    });
   });
 });
 

@@ -1,5 +1,4 @@
 import { ACTIVE_LEAVE_STATUSES, type ActiveLeave } from '@shiftlark/domain/leave/leave-days';
-import type { ApprovedLeave } from '@shiftlark/domain/schemas/approved-leave';
 import type { DateRange, LocalDate } from '@shiftlark/domain/time/units';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Database } from '../connection';
@@ -29,18 +28,6 @@ export async function selectActiveLeave(
         buildLeaveCondition(ACTIVE_LEAVE_STATUSES, range),
       ),
     );
-}
-
-/** The vacation request `requestId`, in any status. */
-export async function findVacation(
-  db: Database,
-  requestId: string,
-): Promise<Pick<ApprovedLeave, 'memberId' | 'startDate' | 'endDate'> | undefined> {
-  const [vacation] = await db
-    .select(LEAVE_COLUMNS)
-    .from(requests)
-    .where(and(eq(requests.id, requestId), eq(requests.type, 'vacation')));
-  return vacation;
 }
 
 export async function insertVacationCost(

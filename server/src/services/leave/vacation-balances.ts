@@ -1,5 +1,6 @@
 import { hasRole, isModuleEnabled } from '@shiftlark/domain/access';
 import { groupBy, sumBy } from '@shiftlark/domain/collections';
+import type { CostedLeave } from '@shiftlark/domain/leave/leave-days';
 import {
   computeVacationTotals,
   type VacationLedger,
@@ -30,6 +31,7 @@ interface MemberLedger extends VacationLedger {
   member: MemberRow;
   year: number;
   adjustments: VacationAdjustment[];
+  leave: CostedLeave[];
 }
 
 /** The ledger of each of `members`, in order. */

@@ -8,6 +8,7 @@ import { hasSelfAuthority } from '../../core/scope';
 import { selectOwnedFiles } from '../../db/queries/files';
 import { findScopedRequest, type JoinedRequestRow } from '../../db/queries/request-records';
 import { getOnlyRow } from '../../db/sql';
+import { loadRequestCosts } from './vacation-costs';
 
 /** Throws a 404 unless the request exists and is in the actor's scope. */
 export async function getScopedRequest(
@@ -40,6 +41,7 @@ export async function buildRequestRecords(
   const files = await selectOwnedFiles(context.db, 'request', requestIds);
   const filesByRequestId = groupBy(files, (file) => file.ownerId);
   const canDecideOwn = await hasSelfAuthority(context, actor);
+  const costsByRequestId = await loadRequestCosts(context, actor, rows);
 
   return rows.map((row) => {
     const isWritable = isModuleEnabled(actor.company, MODULE_BY_REQUEST_TYPE[row.type]);
@@ -48,6 +50,7 @@ export async function buildRequestRecords(
     return {
       ...row,
       attachments: filesByRequestId.get(row.id) ?? [],
+      vacationCost: costsByRequestId.get(row.id) ?? null,
       canDecide: isWritable && isPending && (!isOwn || canDecideOwn),
       canWithdraw: isWritable && isOwn && isPending,
       canJustify: isWritable && isOwn && isJustifiable(row),
