@@ -11,7 +11,7 @@ import { baseApi } from './base';
 import { definePagedQuery, type Cursor, type Filter } from './paging';
 
 /** Modules and reporting lines decide which requests show, and their `can*` flags. */
-const READ_TAGS: Resource[] = ['requests', 'company', 'members'];
+const READ_TAGS: Resource[] = ['requests', 'company', 'members', 'vacationBalances'];
 const SUBMISSION_TAGS: Resource[] = ['requests', 'vacationBalances'];
 /** An approval can also add or void a clock, and archive inconsistencies. */
 const DECISION_TAGS: Resource[] = [...SUBMISSION_TAGS, 'alerts', 'clocks', 'inconsistencies'];

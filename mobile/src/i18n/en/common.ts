@@ -38,4 +38,6 @@ export const common = {
     confirm: 'Discard',
     cancel: 'Keep editing',
   },
+  selectAll: 'Select all',
+  cancelSelection: 'Cancel selection',
 };

@@ -114,8 +114,6 @@ export const requests = {
   },
   bulk: {
     start: 'Approve several',
-    stop: 'Cancel selection',
-    selectAll: 'Select all',
     approve: 'Approve {{total}}',
     approved_one: '{{count}} request approved',
     approved_other: '{{count}} requests approved',

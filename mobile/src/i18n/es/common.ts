@@ -42,4 +42,6 @@ export const common: Translation<typeof source> = {
     confirm: 'Descartar',
     cancel: 'Seguir editando',
   },
+  selectAll: 'Marcar todo',
+  cancelSelection: 'Cancelar selección',
 };

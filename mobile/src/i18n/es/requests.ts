@@ -117,8 +117,6 @@ export const requests: Translation<typeof source> = {
   },
   bulk: {
     start: 'Aprobar varias',
-    stop: 'Cancelar selección',
-    selectAll: 'Marcar todas',
     approve: 'Aprobar {{total}}',
     approved_one: '{{count}} solicitud aprobada',
     approved_other: '{{count}} solicitudes aprobadas',

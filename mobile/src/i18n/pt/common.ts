@@ -41,4 +41,6 @@ export const common: Translation<typeof source> = {
     confirm: 'Descartar',
     cancel: 'Continuar',
   },
+  selectAll: 'Marcar tudo',
+  cancelSelection: 'Cancelar seleção',
 };

@@ -117,8 +117,6 @@ export const requests: Translation<typeof source> = {
   },
   bulk: {
     start: 'Aprovar vários',
-    stop: 'Cancelar seleção',
-    selectAll: 'Marcar todos',
     approve: 'Aprovar {{total}}',
     approved_one: '{{count}} pedido aprovado',
     approved_other: '{{count}} pedidos aprovados',

@@ -8,8 +8,7 @@ import type { ScreenDefinitions } from '../screen-definition';
 export type RequestScreenParams = {
   MyRequests: undefined;
   NewRequest:
-    | { type?: RequestType; date?: string; reason?: string; linkedRequestId?: string }
-    | undefined;
+    { type?: RequestType; date?: string; reason?: string; linkedRequestId?: string } | undefined;
   RequestDetail: { id: string; focus?: 'reply' };
   Approvals: undefined;
 };
@@ -19,8 +18,29 @@ const SUBMISSION_MODULES: Module[] = ['requests', 'expenses'];
 const DECISION_MODULES: Module[] = [...SUBMISSION_MODULES, 'clock'];
 
 export const requestScreens: ScreenDefinitions<RequestScreenParams> = {
-  MyRequests: { component: MyRequestsScreen, path: 'requests', hue: 'requests', modules: SUBMISSION_MODULES },
-  NewRequest: { component: NewRequestScreen, path: 'requests/new', hue: 'requests', modules: SUBMISSION_MODULES },
-  RequestDetail: { component: RequestDetailScreen, path: 'requests/:id', hue: 'requests', modules: DECISION_MODULES },
-  Approvals: { component: ApprovalsScreen, path: 'approvals', hue: 'requests', role: 'manager', modules: DECISION_MODULES },
+  MyRequests: {
+    component: MyRequestsScreen,
+    path: 'requests',
+    hue: 'requests',
+    modules: SUBMISSION_MODULES,
+  },
+  NewRequest: {
+    component: NewRequestScreen,
+    path: 'requests/new',
+    hue: 'requests',
+    modules: SUBMISSION_MODULES,
+  },
+  RequestDetail: {
+    component: RequestDetailScreen,
+    path: 'requests/:id',
+    hue: 'requests',
+    modules: DECISION_MODULES,
+  },
+  Approvals: {
+    component: ApprovalsScreen,
+    path: 'approvals',
+    hue: 'requests',
+    role: 'manager',
+    modules: DECISION_MODULES,
+  },
 };

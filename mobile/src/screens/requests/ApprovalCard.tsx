@@ -8,13 +8,14 @@ import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Column, Row } from '../../components/layout/Stack';
+import { SelectableCard, SelectionMark } from '../../components/selection/SelectableCard';
 import { Touchable } from '../../components/Touchable';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useMembership } from '../../hooks/useMembership';
 import { openScreen } from '../../navigation/navigate';
 import { getHue } from '../../theme/hues';
 import { radii, spacing } from '../../theme/metrics';
-import { createThemedStyles, useHue, useTheme } from '../../theme/theme';
+import { createThemedStyles, useTheme } from '../../theme/theme';
 import { DecisionButtons } from './DecisionButtons';
 import { useRequestSummary } from './request-format';
 import { RequestTags } from './RequestTags';
@@ -80,7 +81,9 @@ export const ApprovalCard = memo(function ApprovalCard({
         />
       </Touchable>
       <Row gap="sm" isWrapping>
-        {request.canDecide && <DecisionButtons request={request} onReject={() => onReject(request)} />}
+        {request.canDecide && (
+          <DecisionButtons request={request} onReject={() => onReject(request)} />
+        )}
         <IconButton
           variant="sunken"
           icon="chatbubble-outline"
@@ -104,16 +107,14 @@ export const SelectableApprovalCard = memo(function SelectableApprovalCard({
   onToggle,
 }: SelectableApprovalCardProps): ReactNode {
   const styles = useStyles();
-  const hue = useHue();
   return (
-    <Touchable role="checkbox" aria-checked={isSelected} onPress={() => onToggle(request.id)}>
-      <Card style={[styles.card, isSelected && { backgroundColor: hue.fill, borderColor: hue.text }]}>
-        <CardContent
-          request={request}
-          trailing={<Icon name={isSelected ? 'checkbox' : 'square-outline'} size={24} color={hue.text} />}
-        />
-      </Card>
-    </Touchable>
+    <SelectableCard
+      isSelected={isSelected}
+      onToggle={() => onToggle(request.id)}
+      style={styles.card}
+    >
+      <CardContent request={request} trailing={<SelectionMark isSelected={isSelected} />} />
+    </SelectableCard>
   );
 });
 

@@ -4,12 +4,12 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGetBadgeCountsQuery } from '../../api/account';
 import { useListRequestsInfiniteQuery } from '../../api/requests';
-import { Button } from '../../components/Button';
 import type { IconAction } from '../../components/IconButton';
 import { Screen } from '../../components/layout/Screen';
-import { layoutStyles, Row } from '../../components/layout/Stack';
 import { PagedList, usePagedItems } from '../../components/lists/PagedList';
 import { SegmentedControl } from '../../components/SegmentedControl';
+import { SelectionBar } from '../../components/selection/SelectionBar';
+import { useSelection } from '../../components/selection/useSelection';
 import { useMembership } from '../../hooks/useMembership';
 import { ApprovalCard, SelectableApprovalCard } from './ApprovalCard';
 import { ApprovalFilters, type ApprovalFilter } from './ApprovalFilters';
@@ -34,23 +34,33 @@ export function ApprovalsScreen(): ReactNode {
     type: filter.type ? [filter.type] : listEnabledRequestTypes(company),
   });
   const requests = usePagedItems(query) ?? [];
-  const { selectedRequests, setSelectedIds, ...bulkApproval } = useBulkApproval(requests);
+  const selection = useSelection(requests);
+  const bulkApproval = useBulkApproval(selection);
 
   function listHeaderActions(): IconAction[] {
-    if (selectedRequests)
-      return [{ icon: 'close', label: t('requests.bulk.stop'), onPress: () => setSelectedIds(undefined) }];
+    if (selection.isActive)
+      return [
+        { icon: 'close', label: t('common.cancelSelection'), onPress: selection.endSelection },
+      ];
     if (tab === 'decided' || requests.length < 2) return [];
-    return [{ icon: 'checkmark-done', label: t('requests.bulk.start'), onPress: () => setSelectedIds([]) }];
+    return [
+      {
+        icon: 'checkmark-done',
+        label: t('requests.bulk.start'),
+        onPress: selection.startSelection,
+      },
+    ];
   }
 
   function renderRequest(request: RequestRecord): ReactElement {
     if (tab === 'decided') return <RequestRow request={request} hasMemberName />;
-    if (!selectedRequests) return <ApprovalCard request={request} onReject={setRequestToReject} />;
+    if (!selection.isActive)
+      return <ApprovalCard request={request} onReject={setRequestToReject} />;
     return (
       <SelectableApprovalCard
         request={request}
-        isSelected={selectedRequests.includes(request)}
-        onToggle={bulkApproval.toggleRequest}
+        isSelected={selection.selectedItems.includes(request)}
+        onToggle={selection.toggleItem}
       />
     );
   }
@@ -61,23 +71,14 @@ export function ApprovalsScreen(): ReactNode {
       subtitle={pendingCount ? t('requests.approvals.waiting', { count: pendingCount }) : undefined}
       actions={listHeaderActions()}
       footer={
-        selectedRequests && (
-          <Row>
-            <Button
-              variant="neutral"
-              label={t('requests.bulk.selectAll')}
-              onPress={() => setSelectedIds(requests.map(({ id }) => id))}
-              style={layoutStyles.flexible}
-            />
-            <Button
-              hue="schedule"
-              label={t('requests.bulk.approve', { total: selectedRequests.length })}
-              isDisabled={selectedRequests.length === 0}
-              isBusy={bulkApproval.isApproving}
-              onPress={bulkApproval.approveSelection}
-              style={layoutStyles.flexible}
-            />
-          </Row>
+        selection.isActive && (
+          <SelectionBar
+            selection={selection}
+            hue="schedule"
+            label={t('requests.bulk.approve', { total: selection.selectedItems.length })}
+            isBusy={bulkApproval.isApproving}
+            onPress={bulkApproval.approveSelection}
+          />
         )
       }
     >
@@ -86,10 +87,13 @@ export function ApprovalsScreen(): ReactNode {
         header={
           <>
             <SegmentedControl
-              options={TABS.map((value) => ({ value, label: t(`requests.approvals.${value}.tab`) }))}
+              options={TABS.map((value) => ({
+                value,
+                label: t(`requests.approvals.${value}.tab`),
+              }))}
               value={tab}
               onChange={(newTab) => {
-                setSelectedIds(undefined);
+                selection.endSelection();
                 setTab(newTab);
               }}
             />

@@ -51,7 +51,9 @@ function QuickActions({ enabledTypes }: { enabledTypes: RequestType[] }): ReactN
           key={type}
           icon={ICON_BY_REQUEST_TYPE[type]}
           label={t(`requests.home.quickActions.${type}`)}
-          onPress={() => openScreen('NewRequest', { type, ...(type === 'absence' && sickDayParams) })}
+          onPress={() =>
+            openScreen('NewRequest', { type, ...(type === 'absence' && sickDayParams) })
+          }
         />
       ))}
     </Card>
@@ -90,5 +92,10 @@ export function HomeRequests(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  quickActions: { flexDirection: 'row', gap: 0, paddingHorizontal: spacing.xs, paddingVertical: spacing.sm },
+  quickActions: {
+    flexDirection: 'row',
+    gap: 0,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.sm,
+  },
 });

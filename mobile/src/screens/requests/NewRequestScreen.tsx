@@ -66,7 +66,9 @@ export function NewRequestScreen({ route }: ScreenComponentProps<'NewRequest'>):
           <RequestTypeFields form={form} type={type} />
         </FormCard>
       )}
-      {type === 'cancellation' && <Banner tone="info" message={t('requests.form.cancellationHint')} />}
+      {type === 'cancellation' && (
+        <Banner tone="info" message={t('requests.form.cancellationHint')} />
+      )}
       <FormCard>
         <TextField
           form={form}

@@ -42,7 +42,9 @@ export function RequestActions({ request }: { request: RequestRecord }): ReactNo
     <>
       {(canDecide || canJustify || canCancel || canWithdraw) && (
         <Row gap="sm" isWrapping>
-          {canDecide && <DecisionButtons request={request} onReject={() => setOpenDialog('reject')} />}
+          {canDecide && (
+            <DecisionButtons request={request} onReject={() => setOpenDialog('reject')} />
+          )}
           {canJustify && renderLinkedFormButton('justification')}
           {canCancel && renderLinkedFormButton('cancellation')}
           {canWithdraw && (

@@ -19,7 +19,13 @@ import { TONE_BY_REQUEST_STATUS } from './request-format';
 import { RequestOverview } from './RequestOverview';
 import { RequestRow } from './RequestRow';
 
-function RelatedRequests({ title, requests }: { title: string; requests: RequestRecord[] }): ReactNode {
+function RelatedRequests({
+  title,
+  requests,
+}: {
+  title: string;
+  requests: RequestRecord[];
+}): ReactNode {
   if (requests.length === 0) return null;
   return (
     <Section title={title}>
@@ -92,12 +98,22 @@ export function RequestDetailScreen({ route }: ScreenComponentProps<'RequestDeta
           )}
           {request.linkedRequest && (
             <RelatedRequests
-              title={t(type === 'cancellation' ? 'requests.detail.leaveToCancel' : 'requests.detail.linkedAbsence')}
+              title={t(
+                type === 'cancellation'
+                  ? 'requests.detail.leaveToCancel'
+                  : 'requests.detail.linkedAbsence',
+              )}
               requests={[request.linkedRequest]}
             />
           )}
-          <RelatedRequests title={t('requests.detail.justifications')} requests={request.justifications} />
-          <RelatedRequests title={t('requests.detail.cancellations')} requests={request.cancellations} />
+          <RelatedRequests
+            title={t('requests.detail.justifications')}
+            requests={request.justifications}
+          />
+          <RelatedRequests
+            title={t('requests.detail.cancellations')}
+            requests={request.cancellations}
+          />
           <TeammateLeaveSection request={request} />
         </>
       )}

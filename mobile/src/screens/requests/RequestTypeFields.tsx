@@ -47,7 +47,12 @@ export function RequestTypeFields({
     case 'allowance':
       return (
         <FieldRow>
-          <TextField form={form} name="amount" label={t('requests.form.amount')} inputMode="decimal" />
+          <TextField
+            form={form}
+            name="amount"
+            label={t('requests.form.amount')}
+            inputMode="decimal"
+          />
           <TextField
             form={form}
             name="currency"

@@ -28,7 +28,11 @@ export const TONE_BY_REQUEST_STATUS: Record<RequestStatus, ToneName> = {
 };
 
 export function buildTypeOption(type: RequestType): Option<RequestType> {
-  return { value: type, label: i18n.t(`terms.requestTypes.${type}`), icon: ICON_BY_REQUEST_TYPE[type] };
+  return {
+    value: type,
+    label: i18n.t(`terms.requestTypes.${type}`),
+    icon: ICON_BY_REQUEST_TYPE[type],
+  };
 }
 
 /** Cancelled leave keeps the status `approved`, but must not read as approved. */

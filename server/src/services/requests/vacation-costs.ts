@@ -25,7 +25,9 @@ export async function loadRequestCosts(
   const today = getCurrentDate(context, actor.company);
   const vacations = requests.filter(({ type }) => type === 'vacation');
   const vacationIds = new Set(vacations.map(({ id }) => id));
-  const memberYears = vacations.flatMap(listMemberYears).sort((first, second) => first.year - second.year);
+  const memberYears = vacations
+    .flatMap(listMemberYears)
+    .sort((first, second) => first.year - second.year);
   const costsByRequestId = new Map<string, VacationCost>();
 
   for (const [year, entries] of groupBy(memberYears, (entry) => entry.year)) {

@@ -1,0 +1,36 @@
+import { useCallback, useState } from 'react';
+
+export interface Selection<Item> {
+  /** Whether the list is in selection mode. */
+  isActive: boolean;
+  selectedItems: Item[];
+  startSelection: () => void;
+  endSelection: () => void;
+  selectAll: () => void;
+  /** Keeps its identity, for memoized rows. */
+  toggleItem: (id: string) => void;
+}
+
+/** Only what is in `listedItems` counts as selected, so a filter never hides a selected item. */
+export function useSelection<Item extends { id: string }>(
+  listedItems: readonly Item[],
+): Selection<Item> {
+  const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>();
+
+  const toggleItem = useCallback((id: string) => {
+    setSelectedIds((currentIds) => {
+      const newIds = new Set(currentIds);
+      if (!newIds.delete(id)) newIds.add(id);
+      return newIds;
+    });
+  }, []);
+
+  return {
+    isActive: selectedIds !== undefined,
+    selectedItems: listedItems.filter(({ id }) => selectedIds?.has(id)),
+    startSelection: () => setSelectedIds(new Set()),
+    endSelection: () => setSelectedIds(undefined),
+    selectAll: () => setSelectedIds(new Set(listedItems.map(({ id }) => id))),
+    toggleItem,
+  };
+}
