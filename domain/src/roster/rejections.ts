@@ -8,6 +8,7 @@ const FIELD_BY_CODE = {
   shift_in_skipped_hour: 'start',
   shift_break_too_long: 'breakMinutes',
   shift_after_leaving: 'date',
+  own_shift_started: 'start',
 } as const;
 
 /** The error of a rejected shift, and the field that causes it. */

@@ -1,6 +1,7 @@
 import { getShiftInterval, type Interval } from '../attendance/shift-times';
 import type { NewShift, Shift } from '../schemas/shift';
 import { DAY_MS, MINUTE_MS, type EpochMs } from '../time/units';
+import { isShiftReadOnly, type EditCutoff } from './edit-cutoff';
 
 /**
  * How far apart the dates of two overlapping shifts can be: a shift can end 48 h after its date
@@ -8,7 +9,7 @@ import { DAY_MS, MINUTE_MS, type EpochMs } from '../time/units';
  */
 export const MAX_OVERLAP_DISTANCE_DAYS = 3;
 
-type InvalidShiftCode = 'shift_in_skipped_hour' | 'shift_break_too_long' | 'shift_after_leaving';
+type InvalidShiftCode = 'shift_in_skipped_hour' | 'shift_break_too_long' | 'shift_after_leaving' | 'own_shift_started';
 
 export type RejectedShift<Proposed extends NewShift = NewShift> =
   | { status: 'clash'; shift: Proposed; clashingShift: Shift | Proposed }
@@ -26,6 +27,7 @@ export interface RosterState {
   /** Must include every shift within `MAX_OVERLAP_DISTANCE_DAYS` of a proposed one. */
   existingShifts: readonly Shift[];
   leavingTimeByMemberId: ReadonlyMap<string, EpochMs>;
+  editCutoff: EditCutoff | undefined;
 }
 
 /** Entries by member and date, so that planning takes linear time. */
@@ -72,7 +74,7 @@ export function isRejected<Proposed extends NewShift>(
  */
 export function planShifts<Proposed extends NewShift>(
   proposedShifts: readonly Proposed[],
-  { timezone, existingShifts, leavingTimeByMemberId }: RosterState,
+  { timezone, existingShifts, leavingTimeByMemberId, editCutoff }: RosterState,
 ): ShiftOutcome<Proposed>[] {
   const existing = new ShiftIndex<{ shift: Shift; interval: Interval }>();
   const accepted = new ShiftIndex<{ shift: Proposed; interval: Interval }>();
@@ -92,10 +94,14 @@ export function planShifts<Proposed extends NewShift>(
 
     const neighbors = existing.listNeighbors(shift);
     const existingShift = neighbors.find((entry) => hasSameTimes(entry.shift, shift))?.shift;
-    if (existingShift) {
-      const hasSameBreak = existingShift.breakMinutes === shift.breakMinutes;
-      return { status: hasSameBreak ? 'unchanged' : 'break_changed', shift, existingShift };
+    if (existingShift?.breakMinutes === shift.breakMinutes) {
+      return { status: 'unchanged', shift, existingShift };
     }
+    if (isShiftReadOnly(existingShift ?? { ...shift, timezone }, editCutoff)) {
+      return { status: 'invalid', shift, code: 'own_shift_started' };
+    }
+    if (existingShift) return { status: 'break_changed', shift, existingShift };
+
     const existingClash = neighbors.find(isClash);
     if (existingClash) return { status: 'clash', shift, clashingShift: existingClash.shift };
 

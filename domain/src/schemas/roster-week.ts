@@ -5,9 +5,16 @@ import { holidaySchema } from './holidays';
 import { memberQuerySchema } from './members';
 import { shiftSchema } from './shift';
 
+const rosterShiftSchema = shiftSchema.extend({
+  /** Whether the viewer may change and remove it. */
+  canEdit: z.boolean(),
+});
+export type RosterShift = z.infer<typeof rosterShiftSchema>;
+
 const rosterDaySchema = z.object({
   date: z.string(),
-  shifts: z.array(shiftSchema),
+  shifts: z.array(rosterShiftSchema),
+  canAddShift: z.boolean(),
   scheduledMinutes: z.number(),
   leave: z.array(approvedLeaveSchema),
   holidayName: z.string().nullable(),
@@ -18,8 +25,6 @@ export const memberWeekSchema = z.object({
   memberId: z.string(),
   memberName: z.string(),
   active: z.boolean(),
-  /** Whether the viewer may add, change and remove this member's shifts. */
-  canEdit: z.boolean(),
   scheduledMinutes: z.number(),
   /** Monday to Sunday. */
   days: z.array(rosterDaySchema),

@@ -16,9 +16,9 @@ import { shiftSchema, shiftTemplateSchema } from './shift';
 /** A day without a daylight-saving change, on which a template has its usual duration. */
 const ORDINARY_DAY = { date: '2000-01-01', timezone: 'UTC' };
 
-const memberIdsSchema = z.array(idSchema).min(1).max(MAX_ROSTER_MEMBER_COUNT);
+export const memberIdsSchema = z.array(idSchema).min(1).max(MAX_ROSTER_MEMBER_COUNT);
 
-const patternShiftSchema = shiftTemplateSchema.refine(
+export const patternShiftSchema = shiftTemplateSchema.refine(
   (template) => getScheduledSeconds({ ...ORDINARY_DAY, ...template }) > 0,
   { path: ['breakMinutes'], ...failWith('shift_break_too_long') },
 );
@@ -96,5 +96,7 @@ export const removalSummarySchema = z.object({
   memberCount: z.number(),
   /** Removed shifts dated before today, which change past timesheets. */
   pastCount: z.number(),
+  /** The caller's own started shifts, which they may not remove. */
+  keptCount: z.number(),
 });
 export type RemovalSummary = z.infer<typeof removalSummarySchema>;

@@ -189,7 +189,7 @@ describe('clearing a range', () => {
 
   test('its preview counts the shifts and removes none', async () => {
     const { body } = await postClear('/roster/clear/preview');
-    expect(body).toEqual({ removedCount: 2, memberCount: 1, pastCount: 1 });
+    expect(body).toEqual({ removedCount: 2, memberCount: 1, pastCount: 1, keptCount: 0 });
     expect(await listShifts(employee)).toHaveLength(3);
   });
 });

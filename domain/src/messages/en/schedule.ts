@@ -11,6 +11,9 @@ export const schedule = {
     holiday_date_taken: 'This date is already a holiday: {{name}}.',
     holiday_country_unknown: 'Choose a country from the list.',
     holiday_region_unknown: 'Choose a region from the list.',
+    own_shift_started:
+      'Once your own shift’s start has passed, only your manager or another admin can add, change or remove it.',
+    rotation_too_long: 'A rotation can last at most {{maximum}} days.',
   },
   terms: {},
 };

@@ -14,6 +14,9 @@ export const schedule: Translation<typeof source> = {
     holiday_date_taken: 'Esta fecha ya es festivo: {{name}}.',
     holiday_country_unknown: 'Elige un país de la lista.',
     holiday_region_unknown: 'Elige una región de la lista.',
+    own_shift_started:
+      'Pasada la hora de inicio, solo tu responsable u otro administrador puede añadir, cambiar o quitar un turno tuyo.',
+    rotation_too_long: 'Una rotación puede durar como máximo {{maximum}} días.',
   },
   terms: {},
 };

@@ -14,6 +14,9 @@ export const schedule: Translation<typeof source> = {
     holiday_date_taken: 'Esta data já é feriado: {{name}}.',
     holiday_country_unknown: 'Escolha um país da lista.',
     holiday_region_unknown: 'Escolha uma região da lista.',
+    own_shift_started:
+      'Depois da hora de início, só o seu gestor ou outro administrador pode adicionar, alterar ou remover um turno seu.',
+    rotation_too_long: 'Uma rotação pode durar no máximo {{maximum}} dias.',
   },
   terms: {},
 };

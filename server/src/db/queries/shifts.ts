@@ -1,9 +1,8 @@
-import type { RemovalSummary } from '@shiftlark/domain/schemas/roster';
 import type { Shift } from '@shiftlark/domain/schemas/shift';
 import type { DateRange, LocalDate } from '@shiftlark/domain/time/units';
-import { and, between, count, countDistinct, eq, sql, type SQL } from 'drizzle-orm';
+import { and, between, eq, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../connection';
-import { equalsAny, getOnlyRow, insertInBulk } from '../sql';
+import { equalsAny, insertInBulk } from '../sql';
 import { shifts } from '../tables/shifts';
 
 function buildShiftCondition(memberIds: readonly string[], range: DateRange): SQL | undefined {
@@ -39,22 +38,12 @@ export async function selectShiftDates(
     .groupBy(shifts.memberId);
 }
 
-export async function selectRemovalSummary(
+export async function countShifts(
   db: Database,
   memberIds: readonly string[],
   range: DateRange,
-  today: LocalDate,
-): Promise<RemovalSummary> {
-  return getOnlyRow(
-    await db
-      .select({
-        removedCount: count(),
-        memberCount: countDistinct(shifts.memberId),
-        pastCount: sql`count(*) filter (where ${shifts.date} < ${today})`.mapWith(Number),
-      })
-      .from(shifts)
-      .where(buildShiftCondition(memberIds, range)),
-  );
+): Promise<number> {
+  return db.$count(shifts, buildShiftCondition(memberIds, range));
 }
 
 export async function findShift(db: Database, shiftId: string): Promise<Shift | undefined> {

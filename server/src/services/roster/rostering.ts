@@ -1,6 +1,7 @@
 import { removeDuplicates } from '@shiftlark/domain/collections';
 import type { Language } from '@shiftlark/domain/enums';
 import { formatNumber } from '@shiftlark/domain/format';
+import { isShiftReadOnly } from '@shiftlark/domain/roster/edit-cutoff';
 import { MAX_ROSTER_SHIFT_COUNT } from '@shiftlark/domain/roster/limits';
 import {
   copyShiftsToWeek,
@@ -26,8 +27,9 @@ import { runInTransaction } from '../../core/transaction';
 import { selectApprovedLeave } from '../../db/queries/approved-leave';
 import { selectHolidays } from '../../db/queries/holidays';
 import { selectRosteredMembers } from '../../db/queries/roster';
-import { selectRemovalSummary, selectShifts } from '../../db/queries/shifts';
+import { countShifts, selectShifts } from '../../db/queries/shifts';
 import type { MemberRow } from '../../db/tables/members';
+import { loadEditCutoff } from './edit-cutoff';
 import { previewShifts, saveShifts } from './shift-plans';
 import { applyShiftWrites, lockRoster, type ShiftWrite } from './shift-writes';
 
@@ -104,7 +106,7 @@ export async function copyWeek(
   return applyProposal(context, actor, { members, shifts, range, skipHolidays }, options);
 }
 
-/** Removes every shift of `memberIds` that is dated within the range. */
+/** Removes every shift of `memberIds` that is dated within the range and is not read-only. */
 export async function clearRange(
   context: Context,
   actor: Actor,
@@ -115,14 +117,21 @@ export async function clearRange(
     const members = isPreview
       ? await getScopedMembers(context, actor, memberIds)
       : await lockRoster(context, actor, memberIds);
-    const today = getCurrentDate(context, actor.company);
-    const summary = await selectRemovalSummary(context.db, memberIds, range, today);
-    assertWithinLimit(summary.removedCount, language);
-    if (isPreview) return summary;
-
+    assertWithinLimit(await countShifts(context.db, memberIds, range), language);
+    const editCutoff = await loadEditCutoff(context, actor, members);
     const shifts = await selectShifts(context.db, memberIds, range);
-    const writes = shifts.map((shift): ShiftWrite => ({ action: 'delete', shift }));
-    await applyShiftWrites(context, actor, members, writes);
-    return summary;
+    const removedShifts = shifts.filter((shift) => !isShiftReadOnly(shift, editCutoff));
+    if (!isPreview) {
+      const writes = removedShifts.map((shift): ShiftWrite => ({ action: 'delete', shift }));
+      await applyShiftWrites(context, actor, members, writes);
+    }
+
+    const today = getCurrentDate(context, actor.company);
+    return {
+      removedCount: removedShifts.length,
+      memberCount: new Set(removedShifts.map(({ memberId }) => memberId)).size,
+      pastCount: removedShifts.filter(({ date }) => date < today).length,
+      keptCount: shifts.length - removedShifts.length,
+    };
   });
 }

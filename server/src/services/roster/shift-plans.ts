@@ -13,6 +13,7 @@ import { getScopedMembers } from '../../core/scope';
 import { runInTransaction } from '../../core/transaction';
 import { selectShifts } from '../../db/queries/shifts';
 import type { MemberRow } from '../../db/tables/members';
+import { loadEditCutoff } from './edit-cutoff';
 import { applyShiftWrites, lockRoster, type ShiftWrite } from './shift-writes';
 
 /** Members are planned in chunks, so that other requests run in between. */
@@ -25,6 +26,7 @@ function listMemberIds(shifts: readonly NewShift[]): string[] {
 /** What `proposedShifts`, which belong to `members` and must not be empty, are checked against. */
 export async function loadRosterState(
   context: Context,
+  actor: Actor,
   members: readonly MemberRow[],
   proposedShifts: readonly NewShift[],
   timezone: string,
@@ -41,12 +43,13 @@ export async function loadRosterState(
     leavingTimeByMemberId: new Map(
       members.flatMap(({ id, leftAt }) => (leftAt ? [[id, Date.parse(leftAt)]] : [])),
     ),
+    editCutoff: await loadEditCutoff(context, actor, members),
   };
 }
 
 async function planMemberShifts<Proposed extends NewShift>(
   context: Context,
-  { company }: Actor,
+  actor: Actor,
   members: readonly MemberRow[],
   proposedShifts: readonly Proposed[],
 ): Promise<ShiftOutcome<Proposed>[]> {
@@ -54,7 +57,8 @@ async function planMemberShifts<Proposed extends NewShift>(
   const plans: ShiftOutcome<Proposed>[][] = [];
   for (const chunk of splitIntoChunks(members, MEMBER_CHUNK_SIZE)) {
     const shifts = chunk.flatMap(({ id }) => shiftsByMemberId.get(id) ?? []);
-    plans.push(planShifts(shifts, await loadRosterState(context, chunk, shifts, company.timezone)));
+    const state = await loadRosterState(context, actor, chunk, shifts, actor.company.timezone);
+    plans.push(planShifts(shifts, state));
   }
   return plans.flat();
 }

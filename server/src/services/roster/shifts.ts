@@ -1,15 +1,17 @@
 import type { Language } from '@shiftlark/domain/enums';
+import { isShiftReadOnly } from '@shiftlark/domain/roster/edit-cutoff';
 import { describeRejection } from '@shiftlark/domain/roster/rejections';
 import { isRejected, planShifts, type ShiftOutcome } from '@shiftlark/domain/roster/shift-plan';
 import type { Page } from '@shiftlark/domain/schemas/common';
 import type { NewShift, Shift, ShiftChanges, ShiftQuery } from '@shiftlark/domain/schemas/shift';
 import type { Actor, Context } from '../../core/context';
-import { createFieldError, createNotFoundError } from '../../core/errors';
+import { ApiError, createFieldError, createNotFoundError } from '../../core/errors';
 import { getScopedMember } from '../../core/scope';
 import { runInTransaction } from '../../core/transaction';
 import { findShift, selectShifts } from '../../db/queries/shifts';
 import { getOnlyRow } from '../../db/sql';
 import type { MemberRow } from '../../db/tables/members';
+import { loadEditCutoff } from './edit-cutoff';
 import { loadRosterState, saveShifts } from './shift-plans';
 import { applyShiftWrites, lockRoster } from './shift-writes';
 
@@ -31,7 +33,7 @@ async function getShift(context: Context, shiftId: string): Promise<Shift> {
   return shift;
 }
 
-/** Locks the roster, and returns the shift as it is under that lock. */
+/** Locks the roster, and returns the shift as it is under that lock. Throws a 403 if it is read-only. */
 async function lockShift(
   context: Context,
   actor: Actor,
@@ -39,7 +41,11 @@ async function lockShift(
 ): Promise<{ shift: Shift; members: MemberRow[] }> {
   const { memberId } = await getShift(context, shiftId);
   const members = await lockRoster(context, actor, [memberId]);
-  return { shift: await getShift(context, shiftId), members };
+  const shift = await getShift(context, shiftId);
+  if (isShiftReadOnly(shift, await loadEditCutoff(context, actor, members))) {
+    throw new ApiError(403, 'own_shift_started');
+  }
+  return { shift, members };
 }
 
 export async function listShifts(
@@ -74,7 +80,7 @@ export async function changeShift(
   return runInTransaction(context, async (context) => {
     const { shift: previousShift, members } = await lockShift(context, actor, shiftId);
     const shift = { ...previousShift, ...changes };
-    const state = await loadRosterState(context, members, [shift], shift.timezone);
+    const state = await loadRosterState(context, actor, members, [shift], shift.timezone);
     const existingShifts = state.existingShifts.filter(({ id }) => id !== shiftId);
     assertAdded(getOnlyRow(planShifts([shift], { ...state, existingShifts })), language);
 
