@@ -54,6 +54,11 @@ export function formatDateTime(instant: Instant, timezone: string, language: Lan
   return `${formatDate(date, language)}, ${formatTime(instant, timezone)}`;
 }
 
+/** "22:00–08:00" in every language. */
+export function formatShiftTimes({ start, end }: { start: LocalTime; end: LocalTime }): string {
+  return `${start}–${end}`;
+}
+
 /** Rounds to the nearest minute: "8 h 04 min", "8 h" or "25 min" in every language. */
 export function formatDuration(seconds: number): string {
   const totalMinutes = Math.round(Math.abs(seconds) / 60);

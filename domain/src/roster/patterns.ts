@@ -2,7 +2,26 @@ import { removeDuplicates, sumBy } from '../collections';
 import type { RosterPattern } from '../schemas/roster';
 import type { NewShift, ShiftTemplate } from '../schemas/shift';
 import { addDays, countDaysBetween, getIsoWeekday, listDates } from '../time/dates';
+import { DAYS_PER_WEEK } from '../time/ranges';
 import type { LocalDate } from '../time/units';
+
+/** The `days` of a weekly pattern. `weekdays` are ISO weekdays: 1 is Monday. */
+export function buildWeeklyCycle(
+  shifts: readonly (ShiftTemplate & { weekdays: number[] })[],
+): ShiftTemplate[][] {
+  return Array.from({ length: DAYS_PER_WEEK }, (_, index) =>
+    shifts.flatMap(({ weekdays, ...template }) => (weekdays.includes(index + 1) ? template : [])),
+  );
+}
+
+/** The `days` of a rotation: each shift's days on and then its days off, in order. */
+export function buildRotationCycle(
+  shifts: readonly (ShiftTemplate & { daysOn: number; daysOff: number })[],
+): ShiftTemplate[][] {
+  return shifts.flatMap(({ daysOn, daysOff, ...template }) =>
+    Array.from({ length: daysOn + daysOff }, (_, index) => (index < daysOn ? [template] : [])),
+  );
+}
 
 /** The templates of the member at `memberIndex`, for each date of the pattern's range. */
 function listDailyTemplates(pattern: RosterPattern, memberIndex: number): ShiftTemplate[][] {

@@ -9,7 +9,8 @@ import { isShiftReadOnly, type EditCutoff } from './edit-cutoff';
  */
 export const MAX_OVERLAP_DISTANCE_DAYS = 3;
 
-type InvalidShiftCode = 'shift_in_skipped_hour' | 'shift_break_too_long' | 'shift_after_leaving' | 'own_shift_started';
+type InvalidShiftCode =
+  'shift_in_skipped_hour' | 'shift_break_too_long' | 'shift_after_leaving' | 'own_shift_started';
 
 export type RejectedShift<Proposed extends NewShift = NewShift> =
   | { status: 'clash'; shift: Proposed; clashingShift: Shift | Proposed }

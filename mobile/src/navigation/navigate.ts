@@ -43,6 +43,11 @@ export function replaceScreen(...[name, params]: ScreenTarget): void {
   navigationRef.dispatch(StackActions.replace(name, params));
 }
 
+/** Goes back to a stack screen with new params, or opens it in place of the current one. */
+export function returnToScreen(...[name, params]: ScreenTarget): void {
+  navigationRef.dispatch(StackActions.popTo(name, params));
+}
+
 /** Opens a top-level screen and closes the pushed ones, so that the side rail builds no history. */
 export function switchToScreen(name: ScreenName): void {
   if (!isStackScreen(name)) return openTab(name);

@@ -30,8 +30,8 @@ export const common: Translation<typeof source> = {
   browserPermissionHint:
     'Permítelo en los ajustes del sitio, junto a la dirección en el navegador.',
   chooseDays: 'Toca el primer día y luego el último.',
-  dayCount_one: '{{count}} día',
-  dayCount_other: '{{count}} días',
+  dayCount_one: '{{count, number}} día',
+  dayCount_other: '{{count, number}} días',
   person: 'Persona',
   everyone: 'Todas las personas',
   team: 'Equipo',

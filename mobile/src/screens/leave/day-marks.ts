@@ -1,0 +1,12 @@
+import type { IconName } from '../../components/Icon';
+import type { TintProps } from '../../theme/theme';
+
+/** How schedules and calendars mark a day of leave or a holiday. */
+export const DAY_MARKS = {
+  vacation: { icon: 'airplane', hue: 'reports' },
+  absence: { icon: 'medkit', tone: 'info' },
+  pending: { icon: 'hourglass', tone: 'warning' },
+  holiday: { icon: 'flag', hue: 'projects' },
+} satisfies Record<string, TintProps & { icon: IconName }>;
+
+export type DayMarkName = keyof typeof DAY_MARKS;

@@ -1,0 +1,84 @@
+import { sumBy } from '@shiftlark/domain/collections';
+import { formatDuration } from '@shiftlark/domain/format';
+import { DAYS_PER_WEEK } from '@shiftlark/domain/time/ranges';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useGetMemberWeekQuery } from '../../api/roster';
+import { Banner } from '../../components/Banner';
+import { WeekStepper } from '../../components/calendar/WeekStepper';
+import { RowGroup } from '../../components/Card';
+import { Screen } from '../../components/layout/Screen';
+import { QueryBody } from '../../components/layout/ScrollBody';
+import { Toolbar } from '../../components/layout/Toolbar';
+import { TimezoneNote } from '../../components/TimezoneNote';
+import { useToday } from '../../hooks/useNow';
+import type { ScreenComponentProps } from '../../navigation/screen-definition';
+import { ScheduleDayRow } from './ScheduleDayRow';
+import { ShiftDialog, type ShiftTarget } from './ShiftDialog';
+import { useWeekParam } from './useWeekParam';
+
+export function ScheduleScreen({ route }: ScreenComponentProps<'Schedule'>): ReactNode {
+  const { t } = useTranslation();
+  const today = useToday();
+  const memberId = route.params?.memberId;
+  const { monday, setMonday, currentWeekAction } = useWeekParam(route.params?.date);
+  const query = useGetMemberWeekQuery({ memberId, date: monday });
+  const [shiftTarget, setShiftTarget] = useState<ShiftTarget>();
+  const totals = query.currentData;
+  const workDays = totals?.days.filter(
+    ({ shifts, leave }) => shifts.length > 0 && leave.length === 0,
+  );
+
+  return (
+    <Screen
+      title={t('navigation.destinations.Schedule')}
+      subtitle={memberId ? query.data?.memberName : t('schedule.subtitle')}
+      actions={[currentWeekAction]}
+      stats={[
+        {
+          label: t('schedule.stats.scheduled'),
+          value: totals && formatDuration(totals.scheduledMinutes * 60),
+        },
+        {
+          label: t('schedule.stats.shifts'),
+          value: totals && sumBy(totals.days, (day) => day.shifts.length),
+        },
+        { label: t('schedule.stats.daysOff'), value: workDays && DAYS_PER_WEEK - workDays.length },
+      ]}
+    >
+      <Toolbar>
+        <WeekStepper monday={monday} onChange={setMonday} />
+      </Toolbar>
+      <QueryBody query={query}>
+        {(week) => (
+          <>
+            {week.scheduledMinutes === 0 && (
+              <Banner
+                tone="neutral"
+                message={t(
+                  week.days.some((day) => day.canAddShift)
+                    ? 'schedule.emptyEditableWeek'
+                    : 'schedule.emptyWeek',
+                )}
+              />
+            )}
+            <RowGroup>
+              {week.days.map((day) => (
+                <ScheduleDayRow
+                  key={day.date}
+                  day={day}
+                  isToday={day.date === today}
+                  onEditShift={(shift) => setShiftTarget({ week, date: day.date, shift })}
+                />
+              ))}
+            </RowGroup>
+            <TimezoneNote />
+          </>
+        )}
+      </QueryBody>
+      {shiftTarget && (
+        <ShiftDialog target={shiftTarget} onClose={() => setShiftTarget(undefined)} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,112 @@
+import { formatDate } from '@shiftlark/domain/format';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useGetTeamWeekInfiniteQuery } from '../../../api/roster';
+import { WeekStepper } from '../../../components/calendar/WeekStepper';
+import { SearchBox } from '../../../components/forms/SearchBox';
+import type { IconAction } from '../../../components/IconButton';
+import { Screen } from '../../../components/layout/Screen';
+import { Column, layoutStyles, Row } from '../../../components/layout/Stack';
+import { Toolbar } from '../../../components/layout/Toolbar';
+import { PagedList } from '../../../components/lists/PagedList';
+import { TeamFilter } from '../../../components/people/TeamFilter';
+import { Pill } from '../../../components/Pill';
+import { TimezoneNote } from '../../../components/TimezoneNote';
+import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
+import { useIsWideWindow } from '../../../hooks/useIsWideWindow';
+import { useLanguage } from '../../../hooks/useLanguage';
+import type { ScreenComponentProps } from '../../../navigation/screen-definition';
+import { DAY_MARKS } from '../../leave/day-marks';
+import { ShiftDialog, type ShiftTarget } from '../ShiftDialog';
+import { useWeekParam } from '../useWeekParam';
+import { RosterDayHeader } from './RosterDayHeader';
+import { RosterRow } from './RosterRow';
+import { RosterTools } from './RosterTools';
+
+export function RosterScreen({ route }: ScreenComponentProps<'Roster'>): ReactNode {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const isWide = useIsWideWindow();
+  const { monday, setMonday, currentWeekAction } = useWeekParam(route.params?.date);
+  const [isFilterOpen, setIsFilterOpen] = useState(false);
+  const [search, setSearch] = useState('');
+  const [teamId, setTeamId] = useState<string>();
+  const [shiftTarget, setShiftTarget] = useState<ShiftTarget>();
+  const query = useGetTeamWeekInfiniteQuery({
+    date: monday,
+    teamId,
+    search: useDebouncedValue(search),
+  });
+  const teamWeek = query.currentData?.pages[0];
+  const holidays = teamWeek?.holidays ?? [];
+  const isFiltered = Boolean(search || teamId);
+  // A phone folds the filters away to leave its height to the roster.
+  const isFilterVisible = isWide || isFilterOpen || isFiltered;
+
+  function toggleFilter(): void {
+    setIsFilterOpen(!isFilterVisible);
+    setSearch('');
+    setTeamId(undefined);
+  }
+
+  const filterAction: IconAction = isFilterVisible
+    ? { icon: 'close', label: t('schedule.roster.closeFilter'), onPress: toggleFilter }
+    : { icon: 'search', label: t('schedule.roster.openFilter'), onPress: toggleFilter };
+
+  return (
+    <Screen
+      isWide={isWide}
+      title={t('navigation.destinations.Roster')}
+      subtitle={t('schedule.roster.subtitle')}
+      actions={isWide ? [currentWeekAction] : [filterAction, currentWeekAction]}
+      footer={<RosterTools monday={monday} isWide={isWide} />}
+    >
+      <Toolbar>
+        <Column gap={isWide ? 'xxl' : 'sm'} style={isWide && layoutStyles.row}>
+          {isFilterVisible && (
+            <Row gap="sm" isFlexible={isWide}>
+              <Column isFlexible>
+                <SearchBox value={search} onChange={setSearch} />
+              </Column>
+              <TeamFilter teamId={teamId} onChange={setTeamId} />
+            </Row>
+          )}
+          <Column isFlexible={isWide}>
+            <WeekStepper monday={monday} onChange={setMonday} />
+          </Column>
+        </Column>
+        <TimezoneNote />
+        <RosterDayHeader monday={monday} teamWeek={teamWeek} isWide={isWide} />
+      </Toolbar>
+      <PagedList
+        query={query}
+        isFiltered={isFiltered}
+        header={
+          holidays.length > 0 && (
+            <Row gap="xs" isWrapping>
+              {holidays.map(({ id, date, name }) => (
+                <Pill
+                  key={id}
+                  {...DAY_MARKS.holiday}
+                  label={`${formatDate(date, language, 'dayMonth')} · ${name}`}
+                />
+              ))}
+            </Row>
+          )
+        }
+        getKey={(week) => week.memberId}
+        renderItem={(week) => (
+          <RosterRow week={week} isWide={isWide} onEditShift={setShiftTarget} />
+        )}
+        empty={{
+          icon: 'people',
+          title: t('schedule.roster.empty'),
+          hint: t('schedule.roster.emptyHint'),
+        }}
+      />
+      {shiftTarget && (
+        <ShiftDialog target={shiftTarget} onClose={() => setShiftTarget(undefined)} />
+      )}
+    </Screen>
+  );
+}
