@@ -13,7 +13,6 @@ import type { Failure } from './failure';
 
 export const LOCATION_TIMEOUT_MS = 15 * SECOND_MS;
 const MAX_POSITION_AGE_MS = MINUTE_MS;
-const FAILURE_CODES = ['location_denied', 'location_unavailable'] as const;
 
 export interface Position {
   lat: number;
@@ -24,11 +23,7 @@ export interface Position {
 export type PositionResult =
   { position: Position; failure?: undefined } | { failure: Failure; position?: undefined };
 
-export function isLocationFailure(failure: Failure): boolean {
-  return FAILURE_CODES.some((code) => code === failure.code);
-}
-
-function createFailedResult(code: (typeof FAILURE_CODES)[number]): PositionResult {
+function createFailedResult(code: 'location_denied' | 'location_unavailable'): PositionResult {
   return { failure: { code, message: i18n.t(`clocks.failures.${code}`) } };
 }
 

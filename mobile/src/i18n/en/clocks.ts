@@ -9,8 +9,6 @@ export const clocks = {
   now: 'now',
   shift: 'Shift {{times}}',
   emptyTitle: 'No clocks this month',
-  emptyOwnHint: 'Clock in from Home, and your days and hours appear here.',
-  emptyMemberHint: 'Days and hours appear here when this person clocks in.',
   askCorrection: 'Ask for a correction',
   pendingSync: 'Pending sync',
   needsAttention: 'Needs attention',
@@ -30,6 +28,8 @@ export const clocks = {
       'You are not clocked yet: your location was not found. Check that location is on, or move near a window.',
     not_stored: 'The clock could not be saved on this device. Free some space and try again.',
     camera_unavailable: 'The camera did not start. Close other apps that use it and try again.',
+    camera_denied:
+      'Your company requires a photo with each clock, and Shiftlark is not allowed to use the camera.',
   },
   queue: {
     duplicateDropped:
@@ -48,6 +48,10 @@ export const clocks = {
     discardTitle: 'Discard this clock?',
     discardMessage:
       'It exists only on this device. If you worked this time, ask for a correction first.',
+    signOutWarning_one:
+      '{{count}} clock has not been sent. It stays on this device, and does not count until you sign in here again.',
+    signOutWarning_other:
+      '{{count}} clocks have not been sent. They stay on this device, and do not count until you sign in here again.',
   },
   capture: {
     faceHint: 'Keep your face inside the frame',
@@ -81,4 +85,5 @@ export const clocks = {
     reason: 'Reason',
     voided: 'Clock voided',
   },
+  emptyHint: 'Each day appears here with its hours after a clock-in on Home.',
 };

@@ -12,8 +12,6 @@ export const clocks: Translation<typeof source> = {
   now: 'ahora',
   shift: 'Turno {{times}}',
   emptyTitle: 'No hay fichajes este mes',
-  emptyOwnHint: 'Ficha desde Inicio y tus días y horas aparecerán aquí.',
-  emptyMemberHint: 'Los días y las horas aparecerán aquí cuando esta persona fiche.',
   askCorrection: 'Pedir una corrección',
   pendingSync: 'Pendiente de sincronizar',
   needsAttention: 'Requiere atención',
@@ -35,6 +33,8 @@ export const clocks: Translation<typeof source> = {
       'No se ha podido guardar el fichaje en este dispositivo. Libera espacio e inténtalo de nuevo.',
     camera_unavailable:
       'La cámara no se ha iniciado. Cierra otras aplicaciones que la usen e inténtalo de nuevo.',
+    camera_denied:
+      'Tu empresa exige una foto en cada fichaje y Shiftlark no tiene permiso para usar la cámara.',
   },
   queue: {
     duplicateDropped:
@@ -54,6 +54,10 @@ export const clocks: Translation<typeof source> = {
     discardTitle: '¿Descartar este fichaje?',
     discardMessage:
       'Solo existe en este dispositivo. Si trabajaste ese tiempo, pide antes una corrección.',
+    signOutWarning_one:
+      '{{count}} fichaje no se ha enviado. Se queda en este dispositivo y no cuenta hasta que vuelvas a iniciar sesión aquí.',
+    signOutWarning_other:
+      '{{count}} fichajes no se han enviado. Se quedan en este dispositivo y no cuentan hasta que vuelvas a iniciar sesión aquí.',
   },
   capture: {
     faceHint: 'Mantén la cara dentro del marco',
@@ -87,4 +91,5 @@ export const clocks: Translation<typeof source> = {
     reason: 'Motivo',
     voided: 'Fichaje anulado',
   },
+  emptyHint: 'Cada día aparece aquí con sus horas tras fichar la entrada en Inicio.',
 };

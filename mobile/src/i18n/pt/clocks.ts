@@ -12,8 +12,6 @@ export const clocks: Translation<typeof source> = {
   now: 'agora',
   shift: 'Turno {{times}}',
   emptyTitle: 'Sem registos neste mês',
-  emptyOwnHint: 'Registe a entrada no Início e os seus dias e horas aparecem aqui.',
-  emptyMemberHint: 'Os dias e as horas aparecem aqui quando esta pessoa registar o ponto.',
   askCorrection: 'Pedir uma correção',
   pendingSync: 'Por sincronizar',
   needsAttention: 'Requer atenção',
@@ -35,6 +33,8 @@ export const clocks: Translation<typeof source> = {
       'Não foi possível guardar o registo neste dispositivo. Liberte espaço e tente de novo.',
     camera_unavailable:
       'A câmara não arrancou. Feche outras aplicações que a usem e tente de novo.',
+    camera_denied:
+      'A sua empresa exige uma fotografia em cada registo e o Shiftlark não tem permissão para usar a câmara.',
   },
   queue: {
     duplicateDropped:
@@ -54,6 +54,10 @@ export const clocks: Translation<typeof source> = {
     discardTitle: 'Descartar este registo?',
     discardMessage:
       'Só existe neste dispositivo. Se trabalhou este tempo, peça primeiro uma correção.',
+    signOutWarning_one:
+      '{{count}} registo não foi enviado. Fica neste dispositivo e não conta até voltar a iniciar sessão aqui.',
+    signOutWarning_other:
+      '{{count}} registos não foram enviados. Ficam neste dispositivo e não contam até voltar a iniciar sessão aqui.',
   },
   capture: {
     faceHint: 'Mantenha o rosto dentro da moldura',
@@ -87,4 +91,5 @@ export const clocks: Translation<typeof source> = {
     reason: 'Motivo',
     voided: 'Registo anulado',
   },
+  emptyHint: 'Cada dia aparece aqui com as suas horas depois de uma entrada registada no Início.',
 };

@@ -1,3 +1,5 @@
+import { ClockDetailScreen } from '../../screens/clocks/ClockDetailScreen';
+import { MemberClocksScreen, MyClocksScreen } from '../../screens/clocks/ClocksScreen';
 import type { ScreenDefinitions } from '../screen-definition';
 
 export type ClockScreenParams = {
@@ -6,4 +8,18 @@ export type ClockScreenParams = {
   ClockDetail: { id: string };
 };
 
-export const clockScreens: ScreenDefinitions<ClockScreenParams> = {};
+export const clockScreens: ScreenDefinitions<ClockScreenParams> = {
+  MyClocks: { component: MyClocksScreen, path: 'clocks', hue: 'clocks', modules: ['clock'] },
+  MemberClocks: {
+    component: MemberClocksScreen,
+    path: 'members/:memberId/clocks',
+    hue: 'clocks',
+    modules: ['clock'],
+  },
+  ClockDetail: {
+    component: ClockDetailScreen,
+    path: 'clocks/:id',
+    hue: 'clocks',
+    modules: ['clock'],
+  },
+};

@@ -1,13 +1,15 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ConfirmDialog } from '../../components/overlays/ConfirmDialog';
-import { useAppDispatch } from '../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { signOut } from '../../store/sign-out';
 
 export function SignOutButton(): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const unsentCount = useAppSelector(({ clockQueue }) => clockQueue.clocks.length);
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
@@ -27,7 +29,14 @@ export function SignOutButton(): ReactNode {
           confirmLabel={t('profile.signOut')}
           onConfirm={() => dispatch(signOut)}
           onClose={() => setIsConfirming(false)}
-        />
+        >
+          {unsentCount > 0 && (
+            <Banner
+              tone="warning"
+              message={t('clocks.queue.signOutWarning', { count: unsentCount })}
+            />
+          )}
+        </ConfirmDialog>
       )}
     </>
   );

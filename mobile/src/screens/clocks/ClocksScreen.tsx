@@ -1,0 +1,127 @@
+import { sumBy } from '@shiftlark/domain/collections';
+import { formatDate, formatDateRange, formatDuration } from '@shiftlark/domain/format';
+import { getMonthRange } from '@shiftlark/domain/time/dates';
+import type { LocalDate } from '@shiftlark/domain/time/units';
+import { dateSchema } from '@shiftlark/domain/schemas/common';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
+import type { IconAction } from '../../components/IconButton';
+import { Screen } from '../../components/layout/Screen';
+import { Column, layoutStyles, Row } from '../../components/layout/Stack';
+import { QueryList } from '../../components/lists/QueryList';
+import { PeriodStepper } from '../../components/PeriodStepper';
+import { TimezoneNote } from '../../components/TimezoneNote';
+import { useAttendance } from '../../hooks/useAttendance';
+import { useHourStats } from '../../hooks/useHourStats';
+import { useLanguage } from '../../hooks/useLanguage';
+import { useMemberName } from '../../hooks/useMemberName';
+import { useMembership } from '../../hooks/useMembership';
+import { useNow, useToday } from '../../hooks/useNow';
+import { useCanOpenScreen } from '../../navigation/available-screens';
+import { openScreen } from '../../navigation/navigate';
+import type { ScreenComponentProps } from '../../navigation/screen-definition';
+import { listClockWeeks, type ClockDay, type ClockWeek } from './clock-days';
+import { DayCard } from './DayCard';
+
+interface ClocksScreenProps {
+  memberId: string;
+  title: string;
+  subtitle?: string;
+  /** A day to show first, above its month. */
+  linkedDate?: LocalDate;
+}
+
+function ClocksScreen({ memberId, linkedDate, ...headerProps }: ClocksScreenProps): ReactNode {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const canOpenScreen = useCanOpenScreen();
+  const today = useToday();
+  const [chosenDate, setChosenDate] = useState(linkedDate);
+  const month = getMonthRange(chosenDate ?? today);
+  const hourStats = useHourStats(useAttendance(memberId, today));
+  const attendance = useAttendance(memberId, month.from);
+  const weeks = listClockWeeks(attendance, month, useNow());
+  const [latestDay, ...earlierDays] = weeks.flatMap((week) => week.days);
+  const linkedDay = earlierDays.find((day) => day.date === linkedDate);
+  const duration = formatDuration(sumBy(weeks, (week) => week.workedSeconds));
+  const timesheetAction: IconAction = {
+    icon: 'document-text-outline',
+    label: t('clocks.timesheet'),
+    onPress: () => openScreen('MemberTimesheet', { memberId, ...month }),
+  };
+
+  function renderDay(day: ClockDay, isExpanded: boolean): ReactElement {
+    return (
+      <DayCard
+        key={day.date}
+        memberId={memberId}
+        day={day}
+        isToday={day.date === today}
+        isExpandedByDefault={isExpanded}
+      />
+    );
+  }
+
+  function renderWeek({ range, days, workedSeconds }: ClockWeek): ReactElement {
+    return (
+      <Column gap="sm">
+        <Row accessible>
+          <AppText variant="row" color="muted" style={layoutStyles.flexible}>
+            {formatDateRange(range, language)}
+          </AppText>
+          <AppText variant="row" color="label" isTabular>
+            {formatDuration(workedSeconds)}
+          </AppText>
+        </Row>
+        {days.map((day) => renderDay(day, day === latestDay && !linkedDay))}
+      </Column>
+    );
+  }
+
+  return (
+    <Screen
+      {...headerProps}
+      stats={[hourStats.day, hourStats.week, hourStats.month]}
+      actions={canOpenScreen('MemberTimesheet') ? [timesheetAction] : undefined}
+    >
+      <QueryList
+        query={attendance.query}
+        // Queued clocks are listed even when the month cannot be loaded.
+        items={attendance.days || attendance.query.error ? weeks : undefined}
+        getKey={(week) => week.range.from}
+        renderItem={renderWeek}
+        empty={{ icon: 'time', title: t('clocks.emptyTitle'), hint: t('clocks.emptyHint') }}
+        header={
+          <>
+            {linkedDay && renderDay(linkedDay, true)}
+            <PeriodStepper
+              title={formatDate(month.from, language, 'monthYear')}
+              hint={attendance.days ? t('clocks.worked', { duration }) : '–'}
+              onStep={(direction) => setChosenDate(getMonthRange(month.from, direction).from)}
+            />
+            <TimezoneNote />
+          </>
+        }
+      />
+    </Screen>
+  );
+}
+
+export function MyClocksScreen(): ReactNode {
+  const { t } = useTranslation();
+  return <ClocksScreen memberId={useMembership().member.id} title={t('clocks.myTitle')} />;
+}
+
+export function MemberClocksScreen({ route }: ScreenComponentProps<'MemberClocks'>): ReactNode {
+  const { t } = useTranslation();
+  const { memberId, date } = route.params;
+  return (
+    <ClocksScreen
+      memberId={memberId}
+      title={useMemberName(memberId) ?? ''}
+      subtitle={t('clocks.memberSubtitle')}
+      linkedDate={dateSchema.safeParse(date).data}
+    />
+  );
+}
