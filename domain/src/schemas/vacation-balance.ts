@@ -84,6 +84,17 @@ export const newVacationAdjustmentSchema = z.object({
 });
 export type NewVacationAdjustment = z.infer<typeof newVacationAdjustmentSchema>;
 
+/** The form's version, with the sign as a choice because a phone's decimal keypad has no minus. */
+export const vacationAdjustmentDraftSchema = newVacationAdjustmentSchema
+  .extend({
+    direction: z.enum(['add', 'deduct']),
+    days: newVacationAdjustmentSchema.shape.days.min(0),
+  })
+  .transform(({ direction, days, ...draft }): NewVacationAdjustment => ({
+    ...draft,
+    days: direction === 'add' ? days : -days,
+  }));
+
 export const vacationCostQuerySchema = memberRangeSchema.superRefine(
   limitDateRange(MAX_LEAVE_DAY_COUNT),
 );

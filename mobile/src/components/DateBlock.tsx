@@ -7,8 +7,15 @@ import { radii, spacing } from '../theme/metrics';
 import { useTheme } from '../theme/theme';
 import { AppText } from './AppText';
 
-/** The day and weekday that begin a day's row. */
-export function DateBlock({ date, isToday }: { date: LocalDate; isToday?: boolean }): ReactNode {
+interface DateBlockProps {
+  date: LocalDate;
+  isToday?: boolean;
+  /** What is shown under the day. */
+  caption?: 'weekday' | 'month';
+}
+
+/** The date that begins a day's row. */
+export function DateBlock({ date, isToday, caption = 'weekday' }: DateBlockProps): ReactNode {
   const language = useLanguage();
   const { fill, text } = useTheme().tones[isToday ? 'info' : 'neutral'];
   return (
@@ -21,8 +28,8 @@ export function DateBlock({ date, isToday }: { date: LocalDate; isToday?: boolea
       <AppText variant="section" isTabular style={isToday && { color: text }}>
         {formatDate(date, language, 'day')}
       </AppText>
-      <AppText variant="tiny" style={[styles.weekday, { color: text }]}>
-        {formatDate(date, language, 'weekday')}
+      <AppText variant="tiny" style={[styles.caption, { color: text }]}>
+        {formatDate(date, language, caption)}
       </AppText>
     </View>
   );
@@ -37,5 +44,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radii.input,
   },
-  weekday: { textTransform: 'uppercase' },
+  caption: { textTransform: 'uppercase' },
 });

@@ -5,8 +5,5 @@ import type { TintProps } from '../../theme/theme';
 export const DAY_MARKS = {
   vacation: { icon: 'airplane', hue: 'reports' },
   absence: { icon: 'medkit', tone: 'info' },
-  pending: { icon: 'hourglass', tone: 'warning' },
   holiday: { icon: 'flag', hue: 'projects' },
 } satisfies Record<string, TintProps & { icon: IconName }>;
-
-export type DayMarkName = keyof typeof DAY_MARKS;

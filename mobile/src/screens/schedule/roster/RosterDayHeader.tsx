@@ -11,8 +11,8 @@ import { Row } from '../../../components/layout/Stack';
 import { useLanguage } from '../../../hooks/useLanguage';
 import { useToday } from '../../../hooks/useNow';
 import { radii, spacing } from '../../../theme/metrics';
-import { useTheme, useTint } from '../../../theme/theme';
-import { DAY_MARKS } from '../../leave/day-marks';
+import { useTheme } from '../../../theme/theme';
+import { HolidayMark } from '../../leave/HolidayMark';
 import { gridStyles } from './grid-styles';
 
 function DayHeading({ date, teamWeek }: { date: LocalDate; teamWeek?: TeamWeek }): ReactNode {
@@ -20,7 +20,6 @@ function DayHeading({ date, teamWeek }: { date: LocalDate; teamWeek?: TeamWeek }
   const language = useLanguage();
   const isToday = useToday() === date;
   const { fill, text: color } = useTheme().tones[isToday ? 'info' : 'neutral'];
-  const holidayColor = useTint(DAY_MARKS.holiday).text;
   const holiday = teamWeek?.holidays.find((item) => item.date === date);
   const workingCount = teamWeek?.days.find((day) => day.date === date)?.workingCount;
   const accessibleName = [
@@ -45,7 +44,7 @@ function DayHeading({ date, teamWeek }: { date: LocalDate; teamWeek?: TeamWeek }
         <GridText variant="cardTitle" style={isToday && { color }}>
           {formatDate(date, language, 'day')}
         </GridText>
-        {holiday && <Icon name={DAY_MARKS.holiday.icon} size={11} color={holidayColor} />}
+        {holiday && <HolidayMark />}
       </Row>
       <Row style={styles.line}>
         <Icon name="person" size={10} color={color} />

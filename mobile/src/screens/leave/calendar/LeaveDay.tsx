@@ -1,0 +1,130 @@
+import { formatDate } from '@shiftlark/domain/format';
+import type { LeaveCalendar } from '@shiftlark/domain/schemas/leave-calendar';
+import type { LocalDate } from '@shiftlark/domain/time/units';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { GridText } from '../../../components/calendar/GridText';
+import { Row } from '../../../components/layout/Stack';
+import { Touchable } from '../../../components/Touchable';
+import { useLanguage } from '../../../hooks/useLanguage';
+import { radii, sizes } from '../../../theme/metrics';
+import { useHue, useTint } from '../../../theme/theme';
+import { HolidayMark } from '../HolidayMark';
+
+const MARK_SIZE = 16;
+
+/** A count of people. A pending one is also outlined, so that it differs by more than color. */
+function CountMark({ count, isPending }: { count?: number; isPending?: boolean }): ReactNode {
+  const { fill, text } = useTint({ tone: isPending ? 'warning' : 'info' });
+  if (count === 0) return null;
+  return (
+    <View style={[styles.mark, { backgroundColor: fill, borderColor: isPending ? text : fill }]}>
+      <GridText style={{ color: text }}>{count}</GridText>
+    </View>
+  );
+}
+
+interface LeaveDayProps {
+  date: LocalDate;
+  /** Undefined while loading. */
+  calendar: LeaveCalendar | undefined;
+  isToday: boolean;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+export function LeaveDay({
+  date,
+  calendar,
+  isToday,
+  isSelected,
+  onPress,
+}: LeaveDayProps): ReactNode {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const hue = useHue();
+  const day = calendar?.days.find((item) => item.date === date);
+  const holiday = calendar?.holidays.find((item) => item.date === date);
+  const awayCount = day ? day.vacationCount + day.absenceCount : 0;
+  const pendingCount = day?.pendingCount ?? 0;
+  const accessibleName = [
+    formatDate(date, language, 'full'),
+    holiday?.name,
+    awayCount > 0 && `${t('leave.calendar.away')}: ${awayCount}`,
+    pendingCount > 0 && `${t('terms.requestStatuses.pending')}: ${pendingCount}`,
+  ]
+    .filter(Boolean)
+    .join(', ');
+
+  return (
+    <Touchable
+      role="checkbox"
+      aria-checked={isSelected}
+      aria-label={accessibleName}
+      onPress={onPress}
+      style={[
+        styles.day,
+        isToday && { backgroundColor: hue.fill },
+        isSelected && { borderColor: hue.text },
+      ]}
+    >
+      <Row style={styles.line}>
+        <GridText
+          variant={isToday || isSelected ? 'row' : 'body'}
+          style={isToday && { color: hue.text }}
+        >
+          {formatDate(date, language, 'day')}
+        </GridText>
+        {holiday && <HolidayMark />}
+      </Row>
+      <Row style={styles.line}>
+        <CountMark count={awayCount} />
+        <CountMark count={pendingCount} isPending />
+      </Row>
+    </Touchable>
+  );
+}
+
+export function LeaveLegend(): ReactNode {
+  const { t } = useTranslation();
+  const entries = [
+    { mark: <CountMark />, label: t('leave.calendar.away') },
+    { mark: <CountMark isPending />, label: t('terms.requestStatuses.pending') },
+    { mark: <HolidayMark />, label: t('leave.calendar.holiday') },
+  ];
+  return (
+    <Row gap="lg" isWrapping aria-hidden style={styles.legend}>
+      {entries.map(({ mark, label }) => (
+        <Row key={label} gap="xs">
+          {mark}
+          <AppText variant="hint" color="muted">
+            {label}
+          </AppText>
+        </Row>
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  day: {
+    alignSelf: 'stretch',
+    minHeight: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.input,
+    borderWidth: 2,
+    borderColor: 'transparent',
+  },
+  line: { gap: 2, minHeight: MARK_SIZE },
+  mark: {
+    minWidth: MARK_SIZE,
+    minHeight: MARK_SIZE,
+    paddingHorizontal: 2,
+    borderRadius: radii.full,
+    borderWidth: 1,
+  },
+  legend: { justifyContent: 'center' },
+});
