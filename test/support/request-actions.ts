@@ -25,5 +25,6 @@ export async function submitRequestForm(page) {
 
 /** Each of `dayNames` is in the calendar's open month, such as "19 October". */
 export async function tapCalendarDays(page, ...dayNames) {
-  for (const dayName of dayNames) await page.getByRole('checkbox', { name: `, ${dayName}` }).click();
+  for (const dayName of dayNames)
+    await page.getByRole('checkbox', { name: `, ${dayName}` }).click();
 }
