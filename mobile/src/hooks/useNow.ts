@@ -5,18 +5,20 @@ import { AppState } from 'react-native';
 import { useMembership } from './useMembership';
 
 /** The current time, updated at each multiple of `intervalMs` and on return to the foreground. */
-export function useNow(intervalMs = MINUTE_MS): EpochMs {
+export function useNow(intervalMs = MINUTE_MS, { isPaused = false } = {}): EpochMs {
   const [now, setNow] = useState(Date.now);
 
   useEffect(() => {
+    if (isPaused) return undefined;
     const updateNow = (): void => setNow(Date.now());
-    const timer = setTimeout(updateNow, intervalMs - (Date.now() % intervalMs));
+    const isStale = Math.floor(now / intervalMs) !== Math.floor(Date.now() / intervalMs);
+    const timer = setTimeout(updateNow, isStale ? 0 : intervalMs - (Date.now() % intervalMs));
     const subscription = AppState.addEventListener('change', updateNow);
     return () => {
       clearTimeout(timer);
       subscription.remove();
     };
-  }, [intervalMs, now]);
+  }, [intervalMs, isPaused, now]);
 
   return now;
 }
