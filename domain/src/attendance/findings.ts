@@ -38,7 +38,7 @@ export function isRosterKind(kind: InconsistencyKind): boolean {
   return kind === 'no_show' || kind === 'late_in' || kind === 'early_out';
 }
 
-function judgePeriod<Clock extends JudgedClock>(period: Period<Clock>): Finding<Clock>[] {
+export function judgePeriod<Clock extends JudgedClock>(period: Period<Clock>): Finding<Clock>[] {
   const { shift, clockIn, clockOut } = period;
   const findings: Finding<Clock>[] = [];
   if (!clockOut) findings.push({ kind: 'missing_out', shift, clock: clockIn });
@@ -49,7 +49,10 @@ function judgePeriod<Clock extends JudgedClock>(period: Period<Clock>): Finding<
   return findings;
 }
 
-function judgeShift<Clock>(shift: TimedShift, periods: readonly Period<Clock>[]): Finding<Clock>[] {
+export function judgeShift<Clock>(
+  shift: TimedShift,
+  periods: readonly Period<Clock>[],
+): Finding<Clock>[] {
   const shiftPeriods = periods.filter((period) =>
     isPair(period)
       ? period.startTime < shift.endTime && period.endTime > shift.startTime

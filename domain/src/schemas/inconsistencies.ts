@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { CLOCK_TYPES, INCONSISTENCY_KINDS, INCONSISTENCY_STATUSES } from '../enums';
+import { INCONSISTENCY_KINDS, INCONSISTENCY_STATUSES } from '../enums';
 import { MAX_PAGE_SIZE } from '../limits';
 import { dateSchema, idSchema, instantSchema, pageQuerySchema, reasonSchema } from './common';
 import { shiftSchema } from './shift';
@@ -30,20 +30,25 @@ export const inconsistencySchema = z.object({
 });
 export type Inconsistency = z.infer<typeof inconsistencySchema>;
 
+const findingSchema = z.object({
+  shift: shiftSchema.nullable(),
+  /** Null for a `no_show`. */
+  clock: clockEventSchema.pick({ type: true, at: true, timezone: true }).nullable(),
+  /** Set for a `late_in` or an `early_out`. */
+  deviationSeconds: z.number().nullable(),
+});
+export type FindingRecord = z.infer<typeof findingSchema>;
+
+export const listedInconsistencySchema = inconsistencySchema.extend({
+  /** What shows it now: several on a split shift, and none once it is archived. */
+  findings: z.array(findingSchema),
+});
+export type ListedInconsistency = z.infer<typeof listedInconsistencySchema>;
+
 export const inconsistencyDetailSchema = inconsistencySchema.extend({
+  /** Also set for an item that a person archived, until it is disproved. */
+  findings: z.array(findingSchema),
   workDay: workDayRecordSchema,
-  /** What shows it now: several on a split shift, and none once it is disproved. */
-  findings: z.array(
-    z.object({
-      shift: shiftSchema.nullable(),
-      /** Null for a `no_show`. */
-      clock: clockEventSchema.pick({ id: true, type: true, at: true, timezone: true }).nullable(),
-      /** Set for a `late_in` or an `early_out`. */
-      deviationSeconds: z.number().nullable(),
-    }),
-  ),
-  /** Prefills Add Clock. `at` is null when no time is evident. */
-  suggestedClock: z.object({ type: z.enum(CLOCK_TYPES), at: instantSchema.nullable() }).nullable(),
 });
 export type InconsistencyDetail = z.infer<typeof inconsistencyDetailSchema>;
 

@@ -1,7 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { listClockMarks, listPayrollWarnings } from '../../src/attendance/clock-marks';
-import { judgeDay } from '../../src/attendance/findings';
-import { previewManualClock, suggestClock } from '../../src/attendance/manual-clocks';
+import { previewManualClock, suggestClocks } from '../../src/attendance/manual-clocks';
 import { buildTimeline, isPair } from '../../src/attendance/timeline';
 import { buildClock, buildShift, parseInstant, parseTime } from './builders';
 
@@ -91,9 +90,19 @@ test.each([
     null,
   ],
 ])('the suggested clock takes %s', (_description, clocks, shifts, type, at) => {
-  const timeline = buildTimeline(clocks, shifts);
-  const member = { joinedAt: parseInstant('01 00:00'), leftAt: null };
-  const [finding] = judgeDay({ timeline, leave: [], member }, '2026-10-06');
+  const [suggestion] = suggestClocks(buildTimeline(clocks, shifts), DAY.date, LATER);
 
-  expect(suggestClock(timeline, finding, LATER)).toEqual({ type, at: at && parseInstant(at) });
+  expect(suggestion).toEqual({ type, at: at && parseInstant(at), isEstimate: shifts.length === 0 });
+});
+
+test('no clock is suggested for a shift that has not started', () => {
+  expect(suggestClocks(buildTimeline([], [DAY]), DAY.date, parseTime('06 08:00'))).toEqual([]);
+});
+
+test.each(['in', 'out'])('a manual %s inside a pair warns that it splits the pair', (type) => {
+  const timeline = buildTimeline([MORNING_IN, buildClock('out', '06 18:00')], [DAY]);
+
+  expect(previewManualClock(timeline, buildClock(type, '06 13:00'), LATER).warning).toBe(
+    'splits_pair',
+  );
 });

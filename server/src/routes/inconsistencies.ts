@@ -5,6 +5,7 @@ import {
   inconsistencyDetailSchema,
   inconsistencyQuerySchema,
   inconsistencySchema,
+  listedInconsistencySchema,
 } from '@shiftlark/domain/schemas/inconsistencies';
 import { defineRoute, type Route } from '../http/route';
 import {
@@ -21,7 +22,7 @@ export const inconsistencyRoutes: Route[] = [
     access: 'employee',
     module: 'clock',
     query: inconsistencyQuerySchema,
-    response: createPageSchema(inconsistencySchema),
+    response: createPageSchema(listedInconsistencySchema),
     handler: ({ context, actor, query }) => listInconsistencies(context, actor, query),
   }),
   defineRoute({

@@ -65,34 +65,34 @@ describe('the list', () => {
   });
 });
 
-describe('the detail', () => {
-  async function getDetail(kind) {
+describe('a late_in', () => {
+  const expectedFinding = {
+    clock: { at: toOctoberInstant(6, '09:25') },
+    shift: { start: '09:00' },
+    deviationSeconds: 1500,
+  };
+
+  async function createLateIn() {
     const { company, employee, manager } = await createRecentOrganization(server);
     await seedShift(server, employee);
     await postSelfClock(employee, 'in', toOctoberInstant(6, '09:25'));
     await runNightlyAt(server, company, toOctoberInstant(7, '05:00'));
-    const [item] = await listInconsistencies(manager, `kind=${kind}`);
-    return (await manager.api.get(`/inconsistencies/${item.id}`)).body;
+    const [item] = await listInconsistencies(manager, 'kind=late_in');
+    return { manager, item };
   }
 
-  test("of a late_in says how late, beside the day's shift and clocks", async () => {
-    expect(await getDetail('late_in')).toMatchObject({
-      findings: [
-        {
-          clock: { at: toOctoberInstant(6, '09:25') },
-          shift: { start: '09:00' },
-          deviationSeconds: 1500,
-        },
-      ],
-      workDay: { shifts: [{ end: '18:00' }], events: [{ type: 'in' }] },
-      suggestedClock: null,
-    });
+  test('says how late in the list', async () => {
+    const { item } = await createLateIn();
+
+    expect(item.findings).toMatchObject([expectedFinding]);
   });
 
-  test("of a missing_out suggests an out at the shift's end", async () => {
-    expect((await getDetail('missing_out')).suggestedClock).toEqual({
-      type: 'out',
-      at: toOctoberInstant(6, '18:00'),
+  test("says how late in its detail, beside the day's shift and clocks", async () => {
+    const { manager, item } = await createLateIn();
+
+    expect((await manager.api.get(`/inconsistencies/${item.id}`)).body).toMatchObject({
+      findings: [expectedFinding],
+      workDay: { shifts: [{ end: '18:00' }], events: [{ type: 'in' }] },
     });
   });
 });

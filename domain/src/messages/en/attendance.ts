@@ -4,6 +4,10 @@ export const attendance = {
     clock_member_mismatch: 'This clock was made by another person. They must sign in to send it.',
     clock_id_taken: 'This clock could not be saved. Make it again.',
     clock_in_future: 'Choose a time that has already passed.',
+    clock_time_skipped: 'This time does not exist on this date, because the clocks went forward.',
+    clock_time_repeated:
+      'This time happened twice, because the clocks went back. Choose which one you mean.',
+    clock_unchanged: 'Change the type, date or time to what it should be.',
     clock_too_far_ahead: 'This clock is over a day ahead. Check the date and time on your phone.',
     clock_photo_required: 'Your company requires a photo with each clock.',
     clock_photo_not_image: 'The photo of a clock must be a JPEG or PNG picture.',

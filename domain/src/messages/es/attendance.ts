@@ -8,6 +8,10 @@ export const attendance: Translation<typeof source> = {
       'Este fichaje lo hizo otra persona, que debe iniciar sesión para enviarlo.',
     clock_id_taken: 'No se ha podido guardar este fichaje. Hazlo de nuevo.',
     clock_in_future: 'Elige una hora que ya haya pasado.',
+    clock_time_skipped: 'Esta hora no existe en esta fecha, porque se adelantaron los relojes.',
+    clock_time_repeated:
+      'Esta hora ocurrió dos veces, porque se atrasaron los relojes. Elige cuál de ellas.',
+    clock_unchanged: 'Cambia el tipo, la fecha o la hora al valor correcto.',
     clock_too_far_ahead:
       'Este fichaje va más de un día adelantado. Revisa la fecha y la hora del móvil.',
     clock_photo_required: 'Tu empresa exige una foto en cada fichaje.',
@@ -28,7 +32,7 @@ export const attendance: Translation<typeof source> = {
       in: 'Dentro',
       out: 'Fuera',
       absent: 'Ausente',
-      not_yet_clocked: 'Aún sin fichar',
+      not_yet_clocked: 'Sin fichar',
     },
     archiveCauses: {
       synced_clock: 'resuelta por un fichaje sincronizado',

@@ -1,15 +1,16 @@
-import { judgeDay } from '@shiftlark/domain/attendance/findings';
-import { suggestClock } from '@shiftlark/domain/attendance/manual-clocks';
+import { judgeDay, type Finding } from '@shiftlark/domain/attendance/findings';
 import { removeDuplicates } from '@shiftlark/domain/collections';
 import type { Page } from '@shiftlark/domain/schemas/common';
 import type {
+  FindingRecord,
   Inconsistency,
   InconsistencyDetail,
   InconsistencyQuery,
+  ListedInconsistency,
 } from '@shiftlark/domain/schemas/inconsistencies';
 import type { Actor, Context } from '../../core/context';
 import { createNotFoundError } from '../../core/errors';
-import { getScopedMember, hasSelfAuthority } from '../../core/scope';
+import { getScopedMember, getScopedMembers, hasSelfAuthority } from '../../core/scope';
 import {
   selectInconsistencyPage,
   selectScopedInconsistencies,
@@ -18,6 +19,40 @@ import {
 import { getOnlyRow } from '../../db/sql';
 import { loadAttendanceAuthority } from '../attendance/authority';
 import { loadMemberAttendance } from '../attendance/work-days';
+import { loadVerdicts, splitIntoBatches } from './verdicts';
+
+function toFindingRecords(dayFindings: readonly Finding[], item: Inconsistency): FindingRecord[] {
+  return dayFindings
+    .filter((finding) => finding.kind === item.kind && !item.archiveCause)
+    .map(({ shift = null, clock = null, deviationSeconds = null }) => ({
+      shift,
+      clock,
+      deviationSeconds,
+    }));
+}
+
+async function addFindings(
+  context: Context,
+  actor: Actor,
+  items: readonly Inconsistency[],
+): Promise<ListedInconsistency[]> {
+  const openItems = items.filter((item) => item.status === 'open');
+  const members = await getScopedMembers(
+    context,
+    actor,
+    openItems.map((item) => item.memberId),
+  );
+  const days = members.flatMap((member) =>
+    openItems.filter((item) => item.memberId === member.id).map((item) => ({ ...item, member })),
+  );
+  const findingsById = new Map<string, FindingRecord[]>();
+  for (const batch of splitIntoBatches(days)) {
+    for (const { day, findings } of await loadVerdicts(context, actor.company, batch)) {
+      findingsById.set(day.id, toFindingRecords(findings, day));
+    }
+  }
+  return items.map((item) => ({ ...item, findings: findingsById.get(item.id) ?? [] }));
+}
 
 async function addPermissions(
   context: Context,
@@ -48,11 +83,12 @@ export async function listInconsistencies(
   context: Context,
   actor: Actor,
   query: InconsistencyQuery,
-): Promise<Page<Inconsistency>> {
+): Promise<Page<ListedInconsistency>> {
   if (query.memberId) await getScopedMember(context, actor, query.memberId);
   const includesOwn = query.view === 'all' || (await hasSelfAuthority(context, actor));
   const page = await selectInconsistencyPage(context.db, actor.member, { ...query, includesOwn });
-  return { ...page, items: await addPermissions(context, actor, page.items) };
+  const items = await addPermissions(context, actor, page.items);
+  return { ...page, items: await addFindings(context, actor, items) };
 }
 
 export async function getInconsistencyDetail(
@@ -69,20 +105,9 @@ export async function getInconsistencyDetail(
     member,
     range,
   );
-  const findings = judgeDay({ timeline, leave, member }, item.date).filter(
-    (finding) => finding.kind === item.kind && !item.archiveCause,
-  );
-  const [firstFinding] = findings;
-
   return {
     ...item,
+    findings: toFindingRecords(judgeDay({ timeline, leave, member }, item.date), item),
     workDay: getWorkDayRecord(item.date),
-    findings: findings.map(({ shift = null, clock = null, deviationSeconds = null }) => ({
-      shift,
-      clock,
-      deviationSeconds,
-    })),
-    suggestedClock:
-      (firstFinding && suggestClock(timeline, firstFinding, context.clock.getTime())) ?? null,
   };
 }

@@ -1,5 +1,5 @@
 import { getDueTime } from '@shiftlark/domain/attendance/due-time';
-import { judgeDay } from '@shiftlark/domain/attendance/findings';
+import { judgeDay, type Finding } from '@shiftlark/domain/attendance/findings';
 import { groupBy, removeDuplicates, splitIntoChunks } from '@shiftlark/domain/collections';
 import type { InconsistencyKind } from '@shiftlark/domain/enums';
 import type { Company } from '@shiftlark/domain/schemas/company';
@@ -19,6 +19,7 @@ export interface Verdict<Day> {
   day: Day;
   /** The inconsistencies that the day has now, whichever modules are on. */
   kinds: InconsistencyKind[];
+  findings: Finding[];
   isDue: boolean;
 }
 
@@ -52,6 +53,7 @@ export async function loadVerdicts<Day extends MemberDay>(
       return {
         day,
         kinds: removeDuplicates(findings.map(({ kind }) => kind)),
+        findings,
         isDue: now >= getDueTime(timeline, day.date, company.timezone),
       };
     });
