@@ -22,6 +22,8 @@ export interface ManualClockPreview {
   pairedClock: ClockTimes | undefined;
   /** The length of that pair, or 0. */
   pairSeconds: number;
+  /** Whether it is an `in` whose `out` should exist by now, and does not. */
+  isOutMissing: boolean;
   /** Why the manager should confirm before saving. `splits_pair` leaves another clock unpaired. */
   warning: 'unpaired' | 'long_pair' | 'splits_pair' | undefined;
 }
@@ -56,6 +58,7 @@ export function previewManualClock(
     date: period.date,
     pairedClock,
     pairSeconds: getDurationSeconds(period),
+    isOutMissing: !period.clockOut && now > (period.shift?.endTime ?? period.deadline),
     warning,
   };
 }

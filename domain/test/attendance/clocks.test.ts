@@ -106,3 +106,10 @@ test.each(['in', 'out'])('a manual %s inside a pair warns that it splits the pai
     'splits_pair',
   );
 });
+
+test.each([
+  ['06 17:59', false],
+  ['06 18:01', true],
+])('at %s, a manual in for the day shift has isOutMissing %s', (now, expected) => {
+  expect(previewManualClock(buildTimeline([], [DAY]), MORNING_IN, parseTime(now)).isOutMissing).toBe(expected);
+});

@@ -1,1 +1,47 @@
-export const inconsistencies = {};
+export const inconsistencies = {
+  detailTitle: 'Inconsistency',
+  openCount: '{{count}} to review',
+  kind: 'Kind',
+  allKinds: 'All kinds',
+  open: {
+    tab: 'Open',
+    empty: 'Nothing to review',
+    emptyHint: 'Missing clocks, late arrivals and no-shows appear here after each night’s check.',
+  },
+  archived: {
+    tab: 'Archived',
+    empty: 'Nothing archived yet',
+    emptyHint: 'What you archive or fix is kept here, with its note and comments.',
+  },
+  findings: {
+    missing_out: '{{clock}}, with no clock-out',
+    missing_in: '{{clock}}, with no clock-in',
+    late_in: '{{clock}}, {{duration}} after the start',
+    early_out: '{{clock}}, {{duration}} before the end',
+    no_show: 'No clocks for the {{shift}} shift',
+    location_missing: '{{clock}}, with no location',
+  },
+  addClock: {
+    in: 'Add clock-in',
+    out: 'Add clock-out',
+  },
+  reportAbsence: 'Report an absence',
+  archivedBy: 'Archived by {{name}}',
+  archivedAutomatically: 'Archived automatically',
+  archive: {
+    action: 'Archive',
+    several: 'Archive several',
+    selected: 'Archive ({{count}})',
+    title_one: 'Archive this inconsistency?',
+    title_other: 'Archive {{count}} inconsistencies?',
+    message: 'Archiving changes no hours. The employee can read your note.',
+    missingClockMessage:
+      'Archiving changes no hours. If the time was worked, add the missing clock instead.',
+    note: 'Note',
+    notePlaceholder: 'Or write another note',
+    agreed: 'Agreed in advance',
+    discussed: 'Discussed',
+    done_one: 'Inconsistency archived',
+    done_other: '{{count}} inconsistencies archived',
+  },
+};

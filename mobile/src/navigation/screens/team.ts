@@ -1,4 +1,9 @@
 import type { ClockType } from '@shiftlark/domain/enums';
+import { NewCorrectionScreen } from '../../screens/corrections/NewCorrectionScreen';
+import { InconsistenciesScreen } from '../../screens/inconsistencies/InconsistenciesScreen';
+import { InconsistencyDetailScreen } from '../../screens/inconsistencies/InconsistencyDetailScreen';
+import { AddClockScreen } from '../../screens/team/AddClockScreen';
+import { TeamDashboardScreen } from '../../screens/team/TeamDashboardScreen';
 import type { ScreenDefinitions } from '../screen-definition';
 
 export type TeamScreenParams = {
@@ -9,4 +14,38 @@ export type TeamScreenParams = {
   NewCorrection: { clockId?: string; type?: ClockType; date?: string; at?: string } | undefined;
 };
 
-export const teamScreens: ScreenDefinitions<TeamScreenParams> = {};
+export const teamScreens: ScreenDefinitions<TeamScreenParams> = {
+  TeamDashboard: {
+    component: TeamDashboardScreen,
+    path: 'team',
+    hue: 'team',
+    role: 'manager',
+    modules: ['clock'],
+  },
+  AddClock: {
+    component: AddClockScreen,
+    path: 'add-clock',
+    hue: 'team',
+    role: 'manager',
+    modules: ['clock'],
+  },
+  Inconsistencies: {
+    component: InconsistenciesScreen,
+    path: 'inconsistencies',
+    hue: 'inconsistencies',
+    role: 'manager',
+    modules: ['clock'],
+  },
+  InconsistencyDetail: {
+    component: InconsistencyDetailScreen,
+    path: 'inconsistencies/:id',
+    hue: 'inconsistencies',
+    modules: ['clock'],
+  },
+  NewCorrection: {
+    component: NewCorrectionScreen,
+    path: 'new-correction',
+    hue: 'clocks',
+    modules: ['clock'],
+  },
+};

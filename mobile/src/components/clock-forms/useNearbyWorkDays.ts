@@ -1,0 +1,32 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import { buildTimeline, type Timeline } from '@shiftlark/domain/attendance/timeline';
+import { expandRange } from '@shiftlark/domain/attendance/work-days';
+import type { WorkDayRecord } from '@shiftlark/domain/schemas/work-days';
+import type { LocalDate } from '@shiftlark/domain/time/units';
+import { useListWorkDaysQuery } from '../../api/work-days';
+import type { QueryState } from '../layout/ScrollBody';
+
+export interface WorkDaysQuery extends QueryState<WorkDayRecord[]> {
+  isFetching: boolean;
+  refetch: () => { unwrap: () => Promise<WorkDayRecord[]> };
+}
+
+/** The work days whose clocks can pair with one on `date`. */
+export function useNearbyWorkDays(
+  memberId: string | null,
+  date: LocalDate | undefined,
+): WorkDaysQuery {
+  return useListWorkDaysQuery(
+    memberId && date ? { memberId, ...expandRange({ from: date, to: date }) } : skipToken,
+  );
+}
+
+export function buildWorkDaysTimeline(
+  days: readonly WorkDayRecord[],
+  excludedClockId?: string,
+): Timeline {
+  return buildTimeline(
+    days.flatMap((day) => day.events).filter((clock) => clock.id !== excludedClockId),
+    days.flatMap((day) => day.shifts),
+  );
+}

@@ -1,0 +1,30 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useGetClockQuery } from '../../api/clock-events';
+import { Banner } from '../../components/Banner';
+import { clockFormParamsSchema } from '../../components/clock-forms/clock-draft';
+import { Screen } from '../../components/layout/Screen';
+import { QueryBody } from '../../components/layout/ScrollBody';
+import { useMembership } from '../../hooks/useMembership';
+import type { ScreenComponentProps } from '../../navigation/screen-definition';
+import { CorrectionForm } from './CorrectionForm';
+
+export function NewCorrectionScreen({ route }: ScreenComponentProps<'NewCorrection'>): ReactNode {
+  const { t } = useTranslation();
+  const { member } = useMembership();
+  const params = clockFormParamsSchema.parse(route.params);
+  const query = useGetClockQuery(params.clockId ?? skipToken);
+  const clock = query.currentData;
+
+  if (!params.clockId) return <CorrectionForm defaults={params} />;
+  if (clock?.memberId === member.id && !clock.voidedAt)
+    return <CorrectionForm defaults={clock} wrongClock={clock} />;
+  return (
+    <Screen title={t('terms.requestTypes.correction')}>
+      <QueryBody query={query}>
+        {() => <Banner tone="danger" message={t('errors.clock_not_correctable')} />}
+      </QueryBody>
+    </Screen>
+  );
+}

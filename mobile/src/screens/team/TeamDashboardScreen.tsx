@@ -1,0 +1,122 @@
+import { MEMBER_STATES, type MemberState } from '@shiftlark/domain/attendance/member-status';
+import { isOverdue, sortOverdueFirst } from '@shiftlark/domain/attendance/team-status';
+import { memoize } from '@shiftlark/domain/memoize';
+import { normalizeSearchText } from '@shiftlark/domain/search';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Banner } from '../../components/Banner';
+import { SearchBox } from '../../components/forms/SearchBox';
+import { Screen } from '../../components/layout/Screen';
+import { Column, Row } from '../../components/layout/Stack';
+import { QueryList } from '../../components/lists/QueryList';
+import { TeamFilter } from '../../components/people/TeamFilter';
+import { TimezoneNote } from '../../components/TimezoneNote';
+import { EmptyState, type EmptyStateProps } from '../../components/EmptyState';
+import { useCanOpenScreen } from '../../navigation/available-screens';
+import { openScreen } from '../../navigation/navigate';
+import { socket } from '../../services/socket';
+import { MemberStatusRow } from './MemberStatusRow';
+import { useLiveTeamStatus } from './useLiveTeamStatus';
+
+function useEmptyState(): EmptyStateProps {
+  const { t } = useTranslation();
+  const canInvite = useCanOpenScreen()('People');
+  return {
+    icon: 'people',
+    title: t('team.empty.title'),
+    hint: t(canInvite ? 'team.empty.adminHint' : 'team.empty.managerHint'),
+    action: canInvite
+      ? { label: t('team.empty.invite'), onPress: () => openScreen('People') }
+      : undefined,
+  };
+}
+
+export function TeamDashboardScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { query, items, now, isSocketDown } = useLiveTeamStatus();
+  const emptyState = useEmptyState();
+  const [selectedState, setSelectedState] = useState<MemberState>();
+  const [teamId, setTeamId] = useState<string>();
+  const [search, setSearch] = useState('');
+  const [normalizeName] = useState(() => memoize(normalizeSearchText));
+
+  const searchText = normalizeSearchText(search);
+  const teamItems = items?.filter((item) => !teamId || item.teamId === teamId);
+  const visibleItems = teamItems
+    ?.filter((item) => !selectedState || item.state === selectedState)
+    .filter((item) => !searchText || normalizeName(item.displayName).includes(searchText));
+  const isFiltered = Boolean(selectedState || teamId || searchText);
+
+  function getSummary(): string {
+    if (!teamItems) return t('common.today');
+    const peopleText = t('team.peopleCount', { count: teamItems.length });
+    const count = teamItems.filter(isOverdue).length;
+    return count > 0 ? `${peopleText} · ${t('team.overdueCount', { count })}` : peopleText;
+  }
+
+  function retryConnection(): void {
+    // Disconnecting first cancels the socket's backoff.
+    socket.disconnect().connect();
+    query.refetch();
+  }
+
+  return (
+    <Screen
+      title={t('navigation.destinations.TeamDashboard')}
+      subtitle={getSummary()}
+      actions={[
+        {
+          icon: 'warning-outline',
+          label: t('navigation.destinations.Inconsistencies'),
+          onPress: () => openScreen('Inconsistencies'),
+        },
+        {
+          icon: 'add',
+          label: t('navigation.destinations.AddClock'),
+          onPress: () => openScreen('AddClock'),
+        },
+      ]}
+      stats={MEMBER_STATES.map((state) => ({
+        label: t(`terms.memberStates.${state}`),
+        value: teamItems?.filter((item) => item.state === state).length,
+        isSelected: state === selectedState,
+        onPress: () => setSelectedState(state === selectedState ? undefined : state),
+      }))}
+    >
+      <QueryList
+        query={query}
+        items={visibleItems && sortOverdueFirst(visibleItems)}
+        getKey={(item) => item.memberId}
+        renderItem={(item) => <MemberStatusRow item={item} now={now} />}
+        isFiltered={isFiltered}
+        empty={emptyState}
+        header={
+          <>
+            {isSocketDown && !query.error && (
+              <Banner
+                tone="warning"
+                icon="cloud-offline"
+                message={t('team.socketDown')}
+                action={{ label: t('common.retry'), onPress: retryConnection }}
+              />
+            )}
+            <Row gap="sm" isWrapping>
+              <Column style={styles.search}>
+                <SearchBox value={search} onChange={setSearch} />
+              </Column>
+              <TeamFilter teamId={teamId} onChange={setTeamId} />
+            </Row>
+            <TimezoneNote />
+          </>
+        }
+        // The viewer is always listed, so one row means that nobody reports to them.
+        ListFooterComponent={
+          items?.length === 1 && !isFiltered ? <EmptyState {...emptyState} /> : null
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ search: { flexGrow: 1, flexBasis: 140 } });
