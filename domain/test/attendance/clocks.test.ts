@@ -111,5 +111,7 @@ test.each([
   ['06 17:59', false],
   ['06 18:01', true],
 ])('at %s, a manual in for the day shift has isOutMissing %s', (now, expected) => {
-  expect(previewManualClock(buildTimeline([], [DAY]), MORNING_IN, parseTime(now)).isOutMissing).toBe(expected);
+  expect(
+    previewManualClock(buildTimeline([], [DAY]), MORNING_IN, parseTime(now)).isOutMissing,
+  ).toBe(expected);
 });
