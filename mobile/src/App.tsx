@@ -10,15 +10,27 @@ import { RootView } from './components/layout/RootView';
 import { ToastHost } from './components/ToastHost';
 import { useAppLifecycle } from './hooks/useAppLifecycle';
 import { useLanguagePreference } from './hooks/useLanguage';
+import { PushGatewayContext } from './hooks/usePushGateway';
 import { SessionGate } from './navigation/SessionGate';
+import { NotificationHost } from './screens/alerts/NotificationHost';
+import type { PushGateway } from './services/notifications/push-gateway';
+import { registerNotificationHandlers } from './services/notifications/system';
 import { useAppSelector } from './store/hooks';
+import { decideFromNotification } from './store/notifications/decisions';
 import { loadStore, type AppStore } from './store/store';
 import { ThemeProvider } from './theme/ThemeProvider';
 import { FONT_ASSETS } from './theme/typography';
 
 void preventAutoHideAsync();
+// At module scope, because the system starts the app without React for a notification's button.
+registerNotificationHandlers(decideFromNotification);
 
-function AppContent(): ReactNode {
+interface AppProps {
+  /** Without one, alerts show as banners while the app is open. */
+  pushGateway?: PushGateway;
+}
+
+function AppContent({ pushGateway }: AppProps): ReactNode {
   const appearance = useAppSelector((state) => state.preferences.appearance);
   useLanguagePreference();
   useAppLifecycle();
@@ -27,13 +39,13 @@ function AppContent(): ReactNode {
   return (
     <ThemeProvider appearance={appearance}>
       <StatusBar style="light" />
-      <SessionGate />
+      <PushGatewayContext value={pushGateway}><SessionGate><NotificationHost /></SessionGate></PushGatewayContext>
       <ToastHost />
     </ThemeProvider>
   );
 }
 
-export function App(): ReactNode {
+export function App({ pushGateway }: AppProps): ReactNode {
   const [areFontsLoaded, fontError] = useFonts({ ...FONT_ASSETS, ...ICON_FONT_ASSETS });
   const [store, setStore] = useState<AppStore>();
   useEffect(() => {
@@ -45,7 +57,7 @@ export function App(): ReactNode {
     <RootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <StoreProvider store={store}>
-          <AppContent />
+          <AppContent pushGateway={pushGateway} />
         </StoreProvider>
       </SafeAreaProvider>
     </RootView>

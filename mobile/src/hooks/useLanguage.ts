@@ -1,8 +1,8 @@
-import { LANGUAGES, type Language } from '@shiftlark/domain/enums';
+import type { Language } from '@shiftlark/domain/enums';
 import { useLocales } from 'expo-localization';
 import { useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getCurrentLanguage, setCurrentLanguage } from '../i18n/i18n';
+import { getCurrentLanguage, resolveLanguage, setCurrentLanguage } from '../i18n/i18n';
 import { useAppSelector } from '../store/hooks';
 
 /** The language to pass to the `format*` functions. */
@@ -15,9 +15,6 @@ export function useLanguage(): Language {
 /** Applies the language chosen in Profile, or else the device's first supported one. */
 export function useLanguagePreference(): void {
   const choice = useAppSelector((state) => state.preferences.language);
-  const deviceLanguages = useLocales().flatMap(({ languageCode }) =>
-    LANGUAGES.filter((language) => language === languageCode),
-  );
-  const language = choice === 'system' ? (deviceLanguages[0] ?? 'en') : choice;
+  const language = resolveLanguage(choice, useLocales());
   useLayoutEffect(() => setCurrentLanguage(language), [language]);
 }

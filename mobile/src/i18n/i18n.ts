@@ -1,5 +1,6 @@
 import './polyfills';
 import { LANGUAGES, LOCALE_BY_LANGUAGE, type Language } from '@shiftlark/domain/enums';
+import type { Locale } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { Platform } from 'react-native';
@@ -25,6 +26,15 @@ void i18n.use(initReactI18next).init({
 
 export function getCurrentLanguage(): Language {
   return LANGUAGES.find((language) => LOCALE_BY_LANGUAGE[language] === i18n.language) ?? 'en';
+}
+
+/** `system` resolves to the first supported language of `deviceLocales`. */
+export function resolveLanguage(choice: Language | 'system', deviceLocales: Locale[]): Language {
+  if (choice !== 'system') return choice;
+  const deviceLanguages = deviceLocales.flatMap(({ languageCode }) =>
+    LANGUAGES.filter((language) => language === languageCode),
+  );
+  return deviceLanguages[0] ?? 'en';
 }
 
 export function setCurrentLanguage(language: Language): void {

@@ -1,6 +1,7 @@
 import { combineSlices } from '@reduxjs/toolkit';
 import { baseApi } from '../api/base';
 import { clockQueueSlice } from './clock-queue/slice';
+import { bannersSlice } from './notifications/banners';
 import { preferencesSlice } from './preferences';
 import { recentWorkDaysSlice } from './recent-work-days';
 import { sessionSlice } from './session';
@@ -9,6 +10,7 @@ export const rootReducer = combineSlices(
   baseApi,
   sessionSlice,
   preferencesSlice,
+  bannersSlice,
   clockQueueSlice,
   recentWorkDaysSlice,
 );

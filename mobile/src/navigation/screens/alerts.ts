@@ -1,3 +1,5 @@
+import { AlertsScreen } from '../../screens/alerts/AlertsScreen';
+import { NotificationPreferencesScreen } from '../../screens/alerts/NotificationPreferencesScreen';
 import type { ScreenDefinitions } from '../screen-definition';
 
 export type AlertScreenParams = {
@@ -5,4 +7,7 @@ export type AlertScreenParams = {
   NotificationPreferences: undefined;
 };
 
-export const alertScreens: ScreenDefinitions<AlertScreenParams> = {};
+export const alertScreens: ScreenDefinitions<AlertScreenParams> = {
+  Alerts: { component: AlertsScreen, path: 'alerts', hue: 'alerts' },
+  NotificationPreferences: { component: NotificationPreferencesScreen, path: 'profile/notifications', hue: 'profile' },
+};

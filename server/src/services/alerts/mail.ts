@@ -1,4 +1,4 @@
-import { isDeliveryEnabled } from '@shiftlark/domain/alerts/preferences';
+import { isDeliveryEnabled, MAIL_DELAY_MINUTES } from '@shiftlark/domain/alerts/preferences';
 import { groupBy } from '@shiftlark/domain/collections';
 import { MINUTE_MS, toInstant } from '@shiftlark/domain/time/units';
 import { getCurrentInstant, type Context } from '../../core/context';
@@ -16,13 +16,10 @@ import { composeAlertMail } from './compose-mail';
 
 export const SEND_ALERT_MAIL_JOB = 'send_alert_mail';
 
-/** Also the minimum interval between e-mails to one person, so a stream of alerts stays grouped. */
-const MAIL_DELAY_MS = 10 * MINUTE_MS;
-
 /** One job for each recipient, so that a failed delivery is retried alone. */
 export async function enqueueAlertMails(context: Context): Promise<void> {
   await runInTransaction(context, async (context) => {
-    const cutoff = toInstant(context.clock.getTime() - MAIL_DELAY_MS);
+    const cutoff = toInstant(context.clock.getTime() - MAIL_DELAY_MINUTES * MINUTE_MS);
     const dueAlerts = await claimAlertsForMail(context.db, cutoff, getCurrentInstant(context));
     const jobs = [...groupBy(dueAlerts, (alert) => alert.memberId)].map(([memberId, alerts]) => ({
       payload: { memberId, alertIds: alerts.map((alert) => alert.id) },
