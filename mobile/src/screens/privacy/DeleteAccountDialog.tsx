@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDeleteAccountMutation } from '../../api/privacy';
+import { ConfirmDialog } from '../../components/overlays/ConfirmDialog';
+import { showToast } from '../../services/feedback';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectProfile, sessionEnded } from '../../store/session';
+import { UnsentClocksWarning } from '../profile/UnsentClocksWarning';
+
+/** Works without a membership too. */
+export function DeleteAccountDialog({ onClose }: { onClose: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const companyName = useAppSelector(selectProfile)?.company?.name;
+  const [deleteAccount] = useDeleteAccountMutation();
+
+  async function handleConfirm(): Promise<void> {
+    await deleteAccount().unwrap();
+    dispatch(sessionEnded());
+    showToast(t('privacy.deletion.done'));
+  }
+
+  return (
+    <ConfirmDialog
+      isDestructive
+      icon="trash"
+      title={t('privacy.deletion.title')}
+      message={companyName ? t('privacy.deletion.message', { company: companyName }) : t('privacy.deletion.messageWithoutCompany')}
+      confirmLabel={t('common.delete')}
+      onConfirm={handleConfirm}
+      onClose={onClose}
+    >
+      <UnsentClocksWarning />
+    </ConfirmDialog>
+  );
+}
