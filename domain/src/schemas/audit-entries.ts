@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { AUDIT_ACTIONS, AUDIT_ENTITY_TYPES } from '../audit';
+import { AUDIT_ACTIONS, AUDIT_ENTITY_TYPES, AUDIT_FIELDS } from '../audit';
 import { dateSchema, failWith, idSchema, instantSchema, pageQuerySchema } from './common';
 
 const auditValueSchema = z.union([
@@ -22,7 +22,7 @@ export const auditEntrySchema = z.object({
   entityId: z.string(),
   entityLabel: z.string().nullable(),
   action: z.enum(AUDIT_ACTIONS),
-  changes: z.array(z.object({ field: z.string(), from: auditValueSchema, to: auditValueSchema })),
+  changes: z.array(z.object({ field: z.enum(AUDIT_FIELDS), from: auditValueSchema, to: auditValueSchema })),
   at: instantSchema,
 });
 export type AuditEntry = z.infer<typeof auditEntrySchema>;

@@ -1,4 +1,4 @@
-import type { AuditSnapshot } from '@shiftlark/domain/audit';
+import { toAuditSnapshot, type AuditSnapshot } from '@shiftlark/domain/audit';
 import type { Company, CompanyChange, CompanyCounts } from '@shiftlark/domain/schemas/company';
 import type { Actor, Context } from '../core/context';
 import { publishCompanyChange } from '../core/events';
@@ -8,7 +8,7 @@ import { recordAudit, type AuditedWrite } from './audit/record-audit';
 import { runWithCompanyLock } from './organization/company-lock';
 
 function toSnapshot({ id, createdAt, ...settings }: Company): AuditSnapshot {
-  return settings;
+  return toAuditSnapshot(settings);
 }
 
 export function buildCompanyAudit(before: Company | undefined, after: Company): AuditedWrite {

@@ -1,3 +1,5 @@
+import { AuditTrailScreen } from '../../screens/audit/AuditTrailScreen';
+import { PrivacyScreen } from '../../screens/privacy/PrivacyScreen';
 import type { ScreenDefinitions } from '../screen-definition';
 
 export type PrivacyScreenParams = {
@@ -5,4 +7,7 @@ export type PrivacyScreenParams = {
   AuditTrail: undefined;
 };
 
-export const privacyScreens: ScreenDefinitions<PrivacyScreenParams> = {};
+export const privacyScreens: ScreenDefinitions<PrivacyScreenParams> = {
+  Privacy: { component: PrivacyScreen, path: 'profile/privacy', hue: 'profile' },
+  AuditTrail: { component: AuditTrailScreen, path: 'audit-trail', hue: 'brand', role: 'admin' },
+};

@@ -1,3 +1,4 @@
+import type { AuditSnapshot } from '@shiftlark/domain/audit';
 import { getCalendarRange } from '@shiftlark/domain/attendance/work-days';
 import type { ClockDetail } from '@shiftlark/domain/schemas/clock-events';
 import { getCurrentInstant, type Actor, type Context } from '../../core/context';
@@ -38,7 +39,7 @@ export async function markClockVoided(
   reason: string,
 ): Promise<MemberRange> {
   const { clock, member } = await lockClockForReview(context, actor, clockId);
-  const after = { voidedAt: getCurrentInstant(context), voidReason: reason };
+  const after = { voidedAt: getCurrentInstant(context), voidReason: reason } satisfies AuditSnapshot;
   await updateClockReview(context.db, clockId, { ...after, voidedBy: actor.member.id });
   await recordClockAudit(context, actor, clock, { before: {}, after });
   publishChange(context, [member], 'clocks');
@@ -67,7 +68,7 @@ export async function confirmClock(
   return runInTransaction(context, async (context) => {
     const { clock, member } = await lockClockForReview(context, actor, clockId);
     if (!clock.needsConfirmation) return clock;
-    const after = { confirmedAt: getCurrentInstant(context) };
+    const after = { confirmedAt: getCurrentInstant(context) } satisfies AuditSnapshot;
     await updateClockReview(context.db, clockId, { ...after, confirmedBy: actor.member.id });
     await recordClockAudit(context, actor, clock, { before: {}, after });
     publishChange(context, [member], 'clocks');

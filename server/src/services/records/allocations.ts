@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { AuditSnapshot } from '@shiftlark/domain/audit';
 import { hasRole, isModuleEnabled } from '@shiftlark/domain/access';
 import { groupBy } from '@shiftlark/domain/collections';
 import {
@@ -32,7 +33,7 @@ const writer = createRecordWriter({
   resource: 'allocations',
   getRecord: getAllocation,
   getLabel: (allocation) => allocation.projectName,
-  getSnapshot: ({ projectName, percent, from, to }) => ({ projectName, percent, from, to }),
+  getSnapshot: ({ projectName, percent, from, to }): AuditSnapshot => ({ projectName, percent, from, to }),
 });
 
 async function loadAllocationDetails(

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { AuditSnapshot } from '@shiftlark/domain/audit';
 import { hasRole, isModuleEnabled } from '@shiftlark/domain/access';
 import { getExpiry } from '@shiftlark/domain/records/expiry';
 import type { Page } from '@shiftlark/domain/schemas/common';
@@ -31,7 +32,7 @@ const writer = createRecordWriter({
   getRecord: getDocument,
   getLabel: (document) => document.title,
   // `uploadedAt` shows a replacement by a file of the same name.
-  getSnapshot: ({ title, category, expiresOn, file, uploadedAt }) => ({
+  getSnapshot: ({ title, category, expiresOn, file, uploadedAt }): AuditSnapshot => ({
     title,
     category,
     expiresOn,

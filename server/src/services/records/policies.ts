@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { AuditSnapshot } from '@shiftlark/domain/audit';
 import { hasRole, isModuleEnabled } from '@shiftlark/domain/access';
 import { getExpiry } from '@shiftlark/domain/records/expiry';
 import type { Page } from '@shiftlark/domain/schemas/common';
@@ -21,7 +22,7 @@ const writer = createRecordWriter({
   resource: 'policies',
   getRecord: getPolicy,
   getLabel: (policy) => policy.insurer,
-  getSnapshot: ({ insurer, policyNumber, coverage, expiresOn }) => ({
+  getSnapshot: ({ insurer, policyNumber, coverage, expiresOn }): AuditSnapshot => ({
     insurer,
     policyNumber,
     coverage,

@@ -34,7 +34,7 @@ export function buildGroupedAudit(
     if (memberShifts.length === 1) {
       return memberShifts.map((shift) => ({ ...toEntity(shift), [side]: toSnapshot(shift) }));
     }
-    const snapshot = { shifts: memberShifts.map(describeShift) };
+    const snapshot: AuditSnapshot = { shifts: memberShifts.map(describeShift) };
     return [{ entityType: 'shift', entityId: memberId, memberId, [side]: snapshot }];
   });
 }
