@@ -4,7 +4,10 @@ import type { Page } from '@shiftlark/domain/schemas/common';
 import { sendRequest } from '@shiftlark/mobile/src/services/http';
 import { runExclusively } from '@shiftlark/mobile/src/services/lock';
 import { claimAlerts } from '@shiftlark/mobile/src/services/notifications/alert-ledger';
-import type { PushGateway, PushHandler } from '@shiftlark/mobile/src/services/notifications/push-gateway';
+import type {
+  PushGateway,
+  PushHandler,
+} from '@shiftlark/mobile/src/services/notifications/push-gateway';
 import { socket } from '@shiftlark/mobile/src/services/socket';
 import { readStoredValue, writeStoredValue } from '@shiftlark/mobile/src/services/storage';
 import type { SessionState } from '@shiftlark/mobile/src/store/session';
@@ -47,7 +50,9 @@ function addMessageHandler(handler: PushHandler): () => void {
   }
   function refreshAlerts(): void {
     // The next refresh delivers what a failed one missed.
-    registerMember().then(fetchUnreadAlerts).then(emitAlerts, () => undefined);
+    registerMember()
+      .then(fetchUnreadAlerts)
+      .then(emitAlerts, () => undefined);
   }
 
   socket.on('alerts', emitAlerts);

@@ -39,7 +39,11 @@ function AppContent({ pushGateway }: AppProps): ReactNode {
   return (
     <ThemeProvider appearance={appearance}>
       <StatusBar style="light" />
-      <PushGatewayContext value={pushGateway}><SessionGate><NotificationHost /></SessionGate></PushGatewayContext>
+      <PushGatewayContext value={pushGateway}>
+        <SessionGate>
+          <NotificationHost />
+        </SessionGate>
+      </PushGatewayContext>
       <ToastHost />
     </ThemeProvider>
   );

@@ -1,5 +1,11 @@
 import { hasRole, isModuleEnabled, MODULE_BY_REQUEST_TYPE } from '../access';
-import { ALERT_KINDS, type AlertKind, type AlertTargetType, type Module, type Role } from '../enums';
+import {
+  ALERT_KINDS,
+  type AlertKind,
+  type AlertTargetType,
+  type Module,
+  type Role,
+} from '../enums';
 import type { AlertRecord } from '../schemas/alerts';
 import type { Company } from '../schemas/company';
 

@@ -22,7 +22,9 @@ export const auditEntrySchema = z.object({
   entityId: z.string(),
   entityLabel: z.string().nullable(),
   action: z.enum(AUDIT_ACTIONS),
-  changes: z.array(z.object({ field: z.enum(AUDIT_FIELDS), from: auditValueSchema, to: auditValueSchema })),
+  changes: z.array(
+    z.object({ field: z.enum(AUDIT_FIELDS), from: auditValueSchema, to: auditValueSchema }),
+  ),
   at: instantSchema,
 });
 export type AuditEntry = z.infer<typeof auditEntrySchema>;

@@ -28,8 +28,11 @@ export const alertsApi = baseApi.injectEndpoints({
 
 export const { useListAlertsInfiniteQuery, useGetNotificationPreferencesQuery } = alertsApi;
 
-export const { useMarkAlertsReadMutation, useChangeNotificationPreferenceMutation, useSetPushTokenMutation } =
-  alertsApi.injectEndpoints({
+export const {
+  useMarkAlertsReadMutation,
+  useChangeNotificationPreferenceMutation,
+  useSetPushTokenMutation,
+} = alertsApi.injectEndpoints({
   endpoints: (build) => ({
     /** Marks one alert as read or, without an id, all of them. */
     markAlertsRead: build.mutation<unknown, string | undefined>({

@@ -28,7 +28,7 @@ export const audit: Translation<typeof source> = {
     shift: 'Turno',
     clock: 'Registo de ponto',
     request: 'Pedido',
-    inconsistency: 'Inconsistência',
+    inconsistency: 'Anomalia',
     document: 'Documento',
     policy: 'Apólice',
     allocation: 'Afetação a projeto',

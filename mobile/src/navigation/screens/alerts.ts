@@ -9,5 +9,9 @@ export type AlertScreenParams = {
 
 export const alertScreens: ScreenDefinitions<AlertScreenParams> = {
   Alerts: { component: AlertsScreen, path: 'alerts', hue: 'alerts' },
-  NotificationPreferences: { component: NotificationPreferencesScreen, path: 'profile/notifications', hue: 'profile' },
+  NotificationPreferences: {
+    component: NotificationPreferencesScreen,
+    path: 'profile/notifications',
+    hue: 'profile',
+  },
 };

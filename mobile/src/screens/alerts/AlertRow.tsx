@@ -29,7 +29,10 @@ export const AlertRow = memo(function AlertRow({ alert, hint, actions }: AlertRo
   return (
     <Card style={[layoutStyles.row, styles.card]}>
       {isUnread && <View style={styles.bar} />}
-      <Touchable onPress={() => actions.openAlert(alert)} style={[layoutStyles.row, styles.content]}>
+      <Touchable
+        onPress={() => actions.openAlert(alert)}
+        style={[layoutStyles.row, styles.content]}
+      >
         <AlertDisc alert={alert} />
         <Column gap="xs" isFlexible>
           <AppText variant={isUnread ? 'row' : 'body'}>{title}</AppText>
@@ -56,5 +59,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
   card: { gap: 0, padding: 0, paddingRight: spacing.sm, overflow: 'hidden' },
   content: { flex: 1, gap: spacing.md, padding: spacing.lg, paddingRight: spacing.xs },
   bar: { position: 'absolute', top: 0, bottom: 0, left: 0, width: 4, backgroundColor: colors.link },
-  dot: { width: 8, height: 8, marginRight: 2, borderRadius: radii.full, backgroundColor: colors.link },
+  dot: {
+    width: 8,
+    height: 8,
+    marginRight: 2,
+    borderRadius: radii.full,
+    backgroundColor: colors.link,
+  },
 }));

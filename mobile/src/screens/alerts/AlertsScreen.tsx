@@ -57,7 +57,9 @@ export function AlertsScreen(): ReactNode {
           title: t(`alerts.empty.${filter}.title`),
           hint: t(`alerts.empty.${filter}.hint`),
         }}
-        renderItem={(alert) => <AlertRow alert={alert} hint={formatHint(alert)} actions={actions} />}
+        renderItem={(alert) => (
+          <AlertRow alert={alert} hint={formatHint(alert)} actions={actions} />
+        )}
       />
     </Screen>
   );

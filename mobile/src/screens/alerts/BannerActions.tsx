@@ -26,7 +26,12 @@ interface BannerActionsProps {
 }
 
 /** The dates or amount of a new request, with Approve and Reject. */
-export function BannerActions({ requestId, isRejecting, onRejectingChange, onRequestClosed }: BannerActionsProps): ReactNode {
+export function BannerActions({
+  requestId,
+  isRejecting,
+  onRejectingChange,
+  onRequestClosed,
+}: BannerActionsProps): ReactNode {
   const { data: request } = useGetRequestQuery(requestId);
   const isClosed = request !== undefined && request.status !== 'pending';
 

@@ -27,7 +27,11 @@ interface NotificationBannerProps {
   onDismiss: () => void;
 }
 
-export function NotificationBanner({ notification, onOpen, onDismiss }: NotificationBannerProps): ReactNode {
+export function NotificationBanner({
+  notification,
+  onOpen,
+  onDismiss,
+}: NotificationBannerProps): ReactNode {
   const { alert, text, hasActions } = notification;
   const { t } = useTranslation();
   const styles = useStyles();
@@ -57,7 +61,12 @@ export function NotificationBanner({ notification, onOpen, onDismiss }: Notifica
           <IconButton icon="close" label={t('alerts.dismiss')} onPress={onDismiss} />
         </Row>
         {hasActions && (
-          <BannerActions requestId={alert.targetId} isRejecting={isRejecting} onRejectingChange={setIsRejecting} onRequestClosed={onDismiss} />
+          <BannerActions
+            requestId={alert.targetId}
+            isRejecting={isRejecting}
+            onRejectingChange={setIsRejecting}
+            onRequestClosed={onDismiss}
+          />
         )}
       </View>
     </View>

@@ -19,7 +19,10 @@ export function NotificationHost(): ReactNode {
   const banner = useAppSelector(selectCurrentBanner);
   useAlertDelivery();
 
-  function openNotification({ alert, isGroup }: Pick<AlertNotification, 'alert' | 'isGroup'>): void {
+  function openNotification({
+    alert,
+    isGroup,
+  }: Pick<AlertNotification, 'alert' | 'isGroup'>): void {
     if (alert.memberId !== member.id) return;
     if (!isGroup) return openAlert(alert);
     dispatch(bannersDismissed(alert.id));

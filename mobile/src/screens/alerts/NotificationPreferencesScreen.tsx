@@ -1,9 +1,16 @@
 import { listReceivableKinds } from '@shiftlark/domain/alerts/availability';
-import { MAIL_DELAY_MINUTES, NOTIFICATION_CHANNELS, type NotificationChannel } from '@shiftlark/domain/alerts/preferences';
+import {
+  MAIL_DELAY_MINUTES,
+  NOTIFICATION_CHANNELS,
+  type NotificationChannel,
+} from '@shiftlark/domain/alerts/preferences';
 import type { NotificationPreferences } from '@shiftlark/domain/schemas/notification-preferences';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useChangeNotificationPreferenceMutation, useGetNotificationPreferencesQuery } from '../../api/alerts';
+import {
+  useChangeNotificationPreferenceMutation,
+  useGetNotificationPreferencesQuery,
+} from '../../api/alerts';
 import { AppText } from '../../components/AppText';
 import { PermissionBanner } from '../../components/Banner';
 import { RowGroup } from '../../components/Card';
@@ -36,11 +43,19 @@ export function NotificationPreferencesScreen(): ReactNode {
   const query = useGetNotificationPreferencesQuery();
   const [changePreference] = useChangeNotificationPreferenceMutation();
   const descriptions = {
-    push: t(gateway ? 'alerts.preferences.pushDescription' : 'alerts.preferences.bannerDescription'),
-    email: t('alerts.preferences.emailDescription', { email: member.email, minutes: MAIL_DELAY_MINUTES }),
+    push: t(
+      gateway ? 'alerts.preferences.pushDescription' : 'alerts.preferences.bannerDescription',
+    ),
+    email: t('alerts.preferences.emailDescription', {
+      email: member.email,
+      minutes: MAIL_DELAY_MINUTES,
+    }),
   };
 
-  function renderChannel(channel: NotificationChannel, preferences: NotificationPreferences): ReactNode {
+  function renderChannel(
+    channel: NotificationChannel,
+    preferences: NotificationPreferences,
+  ): ReactNode {
     const channelName = t(`alerts.preferences.channels.${channel}`);
     return (
       <Section key={channel} title={channelName}>
@@ -54,7 +69,9 @@ export function NotificationPreferencesScreen(): ReactNode {
               title={t(`alerts.preferences.kinds.${kind}`)}
               accessibleName={`${channelName}: ${t(`alerts.preferences.kinds.${kind}`)}`}
               value={preferences[kind][channel]}
-              onChange={(isEnabled) => changePreference({ kind, channel, isEnabled }).unwrap().catch(showErrorToast)}
+              onChange={(isEnabled) =>
+                changePreference({ kind, channel, isEnabled }).unwrap().catch(showErrorToast)
+              }
             />
           ))}
         </RowGroup>

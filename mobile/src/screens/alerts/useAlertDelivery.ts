@@ -47,7 +47,9 @@ export function useAlertDelivery(): void {
       setTimeout(() => dispatch(deliverAlerts(alerts, 'banner')), gateway ? GATEWAY_TIMEOUT_MS : 0);
     }
     socket.on('alerts', handleSocketAlerts);
-    const removeHandler = gateway?.onMessage(({ alerts }) => dispatch(deliverAlerts(alerts, 'system')));
+    const removeHandler = gateway?.onMessage(({ alerts }) =>
+      dispatch(deliverAlerts(alerts, 'system')),
+    );
 
     return () => {
       socket.off('alerts', handleSocketAlerts);

@@ -21,23 +21,28 @@ import { formatAuditLines, formatAuditSubject, type AuditLine } from './audit-fo
 /** A longer list, such as a month of shifts, is cut until it is expanded. */
 const COLLAPSED_LINE_COUNT = 3;
 
-export const APPEARANCE_BY_ENTITY_TYPE: Record<AuditEntityType, { icon: IconName; hue: HueName }> = {
-  company: { icon: 'settings', hue: 'brand' },
-  team: { icon: 'people', hue: 'team' },
-  member: { icon: 'person', hue: 'team' },
-  invite: { icon: 'mail', hue: 'brand' },
-  shift: { icon: 'calendar', hue: 'schedule' },
-  clock: { icon: 'time', hue: 'clocks' },
-  request: { icon: 'paper-plane', hue: 'requests' },
-  inconsistency: { icon: 'warning', hue: 'inconsistencies' },
-  document: { icon: 'document-text', hue: 'documents' },
-  policy: { icon: 'shield-checkmark', hue: 'reports' },
-  allocation: { icon: 'briefcase', hue: 'projects' },
-  holiday: { icon: 'flag', hue: 'schedule' },
-  vacation_balance: { icon: 'airplane', hue: 'requests' },
-};
+export const APPEARANCE_BY_ENTITY_TYPE: Record<AuditEntityType, { icon: IconName; hue: HueName }> =
+  {
+    company: { icon: 'settings', hue: 'brand' },
+    team: { icon: 'people', hue: 'team' },
+    member: { icon: 'person', hue: 'team' },
+    invite: { icon: 'mail', hue: 'brand' },
+    shift: { icon: 'calendar', hue: 'schedule' },
+    clock: { icon: 'time', hue: 'clocks' },
+    request: { icon: 'paper-plane', hue: 'requests' },
+    inconsistency: { icon: 'warning', hue: 'inconsistencies' },
+    document: { icon: 'document-text', hue: 'documents' },
+    policy: { icon: 'shield-checkmark', hue: 'reports' },
+    allocation: { icon: 'briefcase', hue: 'projects' },
+    holiday: { icon: 'flag', hue: 'schedule' },
+    vacation_balance: { icon: 'airplane', hue: 'requests' },
+  };
 
-const TONE_BY_ACTION: Record<AuditAction, ToneName> = { created: 'success', updated: 'info', deleted: 'danger' };
+const TONE_BY_ACTION: Record<AuditAction, ToneName> = {
+  created: 'success',
+  updated: 'info',
+  deleted: 'danger',
+};
 
 function ChangeLine({ label, from, to, isUpdate }: AuditLine & { isUpdate: boolean }): ReactNode {
   const { t } = useTranslation();
@@ -56,13 +61,22 @@ function ChangeLine({ label, from, to, isUpdate }: AuditLine & { isUpdate: boole
         </AppText>
       </Row>
       {hiddenLineCount > 0 && (
-        <Button variant="text" size="small" label={t('audit.showMore', { total: hiddenLineCount })} onPress={() => setIsExpanded(true)} />
+        <Button
+          variant="text"
+          size="small"
+          label={t('audit.showMore', { total: hiddenLineCount })}
+          onPress={() => setIsExpanded(true)}
+        />
       )}
     </Column>
   );
 }
 
-export const AuditEntryCard = memo(function AuditEntryCard({ entry }: { entry: AuditEntry }): ReactNode {
+export const AuditEntryCard = memo(function AuditEntryCard({
+  entry,
+}: {
+  entry: AuditEntry;
+}): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const language = useLanguage();
@@ -75,7 +89,9 @@ export const AuditEntryCard = memo(function AuditEntryCard({ entry }: { entry: A
         <IconWell {...APPEARANCE_BY_ENTITY_TYPE[entityType]} />
         <Column isFlexible>
           <Row isWrapping style={styles.line}>
-            <AppText variant="cardTitle" style={styles.value}>{t(`audit.entityTypes.${entityType}`)}</AppText>
+            <AppText variant="cardTitle" style={styles.value}>
+              {t(`audit.entityTypes.${entityType}`)}
+            </AppText>
             <Pill tone={TONE_BY_ACTION[action]} label={t(`audit.actions.${action}`)} />
           </Row>
           <AppText color="label">{formatAuditSubject(entry, { language, timezone })}</AppText>

@@ -42,7 +42,12 @@ export function DateRangeFilter({ range, onChange }: DateRangeFilterProps): Reac
           onClose={closeSheet}
           footer={
             <Row>
-              <Button variant="neutral" label={t('audit.filters.allDates')} onPress={clearRange} style={layoutStyles.flexible} />
+              <Button
+                variant="neutral"
+                label={t('audit.filters.allDates')}
+                onPress={clearRange}
+                style={layoutStyles.flexible}
+              />
               <Button label={t('common.done')} onPress={closeSheet} style={layoutStyles.flexible} />
             </Row>
           }

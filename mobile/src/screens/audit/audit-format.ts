@@ -5,7 +5,15 @@ import {
   type AuditValue,
   type AuditValueType,
 } from '@shiftlark/domain/audit';
-import { INCONSISTENCY_STATUSES, type ClockType, type Language, type Module, type RequestStatus, type RequestType, type Role } from '@shiftlark/domain/enums';
+import {
+  INCONSISTENCY_STATUSES,
+  type ClockType,
+  type Language,
+  type Module,
+  type RequestStatus,
+  type RequestType,
+  type Role,
+} from '@shiftlark/domain/enums';
 import { formatDate, formatDateTime, formatDuration, formatNumber } from '@shiftlark/domain/format';
 import type { AuditEntry } from '@shiftlark/domain/schemas/audit-entries';
 import { addDays } from '@shiftlark/domain/time/dates';
@@ -31,7 +39,11 @@ type Formatter = (value: string, context: FormatContext) => string;
 
 function formatStatus(value: string): string {
   const status = INCONSISTENCY_STATUSES.find((candidate) => candidate === value);
-  return i18n.t(status ? `terms.inconsistencyStatuses.${status}` : `terms.requestStatuses.${value as RequestStatus}`);
+  return i18n.t(
+    status
+      ? `terms.inconsistencyStatuses.${status}`
+      : `terms.requestStatuses.${value as RequestStatus}`,
+  );
 }
 
 const FORMATTERS: Record<AuditValueType, Formatter> = {
@@ -40,11 +52,15 @@ const FORMATTERS: Record<AuditValueType, Formatter> = {
   date: (value, { language }) => formatDate(value, language),
   instant: (value, { language, timezone }) => formatDateTime(value, timezone, language),
   days: (value, { language }) =>
-    i18n.t('audit.values.days', { count: Math.abs(Number(value)), days: formatNumber(Number(value), language) }),
+    i18n.t('audit.values.days', {
+      count: Math.abs(Number(value)),
+      days: formatNumber(Number(value), language),
+    }),
   minutes: (value) => formatDuration(Number(value) * 60),
   percent: (value) => `${value}%`,
   timezone: formatTimezoneName,
-  weekday: (value, { language }) => formatDate(addDays(REFERENCE_SUNDAY, Number(value)), language, 'weekday'),
+  weekday: (value, { language }) =>
+    formatDate(addDays(REFERENCE_SUNDAY, Number(value)), language, 'weekday'),
   module: (value) => i18n.t(`terms.modules.${value as Module}`),
   role: (value) => i18n.t(`terms.roles.${value as Role}`),
   clockType: (value) => i18n.t(`terms.clockTypes.${value as ClockType}`),
@@ -62,7 +78,10 @@ const LABEL_FORMATTERS: Partial<Record<AuditEntityType, Formatter>> = {
 };
 
 /** Whose record it is and which one, as in "Eva Pinto · 6 Oct 2026". */
-export function formatAuditSubject({ entityType, entityLabel, memberName }: AuditEntry, context: FormatContext): string {
+export function formatAuditSubject(
+  { entityType, entityLabel, memberName }: AuditEntry,
+  context: FormatContext,
+): string {
   const formatLabel = LABEL_FORMATTERS[entityType] ?? FORMATTERS.text;
   const label = entityLabel && entityLabel !== memberName && formatLabel(entityLabel, context);
   return [memberName, label].filter(Boolean).join(' · ');
@@ -79,14 +98,23 @@ function formatChange({ field, from, to }: AuditChange, context: FormatContext):
   if (type === 'module' && from !== null) {
     const [on, off] = [i18n.t('audit.values.on'), i18n.t('audit.values.off')];
     return [
-      ...oldItems.filter((name) => !newItems.includes(name)).map((label) => ({ label, from: on, to: off })),
-      ...newItems.filter((name) => !oldItems.includes(name)).map((label) => ({ label, from: off, to: on })),
+      ...oldItems
+        .filter((name) => !newItems.includes(name))
+        .map((label) => ({ label, from: on, to: off })),
+      ...newItems
+        .filter((name) => !oldItems.includes(name))
+        .map((label) => ({ label, from: off, to: on })),
     ];
   }
-  const joinItems = (items: string[]): string | undefined => items.join(type === 'shift' ? '\n' : ', ') || undefined;
-  return [{ label: i18n.t(`audit.fields.${field}`), from: joinItems(oldItems), to: joinItems(newItems) }];
+  const joinItems = (items: string[]): string | undefined =>
+    items.join(type === 'shift' ? '\n' : ', ') || undefined;
+  return [
+    { label: i18n.t(`audit.fields.${field}`), from: joinItems(oldItems), to: joinItems(newItems) },
+  ];
 }
 
 export function formatAuditLines({ changes }: AuditEntry, context: FormatContext): AuditLine[] {
-  return changes.flatMap((change) => formatChange(change, context)).filter(({ from, to }) => from || to);
+  return changes
+    .flatMap((change) => formatChange(change, context))
+    .filter(({ from, to }) => from || to);
 }

@@ -27,13 +27,19 @@ export function JoinCompanyScreen({ email }: { email: string }): ReactNode {
       />
       {mode === 'join' ? <InviteCodeForm email={email} /> : <CreateCompanyForm />}
       <Column>
-      <Button
-        variant="text"
-        size="small"
-        label={t('auth.useAnotherEmail')}
-        onPress={() => dispatch(signOut)}
-      />
-      <Button variant="text" size="small" hue="negative" label={t('privacy.deletion.action')} onPress={() => setIsDeleting(true)} />
+        <Button
+          variant="text"
+          size="small"
+          label={t('auth.useAnotherEmail')}
+          onPress={() => dispatch(signOut)}
+        />
+        <Button
+          variant="text"
+          size="small"
+          hue="negative"
+          label={t('privacy.deletion.action')}
+          onPress={() => setIsDeleting(true)}
+        />
       </Column>
       {isDeleting && <DeleteAccountDialog onClose={() => setIsDeleting(false)} />}
     </AuthFrame>

@@ -11,13 +11,14 @@ import { showErrorToast } from '../../services/feedback';
 import { useAppDispatch } from '../../store/hooks';
 import { sessionEnded } from '../../store/session';
 import { useHue } from '../../theme/theme';
-import { UnsentClocksWarning } from '../profile/UnsentClocksWarning';
+import { useUnsentClocksWarning } from '../profile/useUnsentClocksWarning';
 import { DeleteAccountDialog } from './DeleteAccountDialog';
 
 export function AccountActions(): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const hue = useHue();
+  const unsentClocksWarning = useUnsentClocksWarning();
   const [downloadFile, { isLoading: isDownloading }] = useDownloadFileMutation();
   const [signOutEverywhere] = useSignOutEverywhereMutation();
   const [dialogName, setDialogName] = useState<'signOut' | 'delete'>();
@@ -39,7 +40,11 @@ export function AccountActions(): ReactNode {
           icon="download"
           title={t('privacy.download.action')}
           hint={t('privacy.download.hint')}
-          trailing={isDownloading ? <ActivityIndicator aria-label={t('common.loading')} color={hue.text} /> : undefined}
+          trailing={
+            isDownloading ? (
+              <ActivityIndicator aria-label={t('common.loading')} color={hue.text} />
+            ) : undefined
+          }
           onPress={downloadData}
         />
         <ListRow
@@ -66,7 +71,7 @@ export function AccountActions(): ReactNode {
           onConfirm={endAllSessions}
           onClose={closeDialog}
         >
-          <UnsentClocksWarning />
+          {unsentClocksWarning}
         </ConfirmDialog>
       )}
       {dialogName === 'delete' && <DeleteAccountDialog onClose={closeDialog} />}

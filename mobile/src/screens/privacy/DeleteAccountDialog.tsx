@@ -5,7 +5,7 @@ import { ConfirmDialog } from '../../components/overlays/ConfirmDialog';
 import { showToast } from '../../services/feedback';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectProfile, sessionEnded } from '../../store/session';
-import { UnsentClocksWarning } from '../profile/UnsentClocksWarning';
+import { useUnsentClocksWarning } from '../profile/useUnsentClocksWarning';
 
 /** Works without a membership too. */
 export function DeleteAccountDialog({ onClose }: { onClose: () => void }): ReactNode {
@@ -13,6 +13,7 @@ export function DeleteAccountDialog({ onClose }: { onClose: () => void }): React
   const dispatch = useAppDispatch();
   const companyName = useAppSelector(selectProfile)?.company?.name;
   const [deleteAccount] = useDeleteAccountMutation();
+  const unsentClocksWarning = useUnsentClocksWarning('privacy.deletion.unsentClocks');
 
   async function handleConfirm(): Promise<void> {
     await deleteAccount().unwrap();
@@ -25,12 +26,16 @@ export function DeleteAccountDialog({ onClose }: { onClose: () => void }): React
       isDestructive
       icon="trash"
       title={t('privacy.deletion.title')}
-      message={companyName ? t('privacy.deletion.message', { company: companyName }) : t('privacy.deletion.messageWithoutCompany')}
+      message={
+        companyName
+          ? t('privacy.deletion.message', { company: companyName })
+          : t('privacy.deletion.messageWithoutCompany')
+      }
       confirmLabel={t('common.delete')}
       onConfirm={handleConfirm}
       onClose={onClose}
     >
-      <UnsentClocksWarning />
+      {unsentClocksWarning}
     </ConfirmDialog>
   );
 }

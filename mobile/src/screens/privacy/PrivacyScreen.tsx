@@ -21,23 +21,39 @@ function CollectedData(): ReactNode {
   return (
     <Section title={t('privacy.collected.title')}>
       <RowGroup>
-        <ListRow icon="person" title={t('profile.title')} hint={t('privacy.collected.profileHint')} />
+        <ListRow
+          icon="person"
+          title={t('profile.title')}
+          hint={t('privacy.collected.profileHint')}
+        />
         {hasClocks && (
           <ListRow
             icon="time"
             title={t('navigation.destinations.MyClocks')}
-            hint={t(company.photoRequired ? 'privacy.collected.photoRequired' : 'privacy.collected.noPhoto')}
+            hint={t(
+              company.photoRequired
+                ? 'privacy.collected.photoRequired'
+                : 'privacy.collected.noPhoto',
+            )}
           />
         )}
         {hasClocks && (
           <ListRow
             icon="location"
             title={t('privacy.collected.location')}
-            hint={t(company.locationRequired ? 'privacy.collected.locationRequired' : 'privacy.collected.locationOptional')}
+            hint={t(
+              company.locationRequired
+                ? 'privacy.collected.locationRequired'
+                : 'privacy.collected.locationOptional',
+            )}
           />
         )}
         {listEnabledRequestTypes(company).length > 0 && (
-          <ListRow icon="paper-plane" title={t('terms.modules.requests')} hint={t('privacy.collected.requestsHint')} />
+          <ListRow
+            icon="paper-plane"
+            title={t('terms.modules.requests')}
+            hint={t('privacy.collected.requestsHint')}
+          />
         )}
         {employerModules.length > 0 && (
           <ListRow
@@ -62,9 +78,17 @@ export function PrivacyScreen(): ReactNode {
         <Section title={t('privacy.viewers.title')}>
           <RowGroup>
             {member.managerName ? (
-              <ListRow icon="ribbon" title={member.managerName} hint={t('privacy.viewers.managerHint')} />
+              <ListRow
+                icon="ribbon"
+                title={member.managerName}
+                hint={t('privacy.viewers.managerHint')}
+              />
             ) : null}
-            <ListRow icon="business" title={t('privacy.viewers.admins')} hint={t('privacy.viewers.adminsHint')} />
+            <ListRow
+              icon="business"
+              title={t('privacy.viewers.admins')}
+              hint={t('privacy.viewers.adminsHint')}
+            />
           </RowGroup>
         </Section>
         <Section title={t('privacy.retention.title')}>
@@ -72,9 +96,17 @@ export function PrivacyScreen(): ReactNode {
             <ListRow
               icon="hourglass"
               title={t('privacy.retention.evidence')}
-              hint={retentionDays === null ? t('privacy.retention.noLimit') : t('privacy.retention.erasedAfter', { count: retentionDays })}
+              hint={
+                retentionDays === null
+                  ? t('privacy.retention.noLimit')
+                  : t('privacy.retention.erasedAfter', { count: retentionDays })
+              }
             />
-            <ListRow icon="archive" title={t('privacy.retention.records')} hint={t('privacy.retention.recordsHint', { company: company.name })} />
+            <ListRow
+              icon="archive"
+              title={t('privacy.retention.records')}
+              hint={t('privacy.retention.recordsHint', { company: company.name })}
+            />
           </RowGroup>
         </Section>
         <AccountActions />

@@ -10,7 +10,10 @@ export function claimAlerts(ledgerName: string, alerts: AlertRecord[]): Promise<
   return runExclusively(ledgerName, async () => {
     const claimedIds = new Set(await readStoredValue<string[]>(ledgerName));
     const latestIds = removeDuplicates([...alerts.map(({ id }) => id), ...claimedIds]);
-    await writeStoredValue(ledgerName, latestIds.slice(0, Math.max(MAX_LEDGER_SIZE, alerts.length)));
+    await writeStoredValue(
+      ledgerName,
+      latestIds.slice(0, Math.max(MAX_LEDGER_SIZE, alerts.length)),
+    );
     return alerts.filter(({ id }) => !claimedIds.has(id));
   });
 }

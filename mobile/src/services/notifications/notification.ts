@@ -19,7 +19,10 @@ export interface AlertNotification {
 }
 
 export type Decision = { action: 'approve' } | { action: 'reject'; reason: string };
-export type DecisionHandler = (notification: AlertNotification, decision: Decision) => Promise<void>;
+export type DecisionHandler = (
+  notification: AlertNotification,
+  decision: Decision,
+) => Promise<void>;
 
 function toNotification({ title, alerts }: AlertGroup): AlertNotification {
   const [alert] = alerts;

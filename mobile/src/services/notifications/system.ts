@@ -42,7 +42,8 @@ export function registerNotificationHandlers(handleDecision: DecisionHandler): v
 
     const action = detail.pressAction?.id;
     if (action === 'approve') await handleDecision(notification, { action });
-    if (action === 'reject') await handleDecision(notification, { action, reason: detail.input ?? '' });
+    if (action === 'reject')
+      await handleDecision(notification, { action, reason: detail.input ?? '' });
   }
   notifee.onBackgroundEvent(handleEvent);
   notifee.onForegroundEvent(handleEvent);
@@ -54,7 +55,9 @@ export function setNotificationPressListener(listener: PressListener): () => voi
   reportPress(pendingPress);
   // iOS reports a cold start's press as an event.
   if (Platform.OS === 'android') {
-    void notifee.getInitialNotification().then((initial) => reportPress(readPayload(initial?.notification)));
+    void notifee
+      .getInitialNotification()
+      .then((initial) => reportPress(readPayload(initial?.notification)));
   }
   return () => {
     pressListener = undefined;
@@ -93,7 +96,11 @@ function buildAndroidActions(): AndroidAction[] {
     {
       title: i18n.t('requests.decision.reject'),
       pressAction: { id: 'reject' },
-      input: { allowFreeFormInput: true, allowGeneratedReplies: false, placeholder: i18n.t('requests.reason') },
+      input: {
+        allowFreeFormInput: true,
+        allowGeneratedReplies: false,
+        placeholder: i18n.t('requests.reason'),
+      },
     },
   ];
 }

@@ -1,5 +1,8 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { MAX_NOTIFICATION_COUNT, type AlertNotification } from '../../services/notifications/notification';
+import {
+  MAX_NOTIFICATION_COUNT,
+  type AlertNotification,
+} from '../../services/notifications/notification';
 
 const initialState: AlertNotification[] = [];
 

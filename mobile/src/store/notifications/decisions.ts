@@ -5,7 +5,10 @@ import { getFailureMessage, isRetryable } from '../../services/failure';
 import { playSuccessHaptic, showToast } from '../../services/feedback';
 import { sendRequest } from '../../services/http';
 import type { AlertNotification, Decision } from '../../services/notifications/notification';
-import { cancelSystemNotifications, showSystemNotification } from '../../services/notifications/system';
+import {
+  cancelSystemNotifications,
+  showSystemNotification,
+} from '../../services/notifications/system';
 import { readStoredValue } from '../../services/storage';
 import type { Preferences } from '../preferences';
 import type { SessionState } from '../session';

@@ -4,7 +4,10 @@ import { SECOND_MS, type EpochMs } from '@shiftlark/domain/time/units';
 import { alertsApi } from '../../api/alerts';
 import { claimAlerts } from '../../services/notifications/alert-ledger';
 import { buildNotifications } from '../../services/notifications/notification';
-import { cancelSystemNotifications, showSystemNotification } from '../../services/notifications/system';
+import {
+  cancelSystemNotifications,
+  showSystemNotification,
+} from '../../services/notifications/system';
 import { selectMemberId } from '../session';
 import type { AppThunk } from '../store';
 import { bannerQueued, bannersDismissed } from './banners';
@@ -37,7 +40,9 @@ export function deliverAlerts(alerts: AlertRecord[], surface: 'system' | 'banner
     const { data: preferences = {} } = await dispatch(
       alertsApi.endpoints.getNotificationPreferences.initiate(undefined, { subscribe: false }),
     );
-    const enabledAlerts = newAlerts.filter(({ kind }) => isDeliveryEnabled(preferences, kind, 'push'));
+    const enabledAlerts = newAlerts.filter(({ kind }) =>
+      isDeliveryEnabled(preferences, kind, 'push'),
+    );
     for (const notification of buildNotifications(includeRecentGroupAlerts(enabledAlerts))) {
       if (selectMemberId(getState()) !== memberId) return;
       const isShown = surface === 'system' && (await showSystemNotification(notification));

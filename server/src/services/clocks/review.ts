@@ -39,7 +39,10 @@ export async function markClockVoided(
   reason: string,
 ): Promise<MemberRange> {
   const { clock, member } = await lockClockForReview(context, actor, clockId);
-  const after = { voidedAt: getCurrentInstant(context), voidReason: reason } satisfies AuditSnapshot;
+  const after = {
+    voidedAt: getCurrentInstant(context),
+    voidReason: reason,
+  } satisfies AuditSnapshot;
   await updateClockReview(context.db, clockId, { ...after, voidedBy: actor.member.id });
   await recordClockAudit(context, actor, clock, { before: {}, after });
   publishChange(context, [member], 'clocks');

@@ -33,7 +33,12 @@ const writer = createRecordWriter({
   resource: 'allocations',
   getRecord: getAllocation,
   getLabel: (allocation) => allocation.projectName,
-  getSnapshot: ({ projectName, percent, from, to }): AuditSnapshot => ({ projectName, percent, from, to }),
+  getSnapshot: ({ projectName, percent, from, to }): AuditSnapshot => ({
+    projectName,
+    percent,
+    from,
+    to,
+  }),
 });
 
 async function loadAllocationDetails(
