@@ -15,8 +15,8 @@ import { recentWorkDaysReceived, selectRecentWorkDays } from '../store/recent-wo
 import { useMembership } from './useMembership';
 import { useToday } from './useNow';
 
-/** How far past the current month the device keeps the member's own shifts. */
-const LOOKAHEAD_DAY_COUNT = 21;
+/** Home looks at least this far ahead for the next shift. */
+export const LOOKAHEAD_DAY_COUNT = 21;
 
 export interface Attendance {
   query: QueryState<WorkDayRecord[]>;

@@ -1,5 +1,5 @@
 import type { Period } from '@shiftlark/domain/attendance/timeline';
-import { formatShortDuration, formatTime } from '@shiftlark/domain/format';
+import { formatShiftTimes, formatShortDuration, formatTime } from '@shiftlark/domain/format';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -26,7 +26,7 @@ function formatClock(clock: ClockEntry | undefined): string {
 export function DaySummary({ day, isToday, isExpanded }: DaySummaryProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const shiftTimes = day.shifts.map(({ start, end }) => `${start}–${end}`).join(', ');
+  const shiftTimes = day.shifts.map(formatShiftTimes).join(', ');
   const statuses = day.inconsistencies
     .filter(({ status }) => status === 'open')
     .map(({ kind }): Status => ({

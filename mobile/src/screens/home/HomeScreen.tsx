@@ -16,7 +16,10 @@ import { useToday } from '../../hooks/useNow';
 import { switchToScreen } from '../../navigation/navigate';
 import { syncClockQueue } from '../../store/clock-queue/sync';
 import { useAppDispatch } from '../../store/hooks';
+import { SetupGuide } from '../company/SetupGuide';
+import { HomeRequests } from '../requests/HomeRequests';
 import { ClockCard } from './ClockCard';
+import { NextShiftCard } from './NextShiftCard';
 import { SyncNotices } from './SyncNotices';
 import { TileLauncher } from './TileLauncher';
 import { useCountStats } from './useCountStats';
@@ -52,6 +55,8 @@ function HomeLayout({
     >
       <ScrollBody onRefresh={refreshHome}>
         {children}
+        <SetupGuide />
+        <HomeRequests />
         <TileLauncher />
       </ScrollBody>
     </Screen>
@@ -78,6 +83,7 @@ export function HomeScreen(): ReactNode {
   if (isModuleEnabled(company, 'clock')) return <HomeWithClock />;
   return (
     <HomeLayout>
+      {isModuleEnabled(company, 'schedule') && <NextShiftCard />}
       <SyncNotices />
     </HomeLayout>
   );

@@ -1,5 +1,5 @@
 import type { TimedShift } from '@shiftlark/domain/attendance/timeline';
-import { formatDate } from '@shiftlark/domain/format';
+import { formatDate, formatShiftTimes } from '@shiftlark/domain/format';
 import { addDays } from '@shiftlark/domain/time/dates';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,7 +20,7 @@ export function ShiftLine({ shift }: { shift: TimedShift | undefined }): ReactNo
 
   function describeShift(): string {
     if (!shift) return t('home.shift.none');
-    const times = `${shift.start}–${shift.end}`;
+    const times = formatShiftTimes(shift);
     if (shift.startTime <= now) return t('home.shift.now', { times });
     if (shift.date === today) return t('home.shift.today', { times });
     if (shift.date === addDays(today, 1)) return t('home.shift.tomorrow', { times });

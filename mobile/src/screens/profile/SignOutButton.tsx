@@ -1,15 +1,15 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ConfirmDialog } from '../../components/overlays/ConfirmDialog';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { signOut } from '../../store/sign-out';
+import { UnsentClocksWarning } from './UnsentClocksWarning';
 
 export function SignOutButton(): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const unsentCount = useAppSelector(({ clockQueue }) => clockQueue.clocks.length);
+  const hasUnsentClocks = useAppSelector(({ clockQueue }) => clockQueue.clocks.length > 0);
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
@@ -30,12 +30,7 @@ export function SignOutButton(): ReactNode {
           onConfirm={() => dispatch(signOut)}
           onClose={() => setIsConfirming(false)}
         >
-          {unsentCount > 0 && (
-            <Banner
-              tone="warning"
-              message={t('clocks.queue.signOutWarning', { count: unsentCount })}
-            />
-          )}
+          {hasUnsentClocks && <UnsentClocksWarning />}
         </ConfirmDialog>
       )}
     </>

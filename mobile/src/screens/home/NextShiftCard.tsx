@@ -1,0 +1,30 @@
+import { getClockState } from '@shiftlark/domain/attendance/clock-state';
+import { buildTimeline } from '@shiftlark/domain/attendance/timeline';
+import { addDays } from '@shiftlark/domain/time/dates';
+import type { ReactNode } from 'react';
+import { useListShiftsQuery } from '../../api/shifts';
+import { ErrorBanner } from '../../components/Banner';
+import { Card } from '../../components/Card';
+import { Skeleton } from '../../components/Skeleton';
+import { LOOKAHEAD_DAY_COUNT } from '../../hooks/useAttendance';
+import { useMembership } from '../../hooks/useMembership';
+import { useNow, useToday } from '../../hooks/useNow';
+import { ShiftLine } from './ShiftLine';
+
+/** Takes the clock card's place in a company that schedules shifts but does not clock. */
+export function NextShiftCard(): ReactNode {
+  const { member, company } = useMembership();
+  const now = useNow();
+  const today = useToday();
+  // Yesterday's night shift can still be in progress.
+  const range = { from: addDays(today, -1), to: addDays(today, LOOKAHEAD_DAY_COUNT) };
+  const { data: shifts, error, refetch } = useListShiftsQuery({ memberId: member.id, ...range });
+
+  if (!shifts)
+    return error ? <ErrorBanner error={error} onRetry={refetch} /> : <Skeleton rowCount={1} />;
+  return (
+    <Card>
+      <ShiftLine shift={getClockState(buildTimeline([], shifts), now, company.timezone).shift} />
+    </Card>
+  );
+}
