@@ -57,7 +57,10 @@ export function createTextSchema(maxLength: number): z.ZodString {
   return z.string().trim().max(maxLength).refine(isStorable, failWith('invalid_characters'));
 }
 
-export const nameSchema = createTextSchema(MAX_NAME_LENGTH).min(1);
+/** U+FFFD stands for a letter that a decoder lost, so a name with it is refused. */
+export const nameSchema = createTextSchema(MAX_NAME_LENGTH)
+  .min(1)
+  .refine((name) => !name.includes('\ufffd'), failWith('invalid_characters'));
 /** A required reason, note or comment. */
 export const reasonSchema = createTextSchema(MAX_TEXT_LENGTH).min(1);
 export const searchSchema = createTextSchema(MAX_NAME_LENGTH);

@@ -1,14 +1,16 @@
 // @ts-check
 // JavaScript, because a worker thread loads this file without the main thread's TypeScript loader.
 import { Buffer } from 'node:buffer';
-import chardet from 'chardet';
 import { unzipSync, zipSync } from 'fflate';
 import iconv from 'iconv-lite';
+import { detect } from 'jschardet';
 import papaparse from 'papaparse';
 import readExcelFile from 'read-excel-file/node';
 
 /** @import { ReadLimits, ReadResult, ReadTask, SheetRow } from './sheet-reader' */
 
+/** What spreadsheets save in the app's languages. With more, "Muñoz" is read as "Muńoz". */
+const ENCODINGS = ['utf-8', 'UTF-16', 'windows-1252', 'MacRoman'];
 const DELIMITERS = [',', ';', '\t', '|'];
 const DELIMITER_SAMPLE_LENGTH = 16_384;
 const ROWS_PER_CHUNK = 500;
@@ -85,7 +87,8 @@ function chooseDelimiter(text) {
 
 /** @param {ReadTask} task */
 function readDelimitedText({ content, limits }) {
-  const text = iconv.decode(content, chardet.detect(content) ?? 'utf-8');
+  const { encoding } = detect(content, { detectEncodings: ENCODINGS });
+  const text = iconv.decode(content, encoding ?? 'utf-8');
   const collector = createRowCollector(limits);
   let line = 1;
   papaparse.parse(text.replace(/\r\n?/g, '\n'), {
