@@ -4,8 +4,8 @@ import {
   FULL_ALLOCATION_PERCENT,
   isValidPeriod,
 } from '../records/allocations';
-import { dateSchema, failWith, idSchema, nameSchema } from './common';
-import { memberRecordSchema } from './records';
+import { dateSchema, failWith, nameSchema } from './common';
+import { memberRecordSchema, newRecordFields } from './records';
 
 export const allocationSchema = memberRecordSchema.extend({
   projectName: z.string(),
@@ -30,7 +30,7 @@ const editableFields = {
 };
 
 export const newAllocationSchema = z
-  .object({ ...editableFields, memberId: idSchema, to: editableFields.to.default(null) })
+  .object({ ...newRecordFields, ...editableFields, to: editableFields.to.default(null) })
   .refine(isValidPeriod, { ...failWith('end_before_start'), path: ['to'] });
 export type NewAllocation = z.infer<typeof newAllocationSchema>;
 

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { MAX_NAME_LENGTH } from '../limits';
-import { createTextSchema, dateSchema, idSchema, instantSchema, nameSchema } from './common';
+import { createTextSchema, dateSchema, instantSchema, nameSchema } from './common';
 import { filePathSchema, storedFileSchema } from './files';
-import { expirySchema, memberRecordSchema, recordQuerySchema } from './records';
+import { expirySchema, memberRecordSchema, newRecordFields, recordQuerySchema } from './records';
 
 export const documentSchema = memberRecordSchema.extend({
   title: z.string(),
@@ -27,8 +27,8 @@ const editableFields = {
 };
 
 export const newDocumentSchema = z.object({
+  ...newRecordFields,
   ...editableFields,
-  memberId: idSchema,
   category: editableFields.category.default(''),
   expiresOn: editableFields.expiresOn.default(null),
 });

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { MAX_TEXT_LENGTH } from '../limits';
-import { createTextSchema, dateSchema, idSchema, nameSchema } from './common';
-import { expirySchema, memberRecordSchema } from './records';
+import { createTextSchema, dateSchema, nameSchema } from './common';
+import { expirySchema, memberRecordSchema, newRecordFields } from './records';
 
 export const policySchema = memberRecordSchema.extend({
   insurer: z.string(),
@@ -13,7 +13,7 @@ export const policySchema = memberRecordSchema.extend({
 export type Policy = z.infer<typeof policySchema>;
 
 export const newPolicySchema = z.object({
-  memberId: idSchema,
+  ...newRecordFields,
   insurer: nameSchema,
   policyNumber: nameSchema,
   coverage: createTextSchema(MAX_TEXT_LENGTH).min(1),
@@ -21,5 +21,5 @@ export const newPolicySchema = z.object({
 });
 export type NewPolicy = z.infer<typeof newPolicySchema>;
 
-export const policyChangesSchema = newPolicySchema.omit({ memberId: true }).partial();
+export const policyChangesSchema = newPolicySchema.omit({ id: true, memberId: true }).partial();
 export type PolicyChanges = z.infer<typeof policyChangesSchema>;

@@ -18,7 +18,7 @@ export const allocationRoutes: Route[] = [
   defineRoute({
     method: 'GET',
     url: '/allocations',
-    summary: 'List project allocations, latest start first',
+    summary: 'List project allocations, latest end first',
     access: 'employee',
     module: 'projects',
     query: recordQuerySchema,

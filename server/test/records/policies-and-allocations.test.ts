@@ -45,6 +45,10 @@ describe('policies', () => {
     expect(await listInsurers(admin, '/policies?search=brandao')).toEqual(['Team']);
   });
 
+  test('can be searched by insurer, within scope', async () => {
+    expect(await listInsurers(manager, '/policies?search=TEAM')).toEqual(['Team']);
+  });
+
   test("expire by the company's date", async () => {
     server.setTime('2026-10-06T23:30:00Z');
     const { body } = await postPolicy({ expiresOn: '2026-10-06' });
@@ -63,13 +67,21 @@ describe('allocations', () => {
   });
 
   test("a list's peaks count other pages, but not other members", async () => {
-    await postAllocation({ percent: 60, from: '2026-10-03' });
-    await postAllocation({ percent: 50, from: '2026-10-02' }, colleague);
-    await postAllocation({ percent: 30, from: '2026-10-01' });
+    await postAllocation({ percent: 60, to: '2026-12-03' });
+    await postAllocation({ percent: 50, to: '2026-12-02' }, colleague);
+    await postAllocation({ percent: 30, to: '2026-12-01' });
 
     const peaks = await listAcrossPages(admin, '/allocations', 'peak');
 
     expect(peaks.map((peak) => peak.percent)).toEqual([90, 50, 90]);
+  });
+
+  test('are listed with open-ended ones first and ended ones last', async () => {
+    await postAllocation({ projectName: 'Ended', from: '2026-09-01', to: '2026-09-30' });
+    await postAllocation({ projectName: 'Open', from: '2026-01-01' });
+    await postAllocation({ projectName: 'Current', from: '2026-08-01', to: '2026-12-31' });
+
+    expect(await listAcrossPages(admin, '/allocations', 'projectName')).toEqual(['Open', 'Current', 'Ended']);
   });
 
   test('ending an allocation before the overlap clears the warning', async () => {

@@ -4,6 +4,7 @@ import type { records as source } from '../en/records';
 export const records: Translation<typeof source> = {
   errors: {
     percent_not_integer: 'Introduza um número inteiro, como 50.',
+    record_already_saved: 'Já foi guardada uma versão anterior. Abra-a na lista para a alterar.',
   },
   terms: {
     expiryStatuses: {

@@ -1,6 +1,6 @@
 import { dateSchema, type Page } from '@shiftlark/domain/schemas/common';
 import type { RecordQuery } from '@shiftlark/domain/schemas/records';
-import { and, eq, getTableColumns, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../connection';
 import { definePagination } from '../pagination';
 import { equalsAny } from '../sql';
@@ -11,11 +11,14 @@ import { buildScopeCondition } from './scope';
 
 export type StoredAllocation = AllocationRow & { memberName: string };
 
-const loadPageByStart = definePagination<AllocationRow>({
-  columns: [allocations.from, allocations.id],
+/** The last date that `dateSchema` accepts. An allocation without an end sorts as ending then. */
+const OPEN_END_DATE = '2199-12-31';
+
+const loadPageByEnd = definePagination<AllocationRow>({
+  columns: [sql`coalesce(${allocations.to}, ${OPEN_END_DATE})`, allocations.id],
   direction: 'desc',
   sortValueSchema: dateSchema,
-  getSortValue: (allocation) => allocation.from,
+  getSortValue: (allocation) => allocation.to ?? OPEN_END_DATE,
 });
 
 async function selectAllocations(
@@ -38,8 +41,8 @@ export async function selectAllocationPage(
   viewer: MemberRow,
   query: RecordQuery,
 ): Promise<Page<StoredAllocation>> {
-  const condition = buildRecordListCondition(viewer, query);
-  return loadPageByStart(query, ({ cursorCondition, orderBy, limit }) =>
+  const condition = buildRecordListCondition(viewer, query, [allocations.projectName]);
+  return loadPageByEnd(query, ({ cursorCondition, orderBy, limit }) =>
     selectAllocations(db, and(condition, cursorCondition), orderBy, limit),
   );
 }

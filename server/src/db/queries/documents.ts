@@ -68,7 +68,7 @@ export async function selectDocumentPage(
 ): Promise<Page<StoredDocument>> {
   const loadPage = lastExpiryDate ? loadPageByExpiry : loadPageByTitle;
   const condition = and(
-    buildRecordListCondition(viewer, query),
+    buildRecordListCondition(viewer, query, [documents.title, documents.category]),
     lastExpiryDate ? lte(documents.expiresOn, lastExpiryDate) : undefined,
   );
   return loadPage(query, ({ cursorCondition, orderBy, limit }) =>

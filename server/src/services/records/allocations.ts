@@ -83,7 +83,7 @@ export async function createAllocation(
   actor: Actor,
   input: NewAllocation,
 ): Promise<Allocation> {
-  const row = { ...input, id: randomUUID() };
+  const row = { ...input, id: input.id ?? randomUUID() };
   return writer.createRecord(context, actor, row, ({ db }) => insertAllocation(db, row));
 }
 

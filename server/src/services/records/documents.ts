@@ -92,7 +92,7 @@ export async function createDocument(
   actor: Actor,
   input: NewDocument,
 ): Promise<EmployeeDocument> {
-  const row = { ...input, id: randomUUID() };
+  const row = { ...input, id: input.id ?? randomUUID() };
   return writer.createRecord(context, actor, row, async (context) => {
     await attachDocumentFile(context, actor, row);
     await insertDocument(context.db, row);

@@ -59,7 +59,7 @@ export async function createPolicy(
   actor: Actor,
   input: NewPolicy,
 ): Promise<Policy> {
-  const row = { ...input, id: randomUUID() };
+  const row = { ...input, id: input.id ?? randomUUID() };
   return writer.createRecord(context, actor, row, ({ db }) => insertPolicy(db, row));
 }
 

@@ -1,10 +1,13 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { AuditSnapshot } from '@shiftlark/domain/audit';
 import type { Resource } from '@shiftlark/domain/realtime';
 import type { Actor, Context } from '../../core/context';
+import { ApiError } from '../../core/errors';
 import { publishChange } from '../../core/events';
 import { getScopedMember } from '../../core/scope';
 import { runInTransaction } from '../../core/transaction';
-import { deleteRecordRow, lockRecord, type RecordType } from '../../db/queries/records';
+import { lockMembers } from '../../db/queries/locks';
+import { deleteRecordRow, findRecordRow, lockRecord, type RecordType } from '../../db/queries/records';
 import { recordAudit, type AuditedWrite } from '../audit/record-audit';
 
 interface RecordKey {
@@ -22,10 +25,11 @@ interface RecordDefinition<Item> {
 }
 
 interface RecordWriter<Item> {
+  /** A retry of a stored `row` returns its record. Throws a 409 if `row.id` has other content. */
   createRecord(
     context: Context,
     actor: Actor,
-    key: RecordKey,
+    row: RecordKey,
     insertRow: (context: Context) => Promise<void>,
   ): Promise<Item>;
   changeRecord(
@@ -60,11 +64,16 @@ export function createRecordWriter<Item extends RecordKey>({
   }
 
   return {
-    createRecord: (context, actor, { id, memberId }, insertRow) =>
+    createRecord: (context, actor, row, insertRow) =>
       runInTransaction(context, async (context) => {
-        await getScopedMember(context, actor, memberId);
+        await getScopedMember(context, actor, row.memberId);
+        await lockMembers(context.db, [row.memberId]);
+        const storedRow = await findRecordRow(context.db, type, row.id);
+        if (isDeepStrictEqual(storedRow, row)) return getRecord(context, actor, row.id);
+        if (storedRow) throw new ApiError(409, 'record_already_saved');
+
         await insertRow(context);
-        const created = await getRecord(context, actor, id);
+        const created = await getRecord(context, actor, row.id);
         await reportWrite(context, actor, created, { after: getSnapshot(created) });
         return created;
       }),
