@@ -81,7 +81,11 @@ describe('allocations', () => {
     await postAllocation({ projectName: 'Open', from: '2026-01-01' });
     await postAllocation({ projectName: 'Current', from: '2026-08-01', to: '2026-12-31' });
 
-    expect(await listAcrossPages(admin, '/allocations', 'projectName')).toEqual(['Open', 'Current', 'Ended']);
+    expect(await listAcrossPages(admin, '/allocations', 'projectName')).toEqual([
+      'Open',
+      'Current',
+      'Ended',
+    ]);
   });
 
   test('ending an allocation before the overlap clears the warning', async () => {

@@ -44,7 +44,8 @@ describe.each([
 
     const { items } = (await admin.api.get(`/${resource}`)).body;
     expect(items).toMatchObject([{ id: body.id }]);
-    for (const response of responses) expect(response).toMatchObject({ status: 201, body: items[0] });
+    for (const response of responses)
+      expect(response).toMatchObject({ status: 201, body: items[0] });
   });
 
   test('are refused when their id belongs to a record with other content', async () => {

@@ -1,14 +1,76 @@
-import type { ScreenDefinitions } from '../screen-definition';
+import { DocumentDetailScreen } from '../../screens/documents/DocumentDetailScreen';
+import { DocumentFormScreen } from '../../screens/documents/DocumentFormScreen';
+import { DocumentsScreen } from '../../screens/documents/DocumentsScreen';
+import { EmployeeDocumentsScreen } from '../../screens/documents/EmployeeDocumentsScreen';
+import { InsuranceScreen } from '../../screens/insurance/InsuranceScreen';
+import { PolicyDetailScreen } from '../../screens/insurance/PolicyDetailScreen';
+import { PolicyFormScreen } from '../../screens/insurance/PolicyFormScreen';
+import { AllocationDetailScreen } from '../../screens/projects/AllocationDetailScreen';
+import { AllocationFormScreen } from '../../screens/projects/AllocationFormScreen';
+import { ProjectsScreen } from '../../screens/projects/ProjectsScreen';
+import type { ScreenDefinition, ScreenDefinitions } from '../screen-definition';
+
+/** Without `memberId`, the list is the viewer's own. */
+export type RecordListParams = { memberId?: string } | undefined;
+/** `id` is the record to change. Without it the form adds one, for `memberId` if that is given. */
+type RecordFormParams = { id?: string; memberId?: string } | undefined;
 
 export type RecordScreenParams = {
-  Documents: { memberId?: string } | undefined;
+  Documents: RecordListParams;
   EmployeeDocuments: undefined;
   DocumentDetail: { id: string };
-  Insurance: { memberId?: string } | undefined;
+  DocumentForm: RecordFormParams;
+  Insurance: RecordListParams;
   CompanyInsurance: undefined;
   PolicyDetail: { id: string };
-  Projects: { memberId?: string } | undefined;
+  PolicyForm: RecordFormParams;
+  Projects: RecordListParams;
   CompanyProjects: undefined;
+  AllocationDetail: { id: string };
+  AllocationForm: RecordFormParams;
 };
 
-export const recordScreens: ScreenDefinitions<RecordScreenParams> = {};
+type Area = Pick<ScreenDefinition, 'hue' | 'modules'>;
+const DOCUMENTS: Area = { hue: 'documents', modules: ['documents'] };
+const INSURANCE: Area = { hue: 'reports', modules: ['insurance'] };
+const PROJECTS: Area = { hue: 'projects', modules: ['projects'] };
+
+export const recordScreens: ScreenDefinitions<RecordScreenParams> = {
+  Documents: { ...DOCUMENTS, component: DocumentsScreen, path: 'documents' },
+  EmployeeDocuments: {
+    ...DOCUMENTS,
+    component: EmployeeDocumentsScreen,
+    path: 'employee-documents',
+    role: 'manager',
+  },
+  DocumentDetail: { ...DOCUMENTS, component: DocumentDetailScreen, path: 'documents/:id' },
+  DocumentForm: {
+    ...DOCUMENTS,
+    component: DocumentFormScreen,
+    path: 'documents/edit',
+    role: 'manager',
+  },
+  Insurance: { ...INSURANCE, component: InsuranceScreen, path: 'insurance' },
+  CompanyInsurance: {
+    ...INSURANCE,
+    component: InsuranceScreen,
+    path: 'company/insurance',
+    role: 'admin',
+  },
+  PolicyDetail: { ...INSURANCE, component: PolicyDetailScreen, path: 'insurance/:id' },
+  PolicyForm: { ...INSURANCE, component: PolicyFormScreen, path: 'insurance/edit', role: 'admin' },
+  Projects: { ...PROJECTS, component: ProjectsScreen, path: 'projects' },
+  CompanyProjects: {
+    ...PROJECTS,
+    component: ProjectsScreen,
+    path: 'company/projects',
+    role: 'admin',
+  },
+  AllocationDetail: { ...PROJECTS, component: AllocationDetailScreen, path: 'projects/:id' },
+  AllocationForm: {
+    ...PROJECTS,
+    component: AllocationFormScreen,
+    path: 'projects/edit',
+    role: 'admin',
+  },
+};

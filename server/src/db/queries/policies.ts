@@ -37,7 +37,10 @@ export async function selectPolicyPage(
   viewer: MemberRow,
   query: RecordQuery,
 ): Promise<Page<StoredPolicy>> {
-  const condition = buildRecordListCondition(viewer, query, [policies.insurer, policies.policyNumber]);
+  const condition = buildRecordListCondition(viewer, query, [
+    policies.insurer,
+    policies.policyNumber,
+  ]);
   return loadPageByExpiry(query, ({ cursorCondition, orderBy, limit }) =>
     selectPolicies(db, and(condition, cursorCondition), orderBy, limit),
   );

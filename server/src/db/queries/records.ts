@@ -17,7 +17,11 @@ function buildSearchCondition(search: string, columns: Column[]): SQL | undefine
 }
 
 /** Needs a join with `members`. The records of an inactive member are listed only by `memberId`. */
-export function buildRecordListCondition(viewer: MemberRow, query: RecordQuery, searchColumns: Column[]): SQL | undefined {
+export function buildRecordListCondition(
+  viewer: MemberRow,
+  query: RecordQuery,
+  searchColumns: Column[],
+): SQL | undefined {
   return and(
     buildScopeCondition(viewer),
     query.search ? buildSearchCondition(query.search, searchColumns) : undefined,
@@ -32,7 +36,11 @@ export async function lockRecord(db: Database, type: RecordType, id: string): Pr
 }
 
 /** Ignores scope: the row is only for comparison with a retried creation. */
-export async function findRecordRow(db: Database, type: RecordType, id: string): Promise<object | undefined> {
+export async function findRecordRow(
+  db: Database,
+  type: RecordType,
+  id: string,
+): Promise<object | undefined> {
   const table = TABLE_BY_RECORD_TYPE[type];
   const [row] = await db.select().from(table).where(eq(table.id, id));
   return row;

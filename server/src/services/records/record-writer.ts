@@ -7,7 +7,12 @@ import { publishChange } from '../../core/events';
 import { getScopedMember } from '../../core/scope';
 import { runInTransaction } from '../../core/transaction';
 import { lockMembers } from '../../db/queries/locks';
-import { deleteRecordRow, findRecordRow, lockRecord, type RecordType } from '../../db/queries/records';
+import {
+  deleteRecordRow,
+  findRecordRow,
+  lockRecord,
+  type RecordType,
+} from '../../db/queries/records';
 import { recordAudit, type AuditedWrite } from '../audit/record-audit';
 
 interface RecordKey {

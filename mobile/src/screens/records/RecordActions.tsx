@@ -1,0 +1,56 @@
+import type { MemberRecord } from '@shiftlark/domain/schemas/records';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDeleteRecordMutation, type RecordResource } from '../../api/records';
+import { Button } from '../../components/Button';
+import { ConfirmDialog } from '../../components/overlays/ConfirmDialog';
+import { goBack, openScreen } from '../../navigation/navigate';
+import { showToast } from '../../services/feedback';
+import { RECORD_KINDS } from './record-kinds';
+
+interface RecordActionsProps {
+  resource: RecordResource;
+  record: MemberRecord;
+  title: string;
+}
+
+export function RecordActions({ resource, record, title }: RecordActionsProps): ReactNode {
+  const { t } = useTranslation();
+  const [deleteRecord] = useDeleteRecordMutation();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const { id, memberName } = record;
+
+  async function confirmDeletion(): Promise<void> {
+    await deleteRecord({ resource, id }).unwrap();
+    showToast(t(`records.${resource}.deleted`));
+    goBack();
+  }
+
+  return (
+    <>
+      <Button
+        icon="create"
+        label={t(`records.${resource}.edit`)}
+        onPress={() => openScreen(RECORD_KINDS[resource].formScreen, { id })}
+      />
+      <Button
+        variant="text"
+        hue="negative"
+        icon="trash"
+        label={t('common.delete')}
+        onPress={() => setIsConfirming(true)}
+      />
+      {isConfirming && (
+        <ConfirmDialog
+          isDestructive
+          icon="trash"
+          title={t(`records.${resource}.deleteTitle`)}
+          message={t('records.deleteMessage', { title, memberName })}
+          confirmLabel={t('common.delete')}
+          onConfirm={confirmDeletion}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,90 @@
+import type { MemberRecord } from '@shiftlark/domain/schemas/records';
+import { randomUUID } from 'expo-crypto';
+import { useState, type ReactNode } from 'react';
+import type { FieldPath } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { z } from 'zod';
+import {
+  useChangeRecordMutation,
+  useCreateRecordMutation,
+  type RecordResource,
+} from '../../api/records';
+import { FormCard, FormScreen } from '../../components/forms/FormScreen';
+import { useSchemaForm, type SchemaForm } from '../../components/forms/useSchemaForm';
+import { Screen } from '../../components/layout/Screen';
+import { QueryBody, type QueryState } from '../../components/layout/ScrollBody';
+import { MemberField } from '../../components/people/MemberField';
+import { goBack } from '../../navigation/navigate';
+import { showToast } from '../../services/feedback';
+
+interface RecordValues {
+  memberId: string | null;
+}
+
+interface RecordFormScreenProps<Values extends RecordValues> {
+  resource: RecordResource;
+  /** The schema of a new record, which also validates a changed one. */
+  schema: z.ZodType<object>;
+  /** The record to change. Skip the query to add a record. */
+  query: QueryState<MemberRecord & NoInfer<Values>> & { isUninitialized: boolean };
+  newValues: Values;
+  children: (form: SchemaForm<Values, object>) => ReactNode;
+}
+
+function RecordForm<Values extends RecordValues>({
+  resource,
+  schema,
+  query: { currentData: record },
+  newValues,
+  children,
+}: RecordFormScreenProps<Values>): ReactNode {
+  const { t } = useTranslation();
+  const [createRecord] = useCreateRecordMutation();
+  const [changeRecord] = useChangeRecordMutation();
+  // Every attempt sends the same id, so a retry after a lost answer adds no second record.
+  const [newId] = useState(() => randomUUID());
+  const form = useSchemaForm<Values, object>(schema, record ?? newValues);
+
+  async function saveRecord(body: object): Promise<void> {
+    if (record) await changeRecord({ resource, id: record.id, body }).unwrap();
+    else await createRecord({ resource, body: { ...body, id: newId } }).unwrap();
+    showToast(t(`records.${resource}.saved`));
+    goBack();
+  }
+
+  return (
+    <FormScreen
+      title={t(`records.${resource}.${record ? 'edit' : 'add'}`)}
+      subtitle={record?.memberName}
+      form={form}
+      onSubmit={saveRecord}
+      submitLabel={t('common.save')}
+    >
+      <FormCard>
+        {!record && (
+          <MemberField
+            form={form}
+            name={'memberId' as FieldPath<Values>}
+            label={t('common.person')}
+            filter={{ status: 'active' }}
+          />
+        )}
+        {children(form)}
+      </FormCard>
+    </FormScreen>
+  );
+}
+
+/** Adds a record, or changes one once it has loaded. `children` renders the fields of its kind. */
+export function RecordFormScreen<Values extends RecordValues>(
+  props: RecordFormScreenProps<Values>,
+): ReactNode {
+  const { t } = useTranslation();
+  const { resource, query } = props;
+  if (query.isUninitialized || query.currentData) return <RecordForm {...props} />;
+  return (
+    <Screen title={t(`records.${resource}.edit`)}>
+      <QueryBody query={query}>{() => null}</QueryBody>
+    </Screen>
+  );
+}
