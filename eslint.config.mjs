@@ -57,6 +57,12 @@ export default defineConfig(
     languageOptions: { parserOptions: { projectService: true } },
     rules: { '@typescript-eslint/no-floating-promises': 'error' },
   },
+  {
+    // Metro loads its configuration as CommonJS.
+    files: ['*/metro.config.*'],
+    languageOptions: { globals: { __dirname: 'readonly' } },
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
 
   forbidImports('domain/src/**', [TOOLING, matchWorkspaces('server', 'mobile'), '^(node:|react)']),
 

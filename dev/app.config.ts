@@ -7,5 +7,7 @@ export default function createDevConfig({ projectRoot }: ConfigContext): ExpoCon
   const config: ExpoConfig = JSON.parse(
     JSON.stringify(exp).replaceAll('./assets/', '../mobile/assets/'),
   );
-  return config;
+  // Development servers on the local network have no certificate. Android's debug builds allow that.
+  const infoPlist = { NSAppTransportSecurity: { NSAllowsLocalNetworking: true } };
+  return { ...config, ios: { ...config.ios, infoPlist: { ...config.ios?.infoPlist, ...infoPlist } } };
 }

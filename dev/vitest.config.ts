@@ -1,1 +1,1 @@
-export { default } from '../server/vitest.config';
+export { default } from '../server/vitest.config.ts';

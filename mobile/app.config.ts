@@ -26,11 +26,15 @@ const config: ExpoConfig = {
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
+      // notifee declares these for scheduled and ongoing notifications, which the app does not show.
+      'android.permission.ACCESS_NOTIFICATION_POLICY',
+      'android.permission.FOREGROUND_SERVICE',
+      'android.permission.SCHEDULE_EXACT_ALARM',
     ],
   },
   web: { favicon: './assets/favicon.png', themeColor: BRAND_COLOR },
   experiments: { baseUrl: '/app' },
-  extra: { apiUrl: process.env.API_URL },
+  extra: { apiUrl: process.env.API_URL || undefined },
   plugins: [
     [
       'expo-splash-screen',
@@ -57,6 +61,7 @@ const config: ExpoConfig = {
       'expo-location',
       {
         locationWhenInUsePermission: 'Shiftlark records where you are when you clock in or out.',
+        motionUsagePermission: false,
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
       },

@@ -19,6 +19,10 @@ interface InboxOptions {
   onMail?: (mail: Mail) => void;
 }
 
+export function findSignInCode(mail: Mail): string | undefined {
+  return mail.subject.match(/^\d{6}/)?.[0];
+}
+
 /** A real SMTP server on loopback that keeps what it receives in memory. */
 export async function startInbox({ port = 0, onMail }: InboxOptions = {}): Promise<Inbox> {
   const mails: Mail[] = [];
@@ -51,7 +55,7 @@ export async function startInbox({ port = 0, onMail }: InboxOptions = {}): Promi
     listMails,
     getSignInCode(address) {
       const code = listMails(address)
-        .flatMap((mail) => mail.subject.match(/^\d{6}/) ?? [])
+        .flatMap((mail) => findSignInCode(mail) ?? [])
         .at(-1);
       if (!code) throw new Error(`No sign-in code was mailed to ${address}`);
       return code;

@@ -2,7 +2,7 @@ import type { Context } from './core/context';
 import { getSubscription } from './core/events';
 import { createLogger } from './core/logger';
 import { findValidSession, getSessionId } from './core/sessions';
-import type { Settings } from './core/settings';
+import { findS3Settings, type Settings } from './core/settings';
 import { createPool, getDatabase } from './db/connection';
 import { migrateDatabase } from './db/migrate';
 import { createDiskFileStore } from './gateways/disk-file-store';
@@ -10,6 +10,7 @@ import { createSmtpMailer } from './gateways/mailer';
 import { createRateLimiter } from './gateways/rate-limiter';
 import { createRealtimeGateway, type RealtimeGateway } from './gateways/realtime';
 import type { SubscriptionFinder } from './gateways/realtime-messages';
+import { createS3FileStore } from './gateways/s3-file-store';
 
 /** What an entry point passes in. Tests replace the clock here. */
 export type Dependencies = Pick<Context, 'settings' | 'clock' | 'log' | 'mailer' | 'fileStore'>;
@@ -21,12 +22,13 @@ export interface Runtime {
 }
 
 export function createDependencies(settings: Settings): Dependencies {
+  const s3Settings = findS3Settings(settings);
   return {
     settings,
     clock: { getTime: Date.now },
     log: createLogger(settings.LOG_LEVEL),
     mailer: createSmtpMailer(settings),
-    fileStore: createDiskFileStore(settings.FILES_DIR),
+    fileStore: s3Settings ? createS3FileStore(s3Settings) : createDiskFileStore(settings.FILES_DIR),
   };
 }
 

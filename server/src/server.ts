@@ -1,5 +1,6 @@
 import type { Context } from './core/context';
 import { createApp } from './http/app';
+import { drainApp } from './http/drain';
 import { registerWebApp } from './http/web-app';
 import { startWorker } from './jobs/worker';
 import { ALL_ROUTES } from './routes';
@@ -35,7 +36,7 @@ export async function startServer(
       worker = await startWorker(context);
     },
     async stop() {
-      await Promise.all([app.close(), worker?.stop()]);
+      await Promise.all([drainApp(app), worker?.stop()]);
       await runtime.close();
     },
   };

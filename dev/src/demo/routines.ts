@@ -3,6 +3,8 @@ import {
   inconsistencyQuerySchema,
   type Inconsistency,
 } from '@shiftlark/domain/schemas/inconsistencies';
+import { toInstant } from '@shiftlark/domain/time/units';
+import { claimAlertsForMail } from '@shiftlark/server/db/queries/alert-mail';
 import { markAllAlertsRead } from '@shiftlark/server/services/alerts/read-alerts';
 import { createComment } from '@shiftlark/server/services/comments';
 import { archiveInconsistency } from '@shiftlark/server/services/inconsistencies/archiving';
@@ -96,4 +98,8 @@ export function scheduleRoutines(simulation: Simulation): void {
     );
   }
   simulation.scheduleStep(simulation.endTime, runNightlyJob);
+
+  // Counts the alerts as mailed, so that a new server does not mail its whole history.
+  const now = toInstant(simulation.endTime);
+  simulation.scheduleStep(simulation.endTime, () => claimAlertsForMail(context.db, now, now));
 }

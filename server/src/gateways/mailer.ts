@@ -1,3 +1,4 @@
+import { isLoopbackHost } from '@shiftlark/domain/urls';
 import { createTransport } from 'nodemailer';
 import { z } from 'zod';
 import type { Settings } from '../core/settings';
@@ -21,8 +22,11 @@ export interface Mailer {
 }
 
 export function createSmtpMailer(settings: Settings): Mailer {
+  const url = new URL(settings.SMTP_URL);
+  // Set in the URL, whose parameters take precedence over the other options.
+  if (!isLoopbackHost(url.hostname)) url.searchParams.set('requireTLS', 'true');
   const transport = createTransport({
-    url: settings.SMTP_URL,
+    url: url.href,
     connectionTimeout: SMTP_TIMEOUT_MS,
     greetingTimeout: SMTP_TIMEOUT_MS,
     socketTimeout: SMTP_TIMEOUT_MS,

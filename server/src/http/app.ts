@@ -11,12 +11,19 @@ import { ApiError, createNotFoundError } from '../core/errors';
 import { sendError } from './error-handler';
 import { registerRoutes } from './register-routes';
 import type { Route } from './route';
+import { loadTlsOptions } from './tls';
 
 const MAX_JSON_BYTES = 1024 * 1024;
+/** The time to receive a request, which allows the largest upload on a slow connection. */
+const REQUEST_TIMEOUT_MS = 300_000;
 const LOCAL_SOURCES = ["'self'", 'blob:', 'data:'];
 
 export async function createApp(context: Context, routes: Route[]): Promise<FastifyInstance> {
+  const { settings } = context;
   const app = fastify({
+    https: await loadTlsOptions(settings),
+    trustProxy: settings.TRUSTED_PROXIES.length > 0 && settings.TRUSTED_PROXIES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
     loggerInstance: context.log as FastifyBaseLogger,
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_JSON_BYTES,
@@ -49,12 +56,14 @@ export async function createApp(context: Context, routes: Route[]): Promise<Fast
 
   await app.register(helmet, {
     contentSecurityPolicy: {
+      directives: {
       // The browser app holds photos and picked files as blob and data URLs.
-      directives: { imgSrc: LOCAL_SOURCES, connectSrc: LOCAL_SOURCES },
+      imgSrc: LOCAL_SOURCES, connectSrc: LOCAL_SOURCES,
+      upgradeInsecureRequests: settings.PUBLIC_URL.startsWith('https:') ? [] : null },
     },
   });
   await app.register(cors, {
-    origin: context.settings.CORS_ORIGINS,
+    origin: settings.CORS_ORIGINS,
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
     exposedHeaders: ['content-disposition'],
     maxAge: 7200,

@@ -1,13 +1,11 @@
 import { extname, resolve } from 'node:path';
-import compress from '@fastify/compress';
 import serveStatic from '@fastify/static';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 
 /** Serves the exported browser app in `directory` under /app. */
 export async function registerWebApp(app: FastifyInstance, directory: string): Promise<void> {
   await app.register(async (scope) => {
-    await scope.register(compress, { encodings: ['gzip'] });
-    await scope.register(serveStatic, { root: resolve(directory), serve: false });
+    await scope.register(serveStatic, { root: resolve(directory), serve: false, preCompressed: true });
     scope.get('/', (_request, reply) => reply.redirect('/app/'));
     scope.get('/app', sendAppFile);
     scope.get('/app/*', sendAppFile);

@@ -14,9 +14,10 @@ import type { Job } from './job';
 const CONCURRENT_JOB_COUNT = 3;
 
 function createTask(context: Context, job: Job): Task {
-  return async (payload) => {
+  return async (payload, helpers) => {
     try {
       await job.runFromQueue(context, payload);
+      context.log.info({ job: job.name, jobId: helpers.job.id }, 'job finished');
     } catch (error) {
       context.log.error({ err: error, job: job.name }, 'job failed');
       // The worker logs and stores the message, and a Drizzle error's holds query parameters.
