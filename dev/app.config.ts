@@ -9,5 +9,8 @@ export default function createDevConfig({ projectRoot }: ConfigContext): ExpoCon
   );
   // Development servers on the local network have no certificate. Android's debug builds allow that.
   const infoPlist = { NSAppTransportSecurity: { NSAllowsLocalNetworking: true } };
-  return { ...config, ios: { ...config.ios, infoPlist: { ...config.ios?.infoPlist, ...infoPlist } } };
+  return {
+    ...config,
+    ios: { ...config.ios, infoPlist: { ...config.ios?.infoPlist, ...infoPlist } },
+  };
 }

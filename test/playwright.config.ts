@@ -4,6 +4,7 @@ import { getLaunchOptions } from '@shiftlark/dev/chromium';
 export default defineConfig({
   projects: [
     { name: 'journeys', testDir: 'journeys' },
+    { name: 'release', testDir: 'release' },
     { name: 'accessibility', testDir: 'scenes', grep: /@accessibility/ },
     { name: 'screenshots', testDir: 'scenes', grep: /@screenshots/ },
   ],

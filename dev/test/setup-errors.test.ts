@@ -21,18 +21,30 @@ test('a stopped PostgreSQL server is reported with the command that starts it', 
   await once(listener.close(), 'close');
   vi.stubEnv('DATABASE_URL', `postgres://eva@localhost:${port}`);
 
-  await expect(ensureDevDatabase()).rejects.toThrow(`No PostgreSQL server answers at localhost:${port}.\nStart it`);
+  await expect(ensureDevDatabase()).rejects.toThrow(
+    `No PostgreSQL server answers at localhost:${port}.\nStart it`,
+  );
 });
 
 // Causing these on the tests' own server would need a superuser, so pg's errors are replayed.
 test.each([
   ['28000', 'role "eva" does not exist', 'sudo -u postgres createuser --createdb --pwprompt eva'],
-  ['28P01', 'password authentication failed for user "eva"', 'refused the login of "eva".\nSet DATABASE_URL='],
-  [undefined, 'SASL: SCRAM-SERVER-FIRST-MESSAGE: client password must be a string', 'refused the login of "eva".\nSet DATABASE_URL='],
+  [
+    '28P01',
+    'password authentication failed for user "eva"',
+    'refused the login of "eva".\nSet DATABASE_URL=',
+  ],
+  [
+    undefined,
+    'SASL: SCRAM-SERVER-FIRST-MESSAGE: client password must be a string',
+    'refused the login of "eva".\nSet DATABASE_URL=',
+  ],
   ['42501', 'permission denied to create database', 'ALTER ROLE "eva" CREATEDB'],
 ])('the error %s (%s) is reported with its fix', async (code, message, expectedFix) => {
   vi.stubEnv('DATABASE_URL', 'postgres://eva@localhost:5432');
-  vi.spyOn(pg.Client.prototype, 'connect').mockRejectedValue(Object.assign(new Error(message), { code }));
+  vi.spyOn(pg.Client.prototype, 'connect').mockRejectedValue(
+    Object.assign(new Error(message), { code }),
+  );
 
   await expect(ensureDevDatabase()).rejects.toThrow(expectedFix);
 });

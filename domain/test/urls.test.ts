@@ -1,9 +1,12 @@
 import { expect, test } from 'vitest';
 import { isSecureUrl } from '../src/urls';
 
-test.each(['https://hr.example.test', 'http://localhost:3000', 'http://127.0.0.1', 'http://[::1]'])('%s is secure', (url) => {
-  expect(isSecureUrl(url)).toBe(true);
-});
+test.each(['https://hr.example.test', 'http://localhost:3000', 'http://127.0.0.1', 'http://[::1]'])(
+  '%s is secure',
+  (url) => {
+    expect(isSecureUrl(url)).toBe(true);
+  },
+);
 
 test.each([
   'http://hr.example.test',

@@ -10,7 +10,9 @@ function listTlsProblems(settings: Settings): string[] {
     problems.push('PUBLIC_URL: must start with https:// unless it and HOST are loopback addresses');
   }
   if (isOffLoopback && !settings.TLS_CERT_FILE && settings.TRUSTED_PROXIES.length === 0) {
-    problems.push('TLS_CERT_FILE: is not set, and TRUSTED_PROXIES names no proxy that terminates TLS');
+    problems.push(
+      'TLS_CERT_FILE: is not set, and TRUSTED_PROXIES names no proxy that terminates TLS',
+    );
   }
   if (settings.S3_ENDPOINT && !isSecureUrl(settings.S3_ENDPOINT)) {
     problems.push('S3_ENDPOINT: must start with https:// unless it is a loopback address');

@@ -11,9 +11,16 @@ const addressOrDomainSchema = z
   .regex(/^([^@]*@)?[^@]+\.[^@]+$/, 'must list e-mail addresses or domains')
   .transform((entry) => entry.replace(/^@/, ''));
 
-const httpUrlSchema = z.url({ protocol: /^https?$/, error: 'must be an http:// or https:// URL', abort: true });
+const httpUrlSchema = z.url({
+  protocol: /^https?$/,
+  error: 'must be an http:// or https:// URL',
+  abort: true,
+});
 
-const proxyAddressSchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'must list IP addresses or CIDR ranges');
+const proxyAddressSchema = z.union(
+  [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
+  'must list IP addresses or CIDR ranges',
+);
 
 const s3Schema = z.object({
   S3_ENDPOINT: httpUrlSchema,

@@ -8,17 +8,20 @@ const IDLE_TIMEOUT_MS = 30_000;
 
 /** Explicit credentials and defaults keep the SDK from querying an instance metadata service. */
 function buildClientConfig(settings: S3Settings): S3ClientConfig {
-  return ({
+  return {
     endpoint: settings.S3_ENDPOINT,
     region: settings.S3_REGION,
-    credentials: { accessKeyId: settings.S3_ACCESS_KEY_ID, secretAccessKey: settings.S3_SECRET_ACCESS_KEY },
+    credentials: {
+      accessKeyId: settings.S3_ACCESS_KEY_ID,
+      secretAccessKey: settings.S3_SECRET_ACCESS_KEY,
+    },
     defaultsMode: 'standard',
     // Self-hosted stores often lack a host name for each bucket, and the newer checksum headers.
     forcePathStyle: true,
     requestChecksumCalculation: 'WHEN_REQUIRED',
     responseChecksumValidation: 'WHEN_REQUIRED',
     requestHandler: { connectionTimeout: CONNECTION_TIMEOUT_MS, socketTimeout: IDLE_TIMEOUT_MS },
-  });
+  };
 }
 
 /** The SDK takes over 20 MB of memory, so only a server that uses it loads it. */

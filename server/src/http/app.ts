@@ -57,9 +57,11 @@ export async function createApp(context: Context, routes: Route[]): Promise<Fast
   await app.register(helmet, {
     contentSecurityPolicy: {
       directives: {
-      // The browser app holds photos and picked files as blob and data URLs.
-      imgSrc: LOCAL_SOURCES, connectSrc: LOCAL_SOURCES,
-      upgradeInsecureRequests: settings.PUBLIC_URL.startsWith('https:') ? [] : null },
+        // The browser app holds photos and picked files as blob and data URLs.
+        imgSrc: LOCAL_SOURCES,
+        connectSrc: LOCAL_SOURCES,
+        upgradeInsecureRequests: settings.PUBLIC_URL.startsWith('https:') ? [] : null,
+      },
     },
   });
   await app.register(cors, {

@@ -3,7 +3,10 @@ import { createSecureContext, type SecureContextOptions } from 'node:tls';
 import { SettingsError, type Settings } from '../core/settings';
 
 /** Null when the server has no certificate and speaks plain HTTP. */
-export async function loadTlsOptions({ TLS_CERT_FILE, TLS_KEY_FILE }: Settings): Promise<SecureContextOptions | null> {
+export async function loadTlsOptions({
+  TLS_CERT_FILE,
+  TLS_KEY_FILE,
+}: Settings): Promise<SecureContextOptions | null> {
   if (!TLS_CERT_FILE || !TLS_KEY_FILE) return null;
   try {
     const options = { cert: await readFile(TLS_CERT_FILE), key: await readFile(TLS_KEY_FILE) };

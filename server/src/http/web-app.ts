@@ -5,7 +5,11 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 /** Serves the exported browser app in `directory` under /app. */
 export async function registerWebApp(app: FastifyInstance, directory: string): Promise<void> {
   await app.register(async (scope) => {
-    await scope.register(serveStatic, { root: resolve(directory), serve: false, preCompressed: true });
+    await scope.register(serveStatic, {
+      root: resolve(directory),
+      serve: false,
+      preCompressed: true,
+    });
     scope.get('/', (_request, reply) => reply.redirect('/app/'));
     scope.get('/app', sendAppFile);
     scope.get('/app/*', sendAppFile);

@@ -13,7 +13,12 @@ import { startFakeS3Server } from '../support/s3-server';
 /** `url` is written as http://KEY:SECRET@127.0.0.1:8333/BUCKET. */
 function parseS3Url(url) {
   const { origin, pathname, username, password } = new URL(url);
-  return { S3_ENDPOINT: origin, S3_BUCKET: pathname.slice(1), S3_ACCESS_KEY_ID: username, S3_SECRET_ACCESS_KEY: password };
+  return {
+    S3_ENDPOINT: origin,
+    S3_BUCKET: pathname.slice(1),
+    S3_ACCESS_KEY_ID: username,
+    S3_SECRET_ACCESS_KEY: password,
+  };
 }
 
 function createStore(environment) {
@@ -65,5 +70,7 @@ describe.each([
 
 test('the S3 store rejects a write with a wrong key', async () => {
   const store = createStore({ ...s3Environment, S3_ACCESS_KEY_ID: 'wrong-key' });
-  await expect(store.writeFile(createPath(), Buffer.from('receipt'))).rejects.toMatchObject({ name: 'InvalidAccessKeyId' });
+  await expect(store.writeFile(createPath(), Buffer.from('receipt'))).rejects.toMatchObject({
+    name: 'InvalidAccessKeyId',
+  });
 });

@@ -6,7 +6,8 @@ import { MINIMAL_ENVIRONMENT } from '../support/environment';
 const PUBLIC_SERVER = { HOST: '0.0.0.0', PUBLIC_URL: 'https://hr.example.test' };
 const CERTIFICATE = { TLS_CERT_FILE: 'missing-cert.pem', TLS_KEY_FILE: 'missing-key.pem' };
 
-const parseOverrides = (overrides) => parseReleaseSettings({ ...MINIMAL_ENVIRONMENT, ...overrides });
+const parseOverrides = (overrides) =>
+  parseReleaseSettings({ ...MINIMAL_ENVIRONMENT, ...overrides });
 
 test.each([
   ['plain HTTP on loopback', {}],
@@ -24,7 +25,15 @@ test.each([
   [{ TLS_CERT_FILE: 'cert.pem' }, 'TLS_KEY_FILE: is not set'],
   [{ TRUSTED_PROXIES: 'true' }, 'TRUSTED_PROXIES: must list IP addresses'],
   [{ S3_ENDPOINT: 'https://files.example.test', S3_BUCKET: 'hr' }, 'S3_ACCESS_KEY_ID: is not set'],
-  [{ S3_ENDPOINT: 'http://files.example.test', S3_BUCKET: 'hr', S3_ACCESS_KEY_ID: 'key', S3_SECRET_ACCESS_KEY: 'secret' }, 'S3_ENDPOINT: must start with https://'],
+  [
+    {
+      S3_ENDPOINT: 'http://files.example.test',
+      S3_BUCKET: 'hr',
+      S3_ACCESS_KEY_ID: 'key',
+      S3_SECRET_ACCESS_KEY: 'secret',
+    },
+    'S3_ENDPOINT: must start with https://',
+  ],
 ])('refuses %j', (overrides, expectedMessage) => {
   expect(() => parseOverrides(overrides)).toThrow(expectedMessage);
 });
@@ -34,5 +43,7 @@ test('an empty variable takes its default', () => {
 });
 
 test('an unreadable certificate is named', async () => {
-  await expect(loadTlsOptions(parseOverrides(CERTIFICATE))).rejects.toThrow(/^TLS_CERT_FILE.*ENOENT/);
+  await expect(loadTlsOptions(parseOverrides(CERTIFICATE))).rejects.toThrow(
+    /^TLS_CERT_FILE.*ENOENT/,
+  );
 });

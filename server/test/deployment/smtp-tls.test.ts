@@ -10,11 +10,16 @@ vi.mock('@shiftlark/domain/urls', () => ({ isLoopbackHost: () => false }));
 const inbox = await startInbox();
 afterAll(() => inbox.stop());
 
-test.each(['', '?requireTLS=false', '?ignoreTLS=true'])('a remote server without TLS gets no mail, with the query "%s"', async (query) => {
-  const mailer = createSmtpMailer(parseSettings({ ...MINIMAL_ENVIRONMENT, SMTP_URL: inbox.url + query }));
-  const mail = { to: 'eva@example.test', subject: 'Code', text: '123456' };
+test.each(['', '?requireTLS=false', '?ignoreTLS=true'])(
+  'a remote server without TLS gets no mail, with the query "%s"',
+  async (query) => {
+    const mailer = createSmtpMailer(
+      parseSettings({ ...MINIMAL_ENVIRONMENT, SMTP_URL: inbox.url + query }),
+    );
+    const mail = { to: 'eva@example.test', subject: 'Code', text: '123456' };
 
-  await expect(mailer.sendMail(mail)).rejects.toMatchObject({ code: 'ETLS' });
+    await expect(mailer.sendMail(mail)).rejects.toMatchObject({ code: 'ETLS' });
 
-  expect(inbox.listMails(mail.to)).toEqual([]);
-});
+    expect(inbox.listMails(mail.to)).toEqual([]);
+  },
+);
