@@ -51,10 +51,9 @@ export function returnToScreen(...[name, params]: ScreenTarget): void {
 /** Opens a top-level screen and closes the pushed ones, so that the side rail builds no history. */
 export function switchToScreen(name: ScreenName): void {
   if (!isStackScreen(name)) return openTab(name);
-  navigationRef.dispatch((state) => ({
-    type: 'RESET',
-    payload: { routes: [...state.routes.slice(0, 1), { name }] },
-  }));
+  // A dispatch callback would get the focused navigator's state, which on Home is the tabs'.
+  const tabRoutes = navigationRef.getRootState()?.routes.slice(0, 1) ?? [];
+  navigationRef.dispatch({ type: 'RESET', payload: { routes: [...tabRoutes, { name }] } });
 }
 
 export function goBack(): void {
