@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { formatDateRange, formatDateTime, formatDuration, formatMoney } from '../src/format';
+import { formatDateRange, formatDateTime, formatDuration, formatMoney, formatShortDuration } from '../src/format';
 import { matchesSearch } from '../src/search';
 
 test.each([
@@ -10,6 +10,14 @@ test.each([
   [-5400, '−1 h 30 min'],
 ])('%i seconds formats as "%s"', (seconds, expected) => {
   expect(formatDuration(seconds)).toBe(expected);
+});
+
+test.each([
+  [1500, '25 min'],
+  [28800, '8 h'],
+  [547440, '152 h 04'],
+])('%i seconds formats in short as "%s"', (seconds, expected) => {
+  expect(formatShortDuration(seconds)).toBe(expected);
 });
 
 test.each([

@@ -8,7 +8,10 @@ const getStorageKey = (name: string): string => `shiftlark/${name}`;
 
 export async function readStoredValue<Value>(name: string): Promise<Value | undefined> {
   const text = await AsyncStorage.getItem(getStorageKey(name));
-  return text === null ? undefined : (JSON.parse(text) as { value: Value }).value;
+  if (text === null) return undefined;
+  const { value } = JSON.parse(text) as { value?: Value };
+  if (value === undefined) throw new Error(`Stored item ${name} has no value field`);
+  return value;
 }
 
 export async function writeStoredValue(name: string, value: unknown): Promise<void> {

@@ -1,0 +1,43 @@
+import { randomUUID } from 'node:crypto';
+import { expect } from '@playwright/test';
+import { getButton, getText } from './actions';
+
+/** Stores a self clock at `localTime`, which is Lisbon summer time such as "2026-10-06T08:00". */
+export async function postSelfClock(member, type, localTime, values = {}) {
+  const { status, body } = await member.api.post('/clock-events', {
+    id: randomUUID(),
+    memberId: member.id,
+    source: 'self',
+    type,
+    at: `${localTime}:00+01:00`,
+    lat: 38.7,
+    lng: -9.1,
+    ...values,
+  });
+  expect(status).toBe(201);
+  return body;
+}
+
+/** Newest first. */
+export async function listClocks(member) {
+  return (await member.api.get('/clock-events')).body.items;
+}
+
+export function getHeading(page, name) {
+  return page.getByRole('heading', { name });
+}
+
+/** Makes the server unreachable for everything but the app's files. Resolves to the inverse action. */
+export async function blockApi(page) {
+  await page.context().route((url) => !url.pathname.startsWith('/app/'), (route) => route.abort());
+  return () => page.context().unrouteAll();
+}
+
+/** Leaves a clock-in pending. Resolves to a function that makes the server reachable again. */
+export async function queueClockIn(page) {
+  await expect(getHeading(page, 'Not clocked in')).toBeVisible();
+  const unblockApi = await blockApi(page);
+  await getButton(page, 'Clock In').click();
+  await expect(getText(page, '1 clock pending sync')).toBeVisible();
+  return unblockApi;
+}
