@@ -1,5 +1,11 @@
 import { expect, test } from 'vitest';
-import { formatDateRange, formatDateTime, formatDuration, formatMoney, formatShortDuration } from '../src/format';
+import {
+  formatDateRange,
+  formatDateTime,
+  formatDuration,
+  formatMoney,
+  formatShortDuration,
+} from '../src/format';
 import { matchesSearch } from '../src/search';
 
 test.each([

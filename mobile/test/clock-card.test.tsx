@@ -15,11 +15,28 @@ import { ClockCard } from '../src/screens/home/ClockCard';
 import { sessionEnded } from '../src/store/session';
 import { loadStore } from '../src/store/store';
 import { readStoredQueue } from '../src/services/clocks/queue-storage';
-import { createSignedInStore, createTemporaryPhoto, listPostedClocks, listStoredClocks, listWorkDaysMock, MEMBER_ID, postClockMock, resetMocks, START_INSTANT, storeClock } from './support/clock-queue';
+import {
+  createSignedInStore,
+  createTemporaryPhoto,
+  listPostedClocks,
+  listStoredClocks,
+  listWorkDaysMock,
+  MEMBER_ID,
+  postClockMock,
+  resetMocks,
+  START_INSTANT,
+  storeClock,
+} from './support/clock-queue';
 
-jest.mock('expo-haptics', () => ({ ...jest.requireActual('expo-haptics'), notificationAsync: jest.fn(async () => undefined) }));
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  notificationAsync: jest.fn(async () => undefined),
+}));
 jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));
-jest.mock('expo-image-manipulator', () => ({ ImageManipulator: { manipulate: jest.fn() }, SaveFormat: { JPEG: 'jpeg' } }));
+jest.mock('expo-image-manipulator', () => ({
+  ImageManipulator: { manipulate: jest.fn() },
+  SaveFormat: { JPEG: 'jpeg' },
+}));
 
 const NETWORK_ERROR = new TypeError('Network request failed');
 const onRender = jest.fn();
@@ -133,7 +150,9 @@ test('a selfie comes from the front camera, is shrunk, and is timed at the shutt
   expect(imageContext.resize).toHaveBeenCalledWith({ height: 1280 });
   expect(CameraView.prototype.takePictureAsync.mock.contexts[0].props.facing).toBe('front');
   expect(new File(picture.uri).exists).toBe(false);
-  expect(listPostedClocks()).toMatchObject([{ at: '2026-10-06T08:00:30.000Z', photoPath: 'new.jpg' }]);
+  expect(listPostedClocks()).toMatchObject([
+    { at: '2026-10-06T08:00:30.000Z', photoPath: 'new.jpg' },
+  ]);
 });
 
 test.each([

@@ -3,7 +3,16 @@ import * as Location from 'expo-location';
 import { recordClock } from '../src/store/clock-queue/record';
 import { syncClockQueue } from '../src/store/clock-queue/sync';
 import { loadStore } from '../src/store/store';
-import { createPendingPromise, createSignedInStore, listPostedClocks, listStoredClocks, LOCATION, MEMBER_ID, resetMocks, START_INSTANT } from './support/clock-queue';
+import {
+  createPendingPromise,
+  createSignedInStore,
+  listPostedClocks,
+  listStoredClocks,
+  LOCATION,
+  MEMBER_ID,
+  resetMocks,
+  START_INSTANT,
+} from './support/clock-queue';
 
 const CLOCK_IN = { type: 'in', at: START_INSTANT };
 
@@ -20,23 +29,36 @@ describe('storage', () => {
   test('a failed write rejects, and nothing is posted', async () => {
     const store = await createSignedInStore();
     AsyncStorage.setItem.mockRejectedValueOnce(new Error('Disk is full'));
-    await expect(store.dispatch(recordClock(CLOCK_IN))).rejects.toMatchObject({ code: 'not_stored' });
+    await expect(store.dispatch(recordClock(CLOCK_IN))).rejects.toMatchObject({
+      code: 'not_stored',
+    });
     expect(listPostedClocks()).toEqual([]);
   });
 
-  test.each(['{"version":1,"val', '{"version":1,"value":{}}', '{}'])('the unreadable entry %s is kept and reported, and blocks no clock', async (text) => {
-    const key = `shiftlark/clock-queue/${MEMBER_ID}/damaged`;
-    await AsyncStorage.setItem(key, text);
-    const store = await recordClockIn();
-    expect(listPostedClocks()).toHaveLength(1);
-    expect(await AsyncStorage.getItem(key)).toBe(text);
-    expect(store.getState().clockQueue.hasUnreadableClocks).toBe(true);
-  });
+  test.each(['{"version":1,"val', '{"version":1,"value":{}}', '{}'])(
+    'the unreadable entry %s is kept and reported, and blocks no clock',
+    async (text) => {
+      const key = `shiftlark/clock-queue/${MEMBER_ID}/damaged`;
+      await AsyncStorage.setItem(key, text);
+      const store = await recordClockIn();
+      expect(listPostedClocks()).toHaveLength(1);
+      expect(await AsyncStorage.getItem(key)).toBe(text);
+      expect(store.getState().clockQueue.hasUnreadableClocks).toBe(true);
+    },
+  );
 
   test('of two concurrent taps, the second is a duplicate', async () => {
     const store = await createSignedInStore();
-    const results = await Promise.allSettled([store.dispatch(recordClock(CLOCK_IN)), store.dispatch(recordClock(CLOCK_IN))]);
-    expect(results).toMatchObject([{ status: 'fulfilled' }, { reason: { code: 'duplicate_clock' } }]);
+    const results = await Promise.allSettled([
+      store.dispatch(recordClock(CLOCK_IN)),
+      store.dispatch(recordClock(CLOCK_IN)),
+    ]);
+    await jest.advanceTimersByTimeAsync(0);
+    expect(listPostedClocks()).toHaveLength(1);
+    expect(results).toMatchObject([
+      { status: 'fulfilled' },
+      { reason: { code: 'duplicate_clock' } },
+    ]);
   });
 });
 
@@ -88,14 +110,22 @@ describe('an optional location', () => {
 
 describe('a required location', () => {
   test('the clock keeps the time of the tap while it waits for the fix', async () => {
-    Location.getCurrentPositionAsync.mockImplementation(() => new Promise((resolve) => setTimeout(resolve, 9000, LOCATION)));
-    await Promise.all([recordClockIn({ locationRequired: true }), jest.advanceTimersByTimeAsync(9000)]);
+    Location.getCurrentPositionAsync.mockImplementation(
+      () => new Promise((resolve) => setTimeout(resolve, 9000, LOCATION)),
+    );
+    await Promise.all([
+      recordClockIn({ locationRequired: true }),
+      jest.advanceTimersByTimeAsync(9000),
+    ]);
     expect(listPostedClocks()).toMatchObject([{ at: START_INSTANT, lat: 38.7 }]);
   });
 
   test('no fix within 15 s blocks the clock', async () => {
     Location.getCurrentPositionAsync.mockImplementation(createPendingPromise);
-    const [result] = await Promise.allSettled([recordClockIn({ locationRequired: true }), jest.advanceTimersByTimeAsync(15_000)]);
+    const [result] = await Promise.allSettled([
+      recordClockIn({ locationRequired: true }),
+      jest.advanceTimersByTimeAsync(15_000),
+    ]);
     expect(result.reason).toMatchObject({ code: 'location_unavailable' });
     expect(await listStoredClocks()).toEqual([]);
   });

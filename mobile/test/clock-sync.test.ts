@@ -4,7 +4,19 @@ import Toast from 'react-native-toast-message';
 import { findClockPhotoUri } from '../src/services/clocks/photo-storage';
 import { syncClockQueue } from '../src/store/clock-queue/sync';
 import { sessionEnded } from '../src/store/session';
-import { createErrorResponse, createResponse, createSignedInStore, listPostedClocks, listStoredClocks, MEMBER_ID, postClockMock, resetMocks, signIn, START_INSTANT, storeClock } from './support/clock-queue';
+import {
+  createErrorResponse,
+  createResponse,
+  createSignedInStore,
+  listPostedClocks,
+  listStoredClocks,
+  MEMBER_ID,
+  postClockMock,
+  resetMocks,
+  signIn,
+  START_INSTANT,
+  storeClock,
+} from './support/clock-queue';
 
 let store;
 const syncQueue = () => store.dispatch(syncClockQueue());
@@ -39,7 +51,10 @@ describe('with two pending clocks', () => {
     postClockMock.mockResolvedValueOnce(createErrorResponse(409, 'duplicate_clock'));
     await syncQueue();
     expect(await listStoredClocks()).toEqual([]);
-    expect(Toast.show).toHaveBeenCalledWith({ type: 'error', text1: expect.stringContaining('Your 06:00 clock was dropped') });
+    expect(Toast.show).toHaveBeenCalledWith({
+      type: 'error',
+      text1: expect.stringContaining('Your 06:00 clock was dropped'),
+    });
   });
 
   test.each([
@@ -57,22 +72,31 @@ describe('with two pending clocks', () => {
     postClockMock.mockImplementationOnce(sendAnswer);
     await syncQueue();
     expect(listPostedClocks()).toMatchObject([{ id: 'first' }]);
-    expect(await listStoredClocks()).toMatchObject([{ syncState: 'pending' }, { syncState: 'pending' }]);
+    expect(await listStoredClocks()).toMatchObject([
+      { syncState: 'pending' },
+      { syncState: 'pending' },
+    ]);
   });
 
   test('a timeout keeps both', async () => {
-    global.fetch = (_url, { signal }) => new Promise((_resolve, reject) => signal.addEventListener('abort', reject));
+    global.fetch = (_url, { signal }) =>
+      new Promise((_resolve, reject) => signal.addEventListener('abort', reject));
     await Promise.all([syncQueue(), jest.advanceTimersByTimeAsync(20_000)]);
     expect(await listStoredClocks()).toMatchObject(BOTH_CLOCKS);
   });
 
-  test.each([403, 404, 422])('a %i parks the clock with its reason, and the next is sent', async (status) => {
-    postClockMock.mockResolvedValueOnce(createErrorResponse(status, 'refusal'));
-    await syncQueue();
-    await syncQueue();
-    expect(listPostedClocks()).toMatchObject(BOTH_CLOCKS);
-    expect(await listStoredClocks()).toMatchObject([{ id: 'first', syncState: 'parked', refusalMessage: 'Message of refusal' }]);
-  });
+  test.each([403, 404, 422])(
+    'a %i parks the clock with its reason, and the next is sent',
+    async (status) => {
+      postClockMock.mockResolvedValueOnce(createErrorResponse(status, 'refusal'));
+      await syncQueue();
+      await syncQueue();
+      expect(listPostedClocks()).toMatchObject(BOTH_CLOCKS);
+      expect(await listStoredClocks()).toMatchObject([
+        { id: 'first', syncState: 'parked', refusalMessage: 'Message of refusal' },
+      ]);
+    },
+  );
 
   test('after a 401, the sync resumes when the same member signs in', async () => {
     postClockMock.mockResolvedValueOnce(createErrorResponse(401, 'unauthenticated'));
@@ -90,14 +114,20 @@ describe('with two pending clocks', () => {
 });
 
 describe('with a photo', () => {
-  const storePhotoClock = (values) => storeClock({ id: randomUUID(), hasLocalPhoto: true, ...values });
+  const storePhotoClock = (values) =>
+    storeClock({ id: randomUUID(), hasLocalPhoto: true, ...values });
 
   test('it is uploaded from the document directory as multipart, with the token', async () => {
     const { id } = await storePhotoClock();
     await syncQueue();
-    expect(File.prototype.upload.mock.contexts[0].uri).toContain(`/document/clock-photos/${id}.jpg`);
+    expect(File.prototype.upload.mock.contexts[0].uri).toContain(
+      `/document/clock-photos/${id}.jpg`,
+    );
     expect(File.prototype.upload.mock.calls).toMatchObject([
-      ['https://shiftlark.test/files', { fieldName: 'file', headers: { authorization: 'Bearer token-eva' } }],
+      [
+        'https://shiftlark.test/files',
+        { fieldName: 'file', headers: { authorization: 'Bearer token-eva' } },
+      ],
     ]);
     expect(listPostedClocks()).toMatchObject([{ photoPath: 'new.jpg' }]);
   });
@@ -124,7 +154,10 @@ describe('with a photo', () => {
     await storePhotoClock({ uploadPath: 'swept.jpg' });
     postClockMock.mockResolvedValueOnce(createErrorResponse(422, 'upload_not_found'));
     await syncQueue();
-    expect(listPostedClocks()).toMatchObject([{ photoPath: 'swept.jpg' }, { photoPath: 'new.jpg' }]);
+    expect(listPostedClocks()).toMatchObject([
+      { photoPath: 'swept.jpg' },
+      { photoPath: 'new.jpg' },
+    ]);
     expect(await listStoredClocks()).toEqual([]);
   });
 

@@ -2,7 +2,10 @@ import { countTaps, fillField, getButton, getDialog, getText, openTab } from '..
 import { postSelfClock } from '../support/clock-actions';
 import { expect, test } from '../support/fixtures';
 
-test("one tap shows the month's hours, and a night counts in the month it began", async ({ openApp, organization: { employee } }) => {
+test("one tap shows the month's hours, and a night counts in the month it began", async ({
+  openApp,
+  organization: { employee },
+}) => {
   await postSelfClock(employee, 'in', '2026-09-30T22:00');
   await postSelfClock(employee, 'out', '2026-10-01T06:00');
   await postSelfClock(employee, 'in', '2026-10-02T09:00');
@@ -20,7 +23,10 @@ test("one tap shows the month's hours, and a night counts in the month it began"
   await expect(getButton(page, /30 September 2026 22:00 – 06:00 8 h/)).toBeVisible();
 });
 
-test('a manager voids a clock, and its owner sees who did it and why', async ({ openApp, organization: { employee, manager } }) => {
+test('a manager voids a clock, and its owner sees who did it and why', async ({
+  openApp,
+  organization: { employee, manager },
+}) => {
   await postSelfClock(employee, 'in', '2026-10-06T07:00');
   const employeePage = await openApp(employee, { path: 'clocks' });
   const page = await openApp(manager, { path: `members/${employee.id}/clocks` });
@@ -33,7 +39,10 @@ test('a manager voids a clock, and its owner sees who did it and why', async ({ 
   await expect(getText(employeePage, '0 h worked')).toBeVisible();
 });
 
-test('a manager confirms a clock from a phone whose time was off', async ({ openApp, organization: { employee, manager } }) => {
+test('a manager confirms a clock from a phone whose time was off', async ({
+  openApp,
+  organization: { employee, manager },
+}) => {
   const sentAt = '2026-10-06T08:30:00+01:00';
   const clock = await postSelfClock(employee, 'in', '2026-10-06T08:30', { sentAt });
   const page = await openApp(manager, { path: `clocks/${clock.id}` });

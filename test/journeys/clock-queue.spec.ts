@@ -1,12 +1,22 @@
 import { createOrganization, overwriteCompany } from '@shiftlark/dev/factories';
 import { getButton, getDialog, getText, openTab, signIn, signOut } from '../support/actions';
-import { blockApi, getHeading, listClocks, postSelfClock, queueClockIn } from '../support/clock-actions';
+import {
+  blockApi,
+  getHeading,
+  listClocks,
+  postSelfClock,
+  queueClockIn,
+} from '../support/clock-actions';
 import { expect, test } from '../support/fixtures';
 
 /** Matches the first minutes after a journey starts, at 09:00 in Lisbon. */
 const START_TIME = expect.stringMatching(/^2026-10-06T08:0/);
 
-test('acceptance check 4: an offline clock is pending sync, then saved with its original time', async ({ openApp, setTime, organization: { employee } }) => {
+test('acceptance check 4: an offline clock is pending sync, then saved with its original time', async ({
+  openApp,
+  setTime,
+  organization: { employee },
+}) => {
   await postSelfClock(employee, 'in', '2026-10-06T06:00');
   const page = await openApp(employee);
   await expect(getHeading(page, 'In since 06:00')).toBeVisible();
@@ -21,12 +31,20 @@ test('acceptance check 4: an offline clock is pending sync, then saved with its 
   await page.context().setOffline(false);
   await expect(getText(page, /^6 Oct 2026, 11:3\d$/)).toBeVisible();
   await expect(getText(page, 'Pending sync')).toHaveCount(0);
-  expect(await listClocks(employee)).toMatchObject([{ type: 'out', at: START_TIME }, { type: 'in' }]);
+  expect(await listClocks(employee)).toMatchObject([
+    { type: 'out', at: START_TIME },
+    { type: 'in' },
+  ]);
 });
 
-test('a clock whose answer is lost is stored once', async ({ openApp, organization: { employee } }) => {
+test('a clock whose answer is lost is stored once', async ({
+  openApp,
+  organization: { employee },
+}) => {
   const page = await openApp(employee);
-  await page.route('**/clock-events', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await page.route('**/clock-events', (route) => route.fetch().then(() => route.abort()), {
+    times: 1,
+  });
   const replayResponse = page.waitForResponse('**/clock-events');
   await getButton(page, 'Clock In').click();
 
@@ -35,7 +53,11 @@ test('a clock whose answer is lost is stored once', async ({ openApp, organizati
   expect(await listClocks(employee)).toHaveLength(1);
 });
 
-test('a queued clock waits for its owner while the next person uses the phone', async ({ openApp, server, organization: { employee, colleague } }) => {
+test('a queued clock waits for its owner while the next person uses the phone', async ({
+  openApp,
+  server,
+  organization: { employee, colleague },
+}) => {
   const page = await openApp(employee);
   const unblockApi = await queueClockIn(page);
   await openTab(page, 'Profile');
@@ -55,7 +77,10 @@ test('a queued clock waits for its owner while the next person uses the phone', 
   await expect.poll(() => listClocks(employee)).toMatchObject([{ type: 'in', at: START_TIME }]);
 });
 
-test('the state and a photo clock survive restarts while the server is unreachable', async ({ openApp, server }) => {
+test('the state and a photo clock survive restarts while the server is unreachable', async ({
+  openApp,
+  server,
+}) => {
   const { employee, company } = await createOrganization(server);
   await postSelfClock(employee, 'in', '2026-10-06T06:00');
   await overwriteCompany(server, company, { photoRequired: true });
@@ -72,10 +97,16 @@ test('the state and a photo clock survive restarts while the server is unreachab
   await expect(getHeading(page, /^Out since 09:0\d$/)).toBeVisible();
 
   await unblockApi();
-  await expect.poll(() => listClocks(employee)).toMatchObject([{ type: 'out', photoPath: expect.any(String) }, { type: 'in' }]);
+  await expect
+    .poll(() => listClocks(employee))
+    .toMatchObject([{ type: 'out', photoPath: expect.any(String) }, { type: 'in' }]);
 });
 
-test('two browser tabs share one queue', async ({ openApp, setTime, organization: { employee } }) => {
+test('two browser tabs share one queue', async ({
+  openApp,
+  setTime,
+  organization: { employee },
+}) => {
   const firstTab = await openApp(employee);
   const secondTab = await firstTab.context().newPage();
   await secondTab.goto(firstTab.url());
@@ -91,7 +122,11 @@ test('two browser tabs share one queue', async ({ openApp, setTime, organization
   await expect.poll(() => listClocks(employee)).toMatchObject([{ type: 'out' }, { type: 'in' }]);
 });
 
-test('a refused clock needs attention, with its reason, until a retry succeeds', async ({ openApp, server, organization: { employee, company } }) => {
+test('a refused clock needs attention, with its reason, until a retry succeeds', async ({
+  openApp,
+  server,
+  organization: { employee, company },
+}) => {
   const page = await openApp(employee);
   const unblockApi = await queueClockIn(page);
   await overwriteCompany(server, company, { photoRequired: true });

@@ -6,7 +6,10 @@ import { expect, test } from '../support/fixtures';
 
 test.use({ launchOptions: getLaunchOptions('deny'), permissions: ['geolocation'] });
 
-test('a denied camera blocks a photo clock and points to the settings', async ({ openApp, server }) => {
+test('a denied camera blocks a photo clock and points to the settings', async ({
+  openApp,
+  server,
+}) => {
   const { employee } = await createOrganization(server, { photoRequired: true });
   const page = await openApp(employee);
   await getButton(page, 'Clock In').click();

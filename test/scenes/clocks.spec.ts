@@ -33,7 +33,10 @@ defineScenes([
     name: 'home-needs-attention',
     persona: 'employee',
     async prepareScreen(page) {
-      const json = { code: 'clock_photo_required', message: 'Your company requires a photo with each clock.' };
+      const json = {
+        code: 'clock_photo_required',
+        message: 'Your company requires a photo with each clock.',
+      };
       await page.route('**/clock-events', (route) => route.fulfill({ status: 422, json }));
       await overrideCompany(page, { photoRequired: false });
       await getButton(page, 'Clock In').click();
@@ -60,7 +63,16 @@ defineScenes([
     },
   },
   { name: 'my-clocks', persona: 'employee', path: 'clocks', hasStates: true },
-  { name: 'member-clocks', persona: 'manager', path: ({ employee }) => `members/${employee.id}/clocks?date=2026-09-29` },
+  {
+    name: 'member-clocks',
+    persona: 'manager',
+    path: ({ employee }) => `members/${employee.id}/clocks?date=2026-09-29`,
+  },
   { name: 'clock-detail', persona: 'manager', path: getMarkedClockPath },
-  { name: 'clock-void', persona: 'manager', path: getMarkedClockPath, prepareScreen: (page) => getButton(page, 'Void').click() },
+  {
+    name: 'clock-void',
+    persona: 'manager',
+    path: getMarkedClockPath,
+    prepareScreen: (page) => getButton(page, 'Void').click(),
+  },
 ]);

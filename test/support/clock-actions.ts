@@ -29,7 +29,10 @@ export function getHeading(page, name) {
 
 /** Makes the server unreachable for everything but the app's files. Resolves to the inverse action. */
 export async function blockApi(page) {
-  await page.context().route((url) => !url.pathname.startsWith('/app/'), (route) => route.abort());
+  await page.context().route(
+    (url) => !url.pathname.startsWith('/app/'),
+    (route) => route.abort(),
+  );
   return () => page.context().unrouteAll();
 }
 

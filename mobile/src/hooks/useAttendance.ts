@@ -48,7 +48,9 @@ export function useAttendance(memberId: string, date: LocalDate): Attendance {
 
   const storedDays = useAppSelector((state) => selectRecentWorkDays(state, memberId));
   const { clocks: queuedClocks, syncedClocks, isLoaded } = useAppSelector(selectClockQueue);
-  const days = fetchedDays ?? (isRecent ? storedDays : undefined);
+  const latestDays = fetchedDays ?? (isRecent ? storedDays : undefined);
+  // Without the queue, the days alone could show the state before a pending clock.
+  const days = isLoaded ? latestDays : undefined;
   const merged = useMemo(() => {
     const clocks = mergeClocks(days, isOwn ? { clocks: queuedClocks, syncedClocks } : undefined);
     return {
@@ -58,5 +60,5 @@ export function useAttendance(memberId: string, date: LocalDate): Attendance {
     };
   }, [days, isOwn, queuedClocks, syncedClocks]);
 
-  return { query, days: isLoaded ? days : undefined, ...merged };
+  return { query, days, ...merged };
 }

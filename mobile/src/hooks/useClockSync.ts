@@ -12,18 +12,18 @@ import { syncClockQueue } from '../store/clock-queue/sync';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import type { AppThunk } from '../store/store';
 
-const MIN_RETRY_DELAY_MS = 2 * SECOND_MS;
+const MIN_RETRY_DELAY_MS = SECOND_MS;
 const MAX_RETRY_DELAY_MS = MINUTE_MS;
 
 /** Exponential, with jitter so that a company's phones do not retry together after an outage. */
-function getRetryDelayMs(failedSyncCount: number): number {
-  const delayMs = Math.min(MIN_RETRY_DELAY_MS * 2 ** failedSyncCount, MAX_RETRY_DELAY_MS);
+function getRetryDelayMs(incompleteSyncCount: number): number {
+  const delayMs = Math.min(MIN_RETRY_DELAY_MS * 2 ** incompleteSyncCount, MAX_RETRY_DELAY_MS);
   return delayMs * (0.75 + Math.random() / 4);
 }
 
 function useSyncRetry(): void {
   const dispatch = useAppDispatch();
-  const failedSyncCount = useAppSelector(({ clockQueue }) => clockQueue.failedSyncCount);
+  const incompleteSyncCount = useAppSelector(({ clockQueue }) => clockQueue.incompleteSyncCount);
   const hasUnsentClocks = useAppSelector(
     ({ clockQueue }) =>
       clockQueue.hasUnreadableClocks ||
@@ -32,9 +32,12 @@ function useSyncRetry(): void {
 
   useEffect(() => {
     if (!hasUnsentClocks) return;
-    const timer = setTimeout(() => dispatch(syncClockQueue()), getRetryDelayMs(failedSyncCount));
+    const timer = setTimeout(
+      () => dispatch(syncClockQueue()),
+      getRetryDelayMs(incompleteSyncCount),
+    );
     return () => clearTimeout(timer);
-  }, [dispatch, hasUnsentClocks, failedSyncCount]);
+  }, [dispatch, hasUnsentClocks, incompleteSyncCount]);
 }
 
 /** Skips this device's own clocks, which cause a refetch when they sync. */

@@ -29,8 +29,11 @@ export function resetMocks() {
   jest.clearAllMocks();
   postClockMock.mockReset().mockImplementation(async (clock) => createResponse(201, clock));
   listWorkDaysMock.mockReset().mockResolvedValue(createResponse(200, { items: [] }));
-  global.fetch = (url, { body }) => (url.endsWith('/clock-events') ? postClockMock(JSON.parse(body)) : listWorkDaysMock());
-  jest.spyOn(File.prototype, 'upload').mockResolvedValue({ status: 201, body: '{"path":"new.jpg"}' });
+  global.fetch = (url, { body }) =>
+    url.endsWith('/clock-events') ? postClockMock(JSON.parse(body)) : listWorkDaysMock();
+  jest
+    .spyOn(File.prototype, 'upload')
+    .mockResolvedValue({ status: 201, body: '{"path":"new.jpg"}' });
   jest.spyOn(Toast, 'show');
   Location.getForegroundPermissionsAsync.mockResolvedValue({ status: 'granted' });
   Location.requestForegroundPermissionsAsync.mockResolvedValue({ status: 'denied' });
@@ -44,7 +47,9 @@ export function createPendingPromise() {
 
 export function signIn(store, memberId, companyValues = {}) {
   const company = { timezone: 'Europe/Lisbon', modules: ['clock'], ...companyValues };
-  store.dispatch(signedIn({ token: `token-${memberId}`, member: { id: memberId, role: 'employee' }, company }));
+  store.dispatch(
+    signedIn({ token: `token-${memberId}`, member: { id: memberId, role: 'employee' }, company }),
+  );
 }
 
 export async function createSignedInStore(companyValues) {

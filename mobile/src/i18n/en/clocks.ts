@@ -23,9 +23,9 @@ export const clocks = {
   },
   failures: {
     location_denied:
-      'You are not clocked yet: your company requires your location, and Shiftlark is not allowed to use it.',
+      'You cannot clock yet: your company requires your location, and Shiftlark is not allowed to use it.',
     location_unavailable:
-      'You are not clocked yet: your location was not found. Check that location is on, or move near a window.',
+      'You cannot clock yet: your location was not found. Check that location is on, or move near a window.',
     not_stored: 'The clock could not be saved on this device. Free some space and try again.',
     camera_unavailable: 'The camera did not start. Close other apps that use it and try again.',
     camera_denied:

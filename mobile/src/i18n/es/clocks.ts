@@ -26,9 +26,9 @@ export const clocks: Translation<typeof source> = {
   },
   failures: {
     location_denied:
-      'Aún no has fichado: tu empresa exige la ubicación y Shiftlark no tiene permiso para usarla.',
+      'Aún no puedes fichar: tu empresa exige la ubicación y Shiftlark no tiene permiso para usarla.',
     location_unavailable:
-      'Aún no has fichado: no se ha encontrado tu ubicación. Comprueba que está activada o acércate a una ventana.',
+      'Aún no puedes fichar: no se ha encontrado tu ubicación. Comprueba que está activada o acércate a una ventana.',
     not_stored:
       'No se ha podido guardar el fichaje en este dispositivo. Libera espacio e inténtalo de nuevo.',
     camera_unavailable:

@@ -26,9 +26,9 @@ export const clocks: Translation<typeof source> = {
   },
   failures: {
     location_denied:
-      'O ponto não foi registado: a sua empresa exige a localização e o Shiftlark não tem permissão para a usar.',
+      'Ainda não pode registar o ponto: a sua empresa exige a localização e o Shiftlark não tem permissão para a usar.',
     location_unavailable:
-      'O ponto não foi registado: não foi possível obter a localização. Confirme que está ligada ou aproxime-se de uma janela.',
+      'Ainda não pode registar o ponto: não foi possível obter a localização. Confirme que está ligada ou aproxime-se de uma janela.',
     not_stored:
       'Não foi possível guardar o registo neste dispositivo. Liberte espaço e tente de novo.',
     camera_unavailable:

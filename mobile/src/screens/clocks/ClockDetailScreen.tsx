@@ -14,6 +14,7 @@ import type { ScreenComponentProps } from '../../navigation/screen-definition';
 import type { ClockEntry } from '../../services/clocks/clock-entry';
 import { selectClockQueue } from '../../store/clock-queue/slice';
 import { useAppSelector } from '../../store/hooks';
+import { selectRecentWorkDays } from '../../store/recent-work-days';
 import { ClockFacts } from './ClockFacts';
 import { ClockHeadline } from './ClockHeadline';
 import { ReviewButtons } from './ReviewButtons';
@@ -40,7 +41,9 @@ export function ClockDetailScreen({ route }: ScreenComponentProps<'ClockDetail'>
   const queue = useAppSelector(selectClockQueue);
   const queuedClock = queue.clocks.find((clock) => clock.id === id);
   const query = useGetClockQuery(queue.isLoaded && !queuedClock ? id : skipToken);
-  const storedClock = query.currentData;
+  const recentDays = useAppSelector((state) => selectRecentWorkDays(state, member.id));
+  const storedClock =
+    query.currentData ?? recentDays?.flatMap((day) => day.events).find((clock) => clock.id === id);
 
   function renderFooter(): ReactNode {
     if (storedClock?.canVoid) return <ReviewButtons clock={storedClock} />;
@@ -66,7 +69,9 @@ export function ClockDetailScreen({ route }: ScreenComponentProps<'ClockDetail'>
           <ClockContent clock={queuedClock} />
         </ScrollBody>
       ) : (
-        <QueryBody query={query}>{(clock) => <ClockContent clock={clock} />}</QueryBody>
+        <QueryBody query={{ ...query, currentData: storedClock }}>
+          {(clock) => <ClockContent clock={clock} />}
+        </QueryBody>
       )}
     </Screen>
   );

@@ -16,6 +16,7 @@ import { useToday } from '../../hooks/useNow';
 import { switchToScreen } from '../../navigation/navigate';
 import { syncClockQueue } from '../../store/clock-queue/sync';
 import { useAppDispatch } from '../../store/hooks';
+import { HomeAlerts } from '../alerts/HomeAlerts';
 import { SetupGuide } from '../company/SetupGuide';
 import { HomeRequests } from '../requests/HomeRequests';
 import { ClockCard } from './ClockCard';
@@ -57,6 +58,7 @@ function HomeLayout({
         {children}
         <SetupGuide />
         <HomeRequests />
+        <HomeAlerts />
         <TileLauncher />
       </ScrollBody>
     </Screen>

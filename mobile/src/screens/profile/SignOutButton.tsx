@@ -2,14 +2,14 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ConfirmDialog } from '../../components/overlays/ConfirmDialog';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useAppDispatch } from '../../store/hooks';
 import { signOut } from '../../store/sign-out';
-import { UnsentClocksWarning } from './UnsentClocksWarning';
+import { useUnsentClocksWarning } from './useUnsentClocksWarning';
 
 export function SignOutButton(): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const hasUnsentClocks = useAppSelector(({ clockQueue }) => clockQueue.clocks.length > 0);
+  const unsentClocksWarning = useUnsentClocksWarning();
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
@@ -30,7 +30,7 @@ export function SignOutButton(): ReactNode {
           onConfirm={() => dispatch(signOut)}
           onClose={() => setIsConfirming(false)}
         >
-          {hasUnsentClocks && <UnsentClocksWarning />}
+          {unsentClocksWarning}
         </ConfirmDialog>
       )}
     </>

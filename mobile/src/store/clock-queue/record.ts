@@ -5,7 +5,11 @@ import { randomUUID } from 'expo-crypto';
 import { i18n } from '../../i18n/i18n';
 import type { ClockEntry, QueuedClock } from '../../services/clocks/clock-entry';
 import { mergeClocks } from '../../services/clocks/merge';
-import { deleteClockPhoto, saveClockPhoto } from '../../services/clocks/photo-storage';
+import {
+  deleteClockPhoto,
+  deleteTemporaryPhoto,
+  saveClockPhoto,
+} from '../../services/clocks/photo-storage';
 import { readStoredQueue, writeQueueEntry } from '../../services/clocks/queue-storage';
 import { isFailure, type Failure } from '../../services/failure';
 import { readPosition } from '../../services/location';
@@ -77,7 +81,10 @@ export function recordClock({ type, at, photoUri }: ClockInput): AppThunk {
 
     if (company.locationRequired) {
       const { position, failure } = await readPosition({ isRequired: true });
-      if (failure) throw failure;
+      if (failure) {
+        if (photoUri) deleteTemporaryPhoto(photoUri);
+        throw failure;
+      }
       await dispatch(enqueueClock({ ...clock, ...position }, photoUri));
       void dispatch(syncClockQueue());
     } else {

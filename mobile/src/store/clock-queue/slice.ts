@@ -2,11 +2,15 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { StoredQueue } from '../../services/clocks/queue-storage';
 import { sessionEnded } from '../session';
 
+/** `locating` means that the next clock still waits for its position. */
+export type SyncOutcome = 'complete' | 'locating' | 'failed';
+
 /** A copy of the signed-in member's stored queue, for the screens. Storage is the source of truth. */
 interface ClockQueueState extends StoredQueue {
   isLoaded: boolean;
   /** The number of consecutive syncs that left a clock pending. */
-  failedSyncCount: number;
+  incompleteSyncCount: number;
+  lastSyncOutcome: SyncOutcome;
 }
 
 const initialState: ClockQueueState = {
@@ -14,7 +18,8 @@ const initialState: ClockQueueState = {
   syncedClocks: [],
   hasUnreadableClocks: false,
   isLoaded: false,
-  failedSyncCount: 0,
+  incompleteSyncCount: 0,
+  lastSyncOutcome: 'complete',
 };
 
 export const clockQueueSlice = createSlice({
@@ -26,8 +31,9 @@ export const clockQueueSlice = createSlice({
       ...payload,
       isLoaded: true,
     }),
-    syncFinished(state, { payload }: PayloadAction<{ isComplete: boolean }>) {
-      state.failedSyncCount = payload.isComplete ? 0 : state.failedSyncCount + 1;
+    syncFinished(state, { payload: outcome }: PayloadAction<SyncOutcome>) {
+      state.incompleteSyncCount = outcome === 'complete' ? 0 : state.incompleteSyncCount + 1;
+      state.lastSyncOutcome = outcome;
     },
   },
   extraReducers: (builder) => builder.addCase(sessionEnded, () => initialState),

@@ -12,8 +12,9 @@ import { selectMemberId } from '../session';
 import type { AppThunk } from '../store';
 import { loadClockQueue, removeQueuedClock, updateQueuedClock } from './entries';
 import { postClock } from './post';
-import { syncFinished } from './slice';
+import { syncFinished, type SyncOutcome } from './slice';
 
+const SYNC_LOCK = 'clock-queue-sync';
 /** A clock that is still locating after this long lost its position request when the app ended. */
 const MAX_LOCATING_MS = LOCATION_TIMEOUT_MS + 2 * SECOND_MS;
 
@@ -60,16 +61,17 @@ function syncClock(clock: QueuedClock): AppThunk<Promise<boolean>> {
   };
 }
 
-/** Stops at the first clock that stays pending, to keep the order, and then resolves to false. */
-function syncPendingClocks(): AppThunk<Promise<boolean>> {
+/** Stops at the first clock that stays pending, to keep the order. */
+function syncPendingClocks(): AppThunk<Promise<SyncOutcome>> {
   return async (dispatch) => {
     for (;;) {
       // A position can arrive, or a clock be added, during the previous request.
       const queue = await dispatch(loadClockQueue());
-      if (!queue) return false;
+      if (!queue) return 'failed';
       const clock = queue.clocks.find(({ syncState }) => syncState === 'pending');
-      if (!clock) return true;
-      if (isLocating(clock) || !(await dispatch(syncClock(clock)))) return false;
+      if (!clock) return 'complete';
+      if (isLocating(clock)) return 'locating';
+      if (!(await dispatch(syncClock(clock)))) return 'failed';
     }
   };
 }
@@ -78,13 +80,10 @@ function syncPendingClocks(): AppThunk<Promise<boolean>> {
 export function syncClockQueue(): AppThunk {
   return async (dispatch) => {
     try {
-      const isComplete = await runExclusively('clock-queue-sync', () =>
-        dispatch(syncPendingClocks()),
-      );
-      dispatch(syncFinished({ isComplete }));
+      dispatch(syncFinished(await runExclusively(SYNC_LOCK, () => dispatch(syncPendingClocks()))));
     } catch (storageError) {
       console.error(storageError);
-      dispatch(syncFinished({ isComplete: false }));
+      dispatch(syncFinished('failed'));
     }
   };
 }
