@@ -56,7 +56,7 @@ test('a clock whose answer is lost is stored once', async ({
 test('a queued clock waits for its owner while the next person uses the phone', async ({
   openApp,
   server,
-  organization: { employee, colleague },
+  organization: { employee, colleague, manager },
 }) => {
   const page = await openApp(employee);
   const unblockApi = await queueClockIn(page);
@@ -70,11 +70,13 @@ test('a queued clock waits for its owner while the next person uses the phone', 
   await openTab(page, 'Home');
   await getButton(page, 'Clock In').click();
   await expect.poll(() => listClocks(colleague)).toHaveLength(1);
-  expect(await listClocks(employee)).toEqual([]);
+  expect(await listClocks(employee, manager)).toEqual([]);
 
   await signOut(page);
   await signIn(page, server, employee.email);
-  await expect.poll(() => listClocks(employee)).toMatchObject([{ type: 'in', at: START_TIME }]);
+  await expect
+    .poll(() => listClocks(employee, manager))
+    .toMatchObject([{ type: 'in', at: START_TIME }]);
 });
 
 test('the state and a photo clock survive restarts while the server is unreachable', async ({
@@ -118,8 +120,14 @@ test('two browser tabs share one queue', async ({
   await expect(getText(firstTab, '2 clocks pending sync')).toBeVisible();
 
   await unblockApi();
-  await Promise.all([firstTab.reload(), secondTab.reload()]);
-  await expect.poll(() => listClocks(employee)).toMatchObject([{ type: 'out' }, { type: 'in' }]);
+  // The next retry sends them, after at most the 15 s wait for a position.
+  await expect
+    .poll(() => listClocks(employee), { timeout: 45_000 })
+    .toMatchObject([{ type: 'out' }, { type: 'in' }]);
+  for (const tab of [firstTab, secondTab]) {
+    await expect(getText(tab, 'pending sync')).toHaveCount(0);
+    await expect(getHeading(tab, /^Out since 13:0\d$/)).toBeVisible();
+  }
 });
 
 test('a refused clock needs attention, with its reason, until a retry succeeds', async ({

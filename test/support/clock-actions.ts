@@ -19,8 +19,8 @@ export async function postSelfClock(member, type, localTime, values = {}) {
 }
 
 /** Newest first. */
-export async function listClocks(member) {
-  return (await member.api.get('/clock-events')).body.items;
+export async function listClocks(member, viewer = member) {
+  return (await viewer.api.get(`/clock-events?memberId=${member.id}`)).body.items;
 }
 
 export function getHeading(page, name) {
@@ -30,7 +30,7 @@ export function getHeading(page, name) {
 /** Makes the server unreachable for everything but the app's files. Resolves to the inverse action. */
 export async function blockApi(page) {
   await page.context().route(
-    (url) => !url.pathname.startsWith('/app/'),
+    (url) => !url.pathname.startsWith('/app'),
     (route) => route.abort(),
   );
   return () => page.context().unrouteAll();

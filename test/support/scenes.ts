@@ -17,7 +17,7 @@ const test = journeyTest.extend({
 });
 
 const getSkeletons = (page) => page.getByRole('progressbar', { name: 'Loading', exact: true });
-const isApiUrl = (url) => !url.pathname.startsWith('/app/');
+const isApiUrl = (url) => !url.pathname.startsWith('/app');
 
 async function waitForContent(page) {
   await expect(page.getByRole('button').or(page.getByRole('tab')).first()).toBeVisible();

@@ -16,28 +16,26 @@ const MIN_RETRY_DELAY_MS = SECOND_MS;
 const MAX_RETRY_DELAY_MS = MINUTE_MS;
 
 /** Exponential, with jitter so that a company's phones do not retry together after an outage. */
-function getRetryDelayMs(incompleteSyncCount: number): number {
-  const delayMs = Math.min(MIN_RETRY_DELAY_MS * 2 ** incompleteSyncCount, MAX_RETRY_DELAY_MS);
+function getRetryDelayMs(failureCount: number): number {
+  const delayMs = Math.min(MIN_RETRY_DELAY_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS);
   return delayMs * (0.75 + Math.random() / 4);
 }
 
 function useSyncRetry(): void {
   const dispatch = useAppDispatch();
-  const incompleteSyncCount = useAppSelector(({ clockQueue }) => clockQueue.incompleteSyncCount);
-  const hasUnsentClocks = useAppSelector(
-    ({ clockQueue }) =>
-      clockQueue.hasUnreadableClocks ||
-      clockQueue.clocks.some(({ syncState }) => syncState === 'pending'),
+  const lastSync = useAppSelector(({ clockQueue }) => clockQueue.lastSync);
+  const hasPendingClocks = useAppSelector(({ clockQueue }) =>
+    clockQueue.clocks.some(({ syncState }) => syncState === 'pending'),
   );
 
   useEffect(() => {
-    if (!hasUnsentClocks) return;
+    if (!hasPendingClocks && lastSync.consecutiveFailureCount === 0) return;
     const timer = setTimeout(
       () => dispatch(syncClockQueue()),
-      getRetryDelayMs(incompleteSyncCount),
+      getRetryDelayMs(lastSync.consecutiveFailureCount),
     );
     return () => clearTimeout(timer);
-  }, [dispatch, hasUnsentClocks, incompleteSyncCount]);
+  }, [dispatch, hasPendingClocks, lastSync]);
 }
 
 /** Skips this device's own clocks, which cause a refetch when they sync. */

@@ -26,12 +26,12 @@ function ConnectionNotice({ query }: { query: QueryState<unknown> }): ReactNode 
 export function SyncNotices({ workDayQuery }: { workDayQuery?: QueryState<unknown> }): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { clocks, hasUnreadableClocks, lastSyncOutcome } = useAppSelector(selectClockQueue);
+  const { clocks, hasUnreadableClocks, lastSync } = useAppSelector(selectClockQueue);
   const parkedClocks = clocks.filter(({ syncState }) => syncState === 'parked');
   const [firstParkedClock] = parkedClocks;
   const pendingCount = clocks.length - parkedClocks.length;
   // A clock that syncs at the first attempt must not flash a notice.
-  const isSyncDelayed = pendingCount > 0 && lastSyncOutcome === 'failed';
+  const isSyncDelayed = pendingCount > 0 && lastSync.consecutiveFailureCount > 0;
   const startSync = (): Promise<void> => dispatch(syncClockQueue());
 
   return (

@@ -2,15 +2,15 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { StoredQueue } from '../../services/clocks/queue-storage';
 import { sessionEnded } from '../session';
 
-/** `locating` means that the next clock still waits for its position. */
-export type SyncOutcome = 'complete' | 'locating' | 'failed';
+export interface SyncResult {
+  hasFailed: boolean;
+}
 
 /** A copy of the signed-in member's stored queue, for the screens. Storage is the source of truth. */
 interface ClockQueueState extends StoredQueue {
   isLoaded: boolean;
-  /** The number of consecutive syncs that left a clock pending. */
-  incompleteSyncCount: number;
-  lastSyncOutcome: SyncOutcome;
+  /** A new object after each sync, so that the next retry is scheduled from it. */
+  lastSync: { consecutiveFailureCount: number };
 }
 
 const initialState: ClockQueueState = {
@@ -18,8 +18,7 @@ const initialState: ClockQueueState = {
   syncedClocks: [],
   hasUnreadableClocks: false,
   isLoaded: false,
-  incompleteSyncCount: 0,
-  lastSyncOutcome: 'complete',
+  lastSync: { consecutiveFailureCount: 0 },
 };
 
 export const clockQueueSlice = createSlice({
@@ -31,9 +30,9 @@ export const clockQueueSlice = createSlice({
       ...payload,
       isLoaded: true,
     }),
-    syncFinished(state, { payload: outcome }: PayloadAction<SyncOutcome>) {
-      state.incompleteSyncCount = outcome === 'complete' ? 0 : state.incompleteSyncCount + 1;
-      state.lastSyncOutcome = outcome;
+    syncFinished(state, { payload: { hasFailed } }: PayloadAction<SyncResult>) {
+      const consecutiveFailureCount = hasFailed ? state.lastSync.consecutiveFailureCount + 1 : 0;
+      state.lastSync = { consecutiveFailureCount };
     },
   },
   extraReducers: (builder) => builder.addCase(sessionEnded, () => initialState),

@@ -12,7 +12,7 @@ import { selectMemberId } from '../session';
 import type { AppThunk } from '../store';
 import { loadClockQueue, removeQueuedClock, updateQueuedClock } from './entries';
 import { postClock } from './post';
-import { syncFinished, type SyncOutcome } from './slice';
+import { syncFinished, type SyncResult } from './slice';
 
 const SYNC_LOCK = 'clock-queue-sync';
 /** A clock that is still locating after this long lost its position request when the app ended. */
@@ -62,16 +62,15 @@ function syncClock(clock: QueuedClock): AppThunk<Promise<boolean>> {
 }
 
 /** Stops at the first clock that stays pending, to keep the order. */
-function syncPendingClocks(): AppThunk<Promise<SyncOutcome>> {
+function syncPendingClocks(): AppThunk<Promise<SyncResult>> {
   return async (dispatch) => {
     for (;;) {
       // A position can arrive, or a clock be added, during the previous request.
       const queue = await dispatch(loadClockQueue());
-      if (!queue) return 'failed';
+      if (!queue) return { hasFailed: true };
       const clock = queue.clocks.find(({ syncState }) => syncState === 'pending');
-      if (!clock) return 'complete';
-      if (isLocating(clock)) return 'locating';
-      if (!(await dispatch(syncClock(clock)))) return 'failed';
+      if (!clock || isLocating(clock)) return { hasFailed: false };
+      if (!(await dispatch(syncClock(clock)))) return { hasFailed: true };
     }
   };
 }
@@ -83,7 +82,7 @@ export function syncClockQueue(): AppThunk {
       dispatch(syncFinished(await runExclusively(SYNC_LOCK, () => dispatch(syncPendingClocks()))));
     } catch (storageError) {
       console.error(storageError);
-      dispatch(syncFinished('failed'));
+      dispatch(syncFinished({ hasFailed: true }));
     }
   };
 }
