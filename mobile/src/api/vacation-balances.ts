@@ -20,7 +20,6 @@ export const {
   useGetVacationBalanceQuery,
   useListVacationBalancesInfiniteQuery,
   useGetVacationCostQuery,
-  useGetRequestVacationCostQuery,
   useSetMemberAllowanceMutation,
   useCreateVacationAdjustmentMutation,
   useRemoveVacationAdjustmentMutation,
@@ -40,10 +39,6 @@ export const {
     }),
     getVacationCost: build.query<VacationCost, VacationCostQuery>({
       query: (query) => ({ path: '/vacation-cost', query }),
-      providesTags: BALANCE_TAGS,
-    }),
-    getRequestVacationCost: build.query<VacationCost, string>({
-      query: (requestId) => ({ path: `/requests/${requestId}/vacation-cost` }),
       providesTags: BALANCE_TAGS,
     }),
     setMemberAllowance: build.mutation<MemberAllowance, MemberAllowance & { memberId: string }>({

@@ -32,7 +32,7 @@ export const leave = {
     empty: 'No holidays in {{year}}',
     emptyHint: 'They appear here once an admin adds them.',
     emptyAdminHint: 'Start with your country’s, then add your own. Roster patterns can skip them.',
-    credit: 'Public holiday data: date-holidays, CC BY-SA 3.0',
+    credit: 'Public holiday data: date-holidays, CC BY-SA 4.0',
   },
   balance: {
     title: 'Vacation balance',

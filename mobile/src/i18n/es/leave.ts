@@ -36,7 +36,7 @@ export const leave: Translation<typeof source> = {
     emptyHint: 'Aparecerán aquí cuando un administrador los añada.',
     emptyAdminHint:
       'Empieza por los de tu país y añade los tuyos. Los patrones de turnos pueden omitirlos.',
-    credit: 'Datos de festivos oficiales: date-holidays, CC BY-SA 3.0',
+    credit: 'Datos de festivos oficiales: date-holidays, CC BY-SA 4.0',
   },
   balance: {
     title: 'Saldo de vacaciones',

@@ -36,7 +36,7 @@ export const leave: Translation<typeof source> = {
     emptyHint: 'Aparecem aqui quando um administrador os adicionar.',
     emptyAdminHint:
       'Comece pelos do seu país e junte os da empresa. Os padrões da escala podem saltá-los.',
-    credit: 'Dados dos feriados oficiais: date-holidays, CC BY-SA 3.0',
+    credit: 'Dados dos feriados oficiais: date-holidays, CC BY-SA 4.0',
   },
   balance: {
     title: 'Saldo de férias',
