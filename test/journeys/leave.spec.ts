@@ -65,7 +65,11 @@ test('8–14 June with a holiday on the 10th costs 4 days, shown once there is a
   organization: { admin, manager, employee },
 }) => {
   await admin.api.post('/holidays', { date: '2026-06-10', name: 'Portugal Day' });
-  await seedRequest(employee, { type: 'vacation', startDate: '2026-06-08', endDate: '2026-06-14' }, manager);
+  await seedRequest(
+    employee,
+    { type: 'vacation', startDate: '2026-06-08', endDate: '2026-06-14' },
+    manager,
+  );
   const page = await openApp(employee, { path: 'vacation-balance' });
   await expect(getText(page, 'No allowance set')).toBeVisible();
 
@@ -81,7 +85,7 @@ test("the leave calendar lists who in a manager's team is away on a day, and ope
   await seedRequest(colleague, ABSENCE);
   await seedRequest(otherEmployee, VACATION, otherManager);
   const page = await openApp(manager, { path: 'leave-calendar' });
-  const rows = getButton(page, /Oct 2026/);
+  const rows = getButton(page, /Vacation|Absence/);
   await expect(rows).toHaveText([/Caio Brandão.*Pending/, /Eva Pinto/]);
 
   await page.getByRole('checkbox', { name: '20 October 2026, Away: 1' }).click();

@@ -3,7 +3,8 @@ import { countTaps, fillField, getButton, getDialog, getText, openTab } from '..
 import { expect, test } from '../support/fixtures';
 import { listShifts, seedShift } from '../support/shift-actions';
 
-const listShiftDays = async (member) => (await listShifts(member)).map(({ date }) => Number(date.slice(-2)));
+const listShiftDays = async (member) =>
+  (await listShifts(member)).map(({ date }) => Number(date.slice(-2)));
 
 async function selectGroup(page, groupName, memberCount) {
   await page.getByRole('radio', { name: groupName }).click();
@@ -52,7 +53,9 @@ test('a staggered rotation previews its clash and holiday, and saves the rest', 
   await page.getByRole('switch', { name: 'Skip holidays' }).click();
   await getButton(page, 'Preview').click();
 
-  await expect(getDialog(page)).toContainText('This overlaps the shift of 11 Oct 2026, 22:00–10:00.');
+  await expect(getDialog(page)).toContainText(
+    'This overlaps the shift of 11 Oct 2026, 22:00–10:00.',
+  );
   await expect(getDialog(page)).toContainText('1 shift on a holiday is skipped.');
   expect(await listShifts(colleague)).toEqual([]);
 

@@ -16,7 +16,12 @@ test('an open week shows split and overnight shifts, leave and holidays as they 
   await seedShift(manager, employee, { date: '2026-10-19', start: '08:00', end: '12:00' });
   await seedShift(manager, employee, { date: '2026-10-19', start: '18:00', end: '21:00' });
   // The clocks go back during this night.
-  await seedShift(manager, employee, { date: '2026-10-24', start: '22:00', end: '08:00', breakMinutes: 30 });
+  await seedShift(manager, employee, {
+    date: '2026-10-24',
+    start: '22:00',
+    end: '08:00',
+    breakMinutes: 30,
+  });
   await expect(getText(page, '10 h 30 min · 30 min break · Ends next day')).toBeVisible();
   await expect(getText(page, '17 h 30 min')).toBeVisible();
 

@@ -20,7 +20,10 @@ defineScenes([
     name: 'roster-shift',
     persona: 'manager',
     path: 'roster',
-    prepareScreen: (page) => getButton(page, /^Eva Pinto, .*\d:\d/).first().click(),
+    prepareScreen: (page) =>
+      getButton(page, /^Eva Pinto, .*\d:\d/)
+        .first()
+        .click(),
   },
   { name: 'roster-pattern', persona: 'admin', path: 'roster/pattern' },
   {
@@ -41,7 +44,17 @@ defineScenes([
       await page.getByRole('checkbox', { name: 'Caio' }).click();
     },
   },
-  { name: 'roster-preview', persona: 'admin', path: 'roster/pattern', prepareScreen: previewEveryone },
+  {
+    name: 'roster-preview',
+    persona: 'admin',
+    path: 'roster/pattern',
+    prepareScreen: previewEveryone,
+  },
   { name: 'roster-copy', persona: 'manager', path: 'roster/copy' },
-  { name: 'roster-clear', persona: 'manager', path: 'roster/clear', prepareScreen: previewEveryone },
+  {
+    name: 'roster-clear',
+    persona: 'manager',
+    path: 'roster/clear',
+    prepareScreen: previewEveryone,
+  },
 ]);

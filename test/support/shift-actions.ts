@@ -3,7 +3,13 @@ import { getDialog } from './actions';
 
 /** Adds a shift through the API, by default on the Wednesday after the journeys' start. */
 export async function seedShift(manager, member, fields) {
-  const shift = { memberId: member.id, date: '2026-10-07', start: '09:00', end: '17:00', ...fields };
+  const shift = {
+    memberId: member.id,
+    date: '2026-10-07',
+    start: '09:00',
+    end: '17:00',
+    ...fields,
+  };
   expect((await manager.api.post('/shifts', shift)).status).toBe(201);
 }
 

@@ -5,6 +5,7 @@ import { translateError } from '../messages/catalog';
 import type { ApprovedLeave } from '../schemas/approved-leave';
 import type { RosterSummary } from '../schemas/roster';
 import type { NewShift } from '../schemas/shift';
+import type { LocalDate } from '../time/units';
 import { describeRejection } from './rejections';
 import { isRejected, type ShiftOutcome } from './shift-plan';
 
@@ -15,6 +16,7 @@ interface SummaryInput {
   holidayCount: number;
   members: readonly { id: string; displayName: string }[];
   leave: readonly ApprovedLeave[];
+  today: LocalDate;
 }
 
 function takeEarliest<Item extends { shift: NewShift }>(items: readonly Item[]): Item[] {
@@ -26,7 +28,7 @@ function takeEarliest<Item extends { shift: NewShift }>(items: readonly Item[]):
 }
 
 export function summarizeOutcomes(
-  { outcomes, holidayCount, members, leave }: SummaryInput,
+  { outcomes, holidayCount, members, leave, today }: SummaryInput,
   language: Language,
 ): RosterSummary {
   const namesById = new Map(members.map(({ id, displayName }) => [id, displayName]));
@@ -46,6 +48,7 @@ export function summarizeOutcomes(
   return {
     addedCount: added.length,
     memberCount: new Set(added.map(({ shift }) => shift.memberId)).size,
+    pastCount: added.filter(({ shift }) => shift.date < today).length,
     unchangedCount: outcomes.filter(({ status }) => status === 'unchanged').length,
     changedBreakCount: outcomes.filter(({ status }) => status === 'break_changed').length,
     holidayCount,

@@ -22,8 +22,7 @@ export type CalendarLeave = z.infer<typeof calendarLeaveSchema>;
 /** The counts are of people, across all pages. */
 const leaveCalendarDaySchema = z.object({
   date: z.string(),
-  vacationCount: z.number(),
-  absenceCount: z.number(),
+  awayCount: z.number(),
   pendingCount: z.number(),
 });
 export type LeaveCalendarDay = z.infer<typeof leaveCalendarDaySchema>;

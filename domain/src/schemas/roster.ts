@@ -75,6 +75,8 @@ export const rosterSummarySchema = z.object({
   addedCount: z.number(),
   /** How many people get an added shift. */
   memberCount: z.number(),
+  /** Added shifts dated before today, which can raise inconsistencies. */
+  pastCount: z.number(),
   unchangedCount: z.number(),
   /** Existing shifts with the same times, which take the new break. */
   changedBreakCount: z.number(),

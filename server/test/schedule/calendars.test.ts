@@ -118,8 +118,8 @@ describe('the leave calendar', () => {
 
   test('counts the people on leave each day across pages', async () => {
     expect((await getCalendar({ from: '2026-10-21', limit: 1 })).days).toEqual([
-      { date: '2026-10-21', vacationCount: 1, absenceCount: 1, pendingCount: 0 },
-      { date: '2026-10-22', vacationCount: 0, absenceCount: 0, pendingCount: 1 },
+      { date: '2026-10-21', awayCount: 2, pendingCount: 0 },
+      { date: '2026-10-22', awayCount: 0, pendingCount: 1 },
     ]);
   });
 
@@ -128,6 +128,11 @@ describe('the leave calendar', () => {
     expect((await getCalendar({ cursor: nextCursor })).items).toMatchObject([
       { status: 'pending' },
     ]);
+  });
+
+  test('counts a person with a vacation and an absence on one day once', async () => {
+    await insertLeave(server, company, employee, '2026-10-21', '2026-10-21', { type: 'absence' });
+    expect((await getCalendar({ from: '2026-10-21' })).days[0].awayCount).toBe(2);
   });
 
   test('includes the holidays', async () => {

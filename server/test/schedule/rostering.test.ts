@@ -56,6 +56,11 @@ describe('a pattern', () => {
     expect(await listShifts(employee)).toEqual([]);
   });
 
+  test('its preview counts the shifts added before today', async () => {
+    const { body } = await postPattern({ from: '2026-10-05' }, '/roster/pattern/preview');
+    expect(body.pastCount).toBe(2);
+  });
+
   test('its preview equals its result', async () => {
     await createShift(manager, employee, { start: '12:00' });
     const preview = await postPattern({}, '/roster/pattern/preview');

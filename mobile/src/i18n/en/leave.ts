@@ -1,7 +1,7 @@
 export const leave = {
   remove: 'Remove',
   calendar: {
-    subtitle: 'Tap a day to see who is away',
+    subtitle: 'Who is away, day by day',
     away: 'Away',
     holiday: 'Holiday',
     showMonth: 'Whole month',

@@ -1,5 +1,5 @@
 export const schedule = {
-  subtitle: 'Your shifts, week by week',
+  subtitle: 'Your shifts by week',
   noShift: 'No shift',
   endsNextDay: 'Ends next day',
   breakDuration: '{{duration}} break',
@@ -12,6 +12,7 @@ export const schedule = {
     scheduled: 'Scheduled',
     shifts: 'Shifts',
     daysOff: 'Days off',
+    leaveDays: 'On leave',
   },
   week: {
     current: 'This week',
@@ -120,9 +121,15 @@ export const schedule = {
     skipped_other: '{{count, number}} shifts clash and will not be saved.',
     onLeave_one: '{{count, number}} new shift falls on approved leave, which excuses it.',
     onLeave_other: '{{count, number}} new shifts fall on approved leave, which excuses them.',
-    past_one: '{{count, number}} shift is in the past. Removing it changes timesheets.',
-    past_other: '{{count, number}} shifts are in the past. Removing them changes timesheets.',
+    pastRemoved_one: '{{count, number}} shift is in the past. Removing it changes timesheets.',
+    pastRemoved_other:
+      '{{count, number}} shifts are in the past. Removing them changes timesheets.',
     kept_one: '{{count, number}} shift of your own has started, so it stays.',
     kept_other: '{{count, number}} shifts of your own have started, so they stay.',
+    open: 'Preview',
+    pastAdded_one:
+      '{{count, number}} new shift is in the past. Without clocks, it can count as a no-show.',
+    pastAdded_other:
+      '{{count, number}} new shifts are in the past. Without clocks, they can count as no-shows.',
   },
 };

@@ -4,7 +4,7 @@ import type { leave as source } from '../en/leave';
 export const leave: Translation<typeof source> = {
   remove: 'Quitar',
   calendar: {
-    subtitle: 'Toca un día para ver quién falta',
+    subtitle: 'Quién falta, día a día',
     away: 'Ausentes',
     holiday: 'Festivo',
     showMonth: 'Todo el mes',

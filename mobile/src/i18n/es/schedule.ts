@@ -2,7 +2,7 @@ import type { Translation } from '@shiftlark/domain/messages/translation';
 import type { schedule as source } from '../en/schedule';
 
 export const schedule: Translation<typeof source> = {
-  subtitle: 'Tus turnos, semana a semana',
+  subtitle: 'Tus turnos por semana',
   noShift: 'Sin turno',
   endsNextDay: 'Termina al día siguiente',
   breakDuration: 'Pausa de {{duration}}',
@@ -14,7 +14,8 @@ export const schedule: Translation<typeof source> = {
   stats: {
     scheduled: 'Previsto',
     shifts: 'Turnos',
-    daysOff: 'Días libres',
+    daysOff: 'Libres',
+    leaveDays: 'Ausente',
   },
   week: {
     current: 'Esta semana',
@@ -27,7 +28,7 @@ export const schedule: Translation<typeof source> = {
   shift: {
     add: 'Añadir turno',
     addOn: 'Añadir turno: {{date}}',
-    addAnother: 'Añadir otro',
+    addAnother: 'Otro turno',
     change: 'Cambiar turno',
     date: 'Fecha',
     start: 'Inicio',
@@ -124,9 +125,15 @@ export const schedule: Translation<typeof source> = {
     onLeave_one: '{{count, number}} turno nuevo cae en una ausencia aprobada, que lo justifica.',
     onLeave_other:
       '{{count, number}} turnos nuevos caen en ausencias aprobadas, que los justifican.',
-    past_one: '{{count, number}} turno ya ha pasado. Quitarlo cambia las hojas de horas.',
-    past_other: '{{count, number}} turnos ya han pasado. Quitarlos cambia las hojas de horas.',
+    pastRemoved_one: '{{count, number}} turno ya ha pasado. Quitarlo cambia los partes de horas.',
+    pastRemoved_other:
+      '{{count, number}} turnos ya han pasado. Quitarlos cambia los partes de horas.',
     kept_one: '{{count, number}} turno tuyo ya ha empezado, así que se mantiene.',
     kept_other: '{{count, number}} turnos tuyos ya han empezado, así que se mantienen.',
+    open: 'Previsualizar',
+    pastAdded_one:
+      '{{count, number}} turno nuevo ya ha pasado. Sin fichajes, puede contar como falta.',
+    pastAdded_other:
+      '{{count, number}} turnos nuevos ya han pasado. Sin fichajes, pueden contar como faltas.',
   },
 };

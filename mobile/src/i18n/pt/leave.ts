@@ -4,7 +4,7 @@ import type { leave as source } from '../en/leave';
 export const leave: Translation<typeof source> = {
   remove: 'Remover',
   calendar: {
-    subtitle: 'Toque num dia para ver quem falta',
+    subtitle: 'Quem está ausente, dia a dia',
     away: 'Ausentes',
     holiday: 'Feriado',
     showMonth: 'Todo o mês',

@@ -2,7 +2,7 @@ import type { Translation } from '@shiftlark/domain/messages/translation';
 import type { schedule as source } from '../en/schedule';
 
 export const schedule: Translation<typeof source> = {
-  subtitle: 'Os seus turnos, semana a semana',
+  subtitle: 'Os seus turnos da semana',
   noShift: 'Sem turno',
   endsNextDay: 'Termina no dia seguinte',
   breakDuration: 'Pausa de {{duration}}',
@@ -14,7 +14,8 @@ export const schedule: Translation<typeof source> = {
   stats: {
     scheduled: 'Previsto',
     shifts: 'Turnos',
-    daysOff: 'Dias livres',
+    daysOff: 'Folgas',
+    leaveDays: 'Ausente',
   },
   week: {
     current: 'Esta semana',
@@ -93,7 +94,7 @@ export const schedule: Translation<typeof source> = {
     subtitle: 'Remova os turnos de um período',
   },
   preview: {
-    title: 'Pré-visualizar',
+    title: 'Pré-visualização',
     noClashes: 'Sem conflitos.',
     showMore: 'Mostrar mais',
     truncated: 'Só são mostrados os primeiros {{listedCount}}.',
@@ -124,9 +125,15 @@ export const schedule: Translation<typeof source> = {
     onLeave_one: '{{count, number}} turno novo calha numa ausência aprovada, que o dispensa.',
     onLeave_other:
       '{{count, number}} turnos novos calham em ausências aprovadas, que os dispensam.',
-    past_one: '{{count, number}} turno já passou. Removê-lo altera as folhas de horas.',
-    past_other: '{{count, number}} turnos já passaram. Removê-los altera as folhas de horas.',
+    pastRemoved_one: '{{count, number}} turno já passou. Removê-lo altera as folhas de horas.',
+    pastRemoved_other:
+      '{{count, number}} turnos já passaram. Removê-los altera as folhas de horas.',
     kept_one: '{{count, number}} turno seu já começou, por isso mantém-se.',
     kept_other: '{{count, number}} turnos seus já começaram, por isso mantêm-se.',
+    open: 'Pré-visualizar',
+    pastAdded_one:
+      '{{count, number}} turno novo já passou. Sem registos de ponto, pode contar como falta.',
+    pastAdded_other:
+      '{{count, number}} turnos novos já passaram. Sem registos de ponto, podem contar como faltas.',
   },
 };

@@ -1,6 +1,7 @@
 import { sumBy } from '@shiftlark/domain/collections';
 import { formatDuration } from '@shiftlark/domain/format';
-import { DAYS_PER_WEEK } from '@shiftlark/domain/time/ranges';
+import type { MemberWeek } from '@shiftlark/domain/schemas/roster-week';
+import type { TFunction } from 'i18next';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGetMemberWeekQuery } from '../../api/roster';
@@ -9,6 +10,7 @@ import { WeekStepper } from '../../components/calendar/WeekStepper';
 import { RowGroup } from '../../components/Card';
 import { Screen } from '../../components/layout/Screen';
 import { QueryBody } from '../../components/layout/ScrollBody';
+import type { Stat } from '../../components/layout/StatStrip';
 import { Toolbar } from '../../components/layout/Toolbar';
 import { TimezoneNote } from '../../components/TimezoneNote';
 import { useToday } from '../../hooks/useNow';
@@ -17,6 +19,24 @@ import { ScheduleDayRow } from './ScheduleDayRow';
 import { ShiftDialog, type ShiftTarget } from './ShiftDialog';
 import { useWeekParam } from './useWeekParam';
 
+function buildWeekStats(week: MemberWeek | undefined, t: TFunction): Stat[] {
+  const leaveDays = week?.days.filter(({ leave }) => leave.length > 0) ?? [];
+  const daysOff = week?.days.filter(({ shifts, leave }) => shifts.length + leave.length === 0);
+  const stats = [
+    {
+      label: t('schedule.stats.scheduled'),
+      value: week && formatDuration(week.scheduledMinutes * 60),
+    },
+    {
+      label: t('schedule.stats.shifts'),
+      value: week && sumBy(week.days, (day) => day.shifts.length),
+    },
+    { label: t('schedule.stats.daysOff'), value: daysOff?.length },
+  ];
+  if (leaveDays.length === 0) return stats;
+  return [...stats, { label: t('schedule.stats.leaveDays'), value: leaveDays.length }];
+}
+
 export function ScheduleScreen({ route }: ScreenComponentProps<'Schedule'>): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
@@ -24,27 +44,14 @@ export function ScheduleScreen({ route }: ScreenComponentProps<'Schedule'>): Rea
   const { monday, setMonday, currentWeekAction } = useWeekParam(route.params?.date);
   const query = useGetMemberWeekQuery({ memberId, date: monday });
   const [shiftTarget, setShiftTarget] = useState<ShiftTarget>();
-  const totals = query.currentData;
-  const workDays = totals?.days.filter(
-    ({ shifts, leave }) => shifts.length > 0 && leave.length === 0,
-  );
+  const stats = buildWeekStats(query.currentData, t);
 
   return (
     <Screen
       title={t('navigation.destinations.Schedule')}
       subtitle={memberId ? query.data?.memberName : t('schedule.subtitle')}
       actions={[currentWeekAction]}
-      stats={[
-        {
-          label: t('schedule.stats.scheduled'),
-          value: totals && formatDuration(totals.scheduledMinutes * 60),
-        },
-        {
-          label: t('schedule.stats.shifts'),
-          value: totals && sumBy(totals.days, (day) => day.shifts.length),
-        },
-        { label: t('schedule.stats.daysOff'), value: workDays && DAYS_PER_WEEK - workDays.length },
-      ]}
+      stats={stats}
     >
       <Toolbar>
         <WeekStepper monday={monday} onChange={setMonday} />

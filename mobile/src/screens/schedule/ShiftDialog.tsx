@@ -3,6 +3,7 @@ import type { MemberWeek } from '@shiftlark/domain/schemas/roster-week';
 import { newShiftSchema, type NewShift, type Shift } from '@shiftlark/domain/schemas/shift';
 import type { LocalDate } from '@shiftlark/domain/time/units';
 import { useState, type ReactNode } from 'react';
+import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
   useChangeShiftMutation,
@@ -48,6 +49,7 @@ export function ShiftDialog({
   const [removeShift] = useRemoveShiftMutation();
   const [shift, setShift] = useState(target.shift);
   const form = useSchemaForm(newShiftSchema, getInitialValues(target));
+  const { isDirty } = useFormState({ control: form.control });
   const { memberName } = target.week;
 
   async function saveShift({ memberId, ...values }: NewShift): Promise<void> {
@@ -102,6 +104,7 @@ export function ShiftDialog({
             size="small"
             icon="add"
             label={t('schedule.shift.addAnother')}
+            isDisabled={isDirty}
             onPress={startAnotherShift}
           />
         </FieldRow>

@@ -30,8 +30,8 @@ function buildCalendarCondition(viewer: MemberRow, query: LeaveCalendarQuery): S
   );
 }
 
-function buildMemberCount(...conditions: SQL[]): SQL<number> {
-  return sql`count(distinct ${members.id}) filter (where ${and(...conditions)})`.mapWith(Number);
+function buildMemberCount(condition: SQL): SQL<number> {
+  return sql`count(distinct ${members.id}) filter (where ${condition})`.mapWith(Number);
 }
 
 export async function selectCalendarLeavePage(
@@ -56,12 +56,10 @@ export async function selectLeaveCalendarDays(
   query: LeaveCalendarQuery,
 ): Promise<LeaveCalendarDay[]> {
   const date = sql<LocalDate>`calendar.date`;
-  const isApproved = eq(requests.status, 'approved');
   return db
     .select({
       date,
-      vacationCount: buildMemberCount(isApproved, eq(requests.type, 'vacation')),
-      absenceCount: buildMemberCount(isApproved, eq(requests.type, 'absence')),
+      awayCount: buildMemberCount(eq(requests.status, 'approved')),
       pendingCount: buildMemberCount(eq(requests.status, 'pending')),
     })
     .from(requests)

@@ -70,7 +70,8 @@ async function applyProposal(
   const outcomes = isPreview
     ? await previewShifts(context, actor, proposedShifts)
     : (await saveShifts(context, actor, proposedShifts)).outcomes;
-  return summarizeOutcomes({ outcomes, holidayCount, members, leave }, language);
+  const today = getCurrentDate(context, actor.company);
+  return summarizeOutcomes({ outcomes, holidayCount, members, leave, today }, language);
 }
 
 export async function applyPattern(

@@ -1,5 +1,6 @@
 import type { AuditSnapshot } from '@shiftlark/domain/audit';
 import { groupBy } from '@shiftlark/domain/collections';
+import { formatShiftTimes } from '@shiftlark/domain/format';
 import type { Shift } from '@shiftlark/domain/schemas/shift';
 import type { AuditedWrite } from '../audit/record-audit';
 
@@ -13,7 +14,7 @@ function toSnapshot({ date, start, end, breakMinutes }: Shift): AuditSnapshot {
 
 /** The same in every language: "2026-10-12 09:00–17:00 (−60 min)". */
 function describeShift({ date, start, end, breakMinutes }: Shift): string {
-  const times = `${date} ${start}–${end}`;
+  const times = `${date} ${formatShiftTimes({ start, end })}`;
   return breakMinutes > 0 ? `${times} (−${breakMinutes} min)` : times;
 }
 

@@ -9,6 +9,7 @@ import { useGetLeaveCalendarInfiniteQuery } from '../../../api/leave-calendar';
 import { MonthCalendar } from '../../../components/calendar/MonthCalendar';
 import { Card, RowGroup } from '../../../components/Card';
 import { Screen } from '../../../components/layout/Screen';
+import { Row } from '../../../components/layout/Stack';
 import { PagedList } from '../../../components/lists/PagedList';
 import { ListRow } from '../../../components/ListRow';
 import { TeamFilter } from '../../../components/people/TeamFilter';
@@ -51,6 +52,8 @@ export function LeaveCalendarScreen(): ReactNode {
   const listRange = selectedDate ? { from: selectedDate, to: selectedDate } : monthRange;
   const monthQuery = useGetLeaveCalendarInfiniteQuery({ ...monthRange, teamId });
   const listQuery = useGetLeaveCalendarInfiniteQuery({ ...listRange, teamId });
+  const calendar = monthQuery.currentData?.pages[0];
+  const selectedHoliday = calendar?.holidays.find(({ date }) => date === selectedDate);
   const showMonthAction = {
     label: t('leave.calendar.showMonth'),
     onPress: () => setSelectedDate(undefined),
@@ -66,7 +69,7 @@ export function LeaveCalendarScreen(): ReactNode {
     return (
       <LeaveDay
         date={date}
-        calendar={monthQuery.currentData?.pages[0]}
+        calendar={calendar}
         isToday={date === today}
         isSelected={isSelected}
         onPress={() => setSelectedDate(isSelected ? undefined : date)}
@@ -96,7 +99,13 @@ export function LeaveCalendarScreen(): ReactNode {
               <LeaveLegend />
             </Card>
             {selectedDate ? (
-              <Section title={formatDate(selectedDate, language)} action={showMonthAction} />
+              <Section title={formatDate(selectedDate, language)} action={showMonthAction}>
+                {selectedHoliday && (
+                  <Row>
+                    <Pill {...DAY_MARKS.holiday} label={selectedHoliday.name} />
+                  </Row>
+                )}
+              </Section>
             ) : (
               <Section
                 title={t('leave.calendar.monthTitle', {

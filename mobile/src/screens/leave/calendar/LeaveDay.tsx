@@ -10,7 +10,7 @@ import { Row } from '../../../components/layout/Stack';
 import { Touchable } from '../../../components/Touchable';
 import { useLanguage } from '../../../hooks/useLanguage';
 import { radii, sizes } from '../../../theme/metrics';
-import { useHue, useTint } from '../../../theme/theme';
+import { useHue, useTheme, useTint } from '../../../theme/theme';
 import { HolidayMark } from '../HolidayMark';
 
 const MARK_SIZE = 16;
@@ -45,9 +45,10 @@ export function LeaveDay({
   const { t } = useTranslation();
   const language = useLanguage();
   const hue = useHue();
+  const { colors } = useTheme();
   const day = calendar?.days.find((item) => item.date === date);
   const holiday = calendar?.holidays.find((item) => item.date === date);
-  const awayCount = day ? day.vacationCount + day.absenceCount : 0;
+  const awayCount = day?.awayCount ?? 0;
   const pendingCount = day?.pendingCount ?? 0;
   const accessibleName = [
     formatDate(date, language, 'full'),
@@ -66,7 +67,7 @@ export function LeaveDay({
       onPress={onPress}
       style={[
         styles.day,
-        isToday && { backgroundColor: hue.fill },
+        { backgroundColor: isToday ? hue.fill : colors.page },
         isSelected && { borderColor: hue.text },
       ]}
     >
@@ -112,9 +113,11 @@ const styles = StyleSheet.create({
   day: {
     alignSelf: 'stretch',
     minHeight: sizes.touchTarget,
+    marginHorizontal: 1,
+    paddingBottom: 2,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: radii.input,
+    borderRadius: radii.tag,
     borderWidth: 2,
     borderColor: 'transparent',
   },

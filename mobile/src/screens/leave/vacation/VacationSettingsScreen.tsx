@@ -1,52 +1,61 @@
-import type { VacationBalance } from '@shiftlark/domain/schemas/vacation-balance';
+import type { VacationBalance, VacationTotals } from '@shiftlark/domain/schemas/vacation-balance';
 import { getYear } from '@shiftlark/domain/time/dates';
 import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useListVacationBalancesInfiniteQuery } from '../../../api/vacation-balances';
+import { AppText } from '../../../components/AppText';
 import { Avatar } from '../../../components/Avatar';
 import { YearStepper } from '../../../components/calendar/YearStepper';
-import { RowGroup } from '../../../components/Card';
-import { SearchBox } from '../../../components/forms/SearchBox';
+import { Card } from '../../../components/Card';
+import { Icon } from '../../../components/Icon';
 import { Screen } from '../../../components/layout/Screen';
 import { Column, Row } from '../../../components/layout/Stack';
-import { ListRow } from '../../../components/ListRow';
 import { PagedList } from '../../../components/lists/PagedList';
-import { TeamFilter } from '../../../components/people/TeamFilter';
-import { Pill } from '../../../components/Pill';
+import { PeopleSearch } from '../../../components/people/PeopleSearch';
 import { Section } from '../../../components/Section';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { useToday } from '../../../hooks/useNow';
 import { openScreen } from '../../../navigation/navigate';
+import { useTheme } from '../../../theme/theme';
 import { describeLeftDays } from './BalanceCard';
 import { VacationPolicy } from './VacationPolicy';
 
+function BalanceSummary({ totals }: { totals: VacationTotals }): ReactNode {
+  const { t } = useTranslation();
+  const totalDays = totals.allowanceDays + totals.adjustmentDays;
+  const usedDays = totalDays - totals.leftDays;
+  const isOverdrawn = totals.leftDays < 0;
+  return (
+    <AppText variant="hint" color="muted">
+      <AppText variant="caption" color={isOverdrawn ? 'error' : 'label'}>
+        {describeLeftDays(totals, t)}
+      </AppText>
+      {` · ${t('leave.balance.usage', { usedDays, totalDays })}`}
+    </AppText>
+  );
+}
+
 const BalanceRow = memo(function BalanceRow({ balance }: { balance: VacationBalance }): ReactNode {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const { memberId, memberName, year, totals } = balance;
   return (
-    <RowGroup>
-      <ListRow
-        leading={<Avatar name={memberName} size={40} />}
-        title={memberName}
-        hint={
-          totals
-            ? t('leave.balance.usage', {
-                usedDays: totals.takenDays + totals.bookedDays + totals.pendingDays,
-                totalDays: totals.allowanceDays + totals.adjustmentDays,
-              })
-            : t('leave.allowance.none')
-        }
-        trailing={
-          totals && (
-            <Pill
-              tone={totals.leftDays < 0 ? 'danger' : undefined}
-              label={describeLeftDays(totals, t)}
-            />
-          )
-        }
-        onPress={() => openScreen('VacationBalance', { memberId, year: String(year) })}
-      />
-    </RowGroup>
+    <Card onPress={() => openScreen('VacationBalance', { memberId, year: String(year) })}>
+      <Row>
+        <Avatar name={memberName} size={40} />
+        <Column isFlexible>
+          <AppText variant="row">{memberName}</AppText>
+          {totals ? (
+            <BalanceSummary totals={totals} />
+          ) : (
+            <AppText variant="hint" color="muted">
+              {t('leave.allowance.none')}
+            </AppText>
+          )}
+        </Column>
+        <Icon name="chevron-forward" size={18} color={colors.muted} />
+      </Row>
+    </Card>
   );
 });
 
@@ -71,12 +80,12 @@ export function VacationSettingsScreen(): ReactNode {
             <VacationPolicy />
             <Section title={t('leave.settings.balances')}>
               <YearStepper year={year} onChange={setYear} />
-              <Row gap="sm">
-                <Column isFlexible>
-                  <SearchBox value={search} onChange={setSearch} />
-                </Column>
-                <TeamFilter teamId={teamId} onChange={setTeamId} />
-              </Row>
+              <PeopleSearch
+                search={search}
+                teamId={teamId}
+                onSearchChange={setSearch}
+                onTeamChange={setTeamId}
+              />
             </Section>
           </>
         }

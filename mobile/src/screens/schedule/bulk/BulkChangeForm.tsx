@@ -16,6 +16,8 @@ interface BulkChangeFormProps<Values extends FieldValues, Body> {
   sendChange: (change: BulkChange<Body>) => { unwrap: () => Promise<BulkSummary> };
   /** The dates that `body` affects. */
   getRange: (body: Body) => DateRange;
+  /** A line of the preview, for input that can be scrolled out of view. */
+  describeBody?: (body: Body) => string;
   children: ReactNode;
 }
 
@@ -24,6 +26,7 @@ export function BulkChangeForm<Values extends FieldValues, Body>({
   form,
   sendChange,
   getRange,
+  describeBody,
   children,
   ...headerProps
 }: BulkChangeFormProps<Values, Body>): ReactNode {
@@ -54,7 +57,7 @@ export function BulkChangeForm<Values extends FieldValues, Body>({
       <FormScreen
         {...headerProps}
         form={form}
-        submitLabel={t('schedule.preview.title')}
+        submitLabel={t('schedule.preview.open')}
         submitIcon="eye-outline"
         onSubmit={loadPreview}
       >
@@ -63,6 +66,7 @@ export function BulkChangeForm<Values extends FieldValues, Body>({
       {preview && (
         <PreviewSheet
           range={getRange(preview.body)}
+          description={describeBody?.(preview.body)}
           summary={preview.summary}
           onSave={() => saveChange(preview.body)}
           onClose={() => setPreview(undefined)}

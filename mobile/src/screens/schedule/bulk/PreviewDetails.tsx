@@ -18,7 +18,8 @@ const TONE_BY_NOTE = {
   holiday: 'neutral',
   kept: 'neutral',
   skipped: 'warning',
-  past: 'warning',
+  pastAdded: 'warning',
+  pastRemoved: 'warning',
   onLeave: 'info',
 } satisfies Record<string, ToneName>;
 
@@ -81,6 +82,7 @@ export function AdditionDetails({ summary }: { summary: RosterSummary }): ReactN
       {summary.addedCount > 0 && summary.skippedCount === 0 && (
         <Banner tone="success" message={t('schedule.preview.noClashes')} />
       )}
+      <CountNote name="pastAdded" count={summary.pastCount} />
       <CountNote name="unchanged" count={summary.unchangedCount} />
       <CountNote name="changedBreak" count={summary.changedBreakCount} />
       <CountNote name="holiday" count={summary.holidayCount} />
@@ -95,7 +97,7 @@ export function AdditionDetails({ summary }: { summary: RosterSummary }): ReactN
 export function RemovalDetails({ summary }: { summary: RemovalSummary }): ReactNode {
   return (
     <>
-      <CountNote name="past" count={summary.pastCount} />
+      <CountNote name="pastRemoved" count={summary.pastCount} />
       <CountNote name="kept" count={summary.keptCount} />
     </>
   );

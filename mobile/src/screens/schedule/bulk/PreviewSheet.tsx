@@ -24,13 +24,20 @@ function countWrites(summary: BulkSummary): number {
 
 interface PreviewSheetProps {
   range: DateRange;
+  description?: string;
   summary: BulkSummary;
   /** Resolves to what was saved, which differs from `summary` if the roster has changed since. */
   onSave: () => Promise<BulkSummary>;
   onClose: () => void;
 }
 
-export function PreviewSheet({ range, summary, onSave, onClose }: PreviewSheetProps): ReactNode {
+export function PreviewSheet({
+  range,
+  description,
+  summary,
+  onSave,
+  onClose,
+}: PreviewSheetProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const [isSaving, setIsSaving] = useState(false);
@@ -82,6 +89,7 @@ export function PreviewSheet({ range, summary, onSave, onClose }: PreviewSheetPr
               })}
             </AppText>
             <AppText color="muted">{details.join(' · ')}</AppText>
+            {description ? <AppText color="muted">{description}</AppText> : null}
           </Column>
         </Row>
         {isRemoval ? <RemovalDetails summary={summary} /> : <AdditionDetails summary={summary} />}

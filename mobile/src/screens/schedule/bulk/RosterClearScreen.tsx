@@ -1,5 +1,4 @@
 import { rosterRangeSchema } from '@shiftlark/domain/schemas/roster';
-import { getWeekRange } from '@shiftlark/domain/time/dates';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useClearRangeMutation } from '../../../api/roster';
@@ -13,9 +12,9 @@ import { PresetRangeField } from './PresetRangeField';
 
 export function RosterClearScreen({ route }: ScreenComponentProps<'RosterClear'>): ReactNode {
   const { t } = useTranslation();
-  const { monday } = useWeekParam(route.params?.date);
+  const { defaultRange } = useWeekParam(route.params?.date);
   const [clearRange] = useClearRangeMutation();
-  const form = useSchemaForm(rosterRangeSchema, { memberIds: [], ...getWeekRange(monday) });
+  const form = useSchemaForm(rosterRangeSchema, { memberIds: [], ...defaultRange });
 
   return (
     <BulkChangeForm

@@ -1,5 +1,6 @@
+import { removeDuplicates } from '@shiftlark/domain/collections';
+import { formatShiftTimes } from '@shiftlark/domain/format';
 import { patternDraftSchema } from '@shiftlark/domain/schemas/roster-drafts';
-import { getWeekRange } from '@shiftlark/domain/time/dates';
 import type { ReactNode } from 'react';
 import { useController, useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -28,11 +29,11 @@ const PATTERN_KINDS = ['weekly', 'rotation'] as const;
 export function RosterPatternScreen({ route }: ScreenComponentProps<'RosterPattern'>): ReactNode {
   const { t } = useTranslation();
   const { company } = useMembership();
-  const { monday } = useWeekParam(route.params?.date);
+  const { defaultRange } = useWeekParam(route.params?.date);
   const [applyPattern] = useApplyPatternMutation();
   const newShift = { ...DEFAULT_SHIFT, weekdays: company.workingWeekdays, daysOn: 4, daysOff: 4 };
   const initialValues: PatternValues = {
-    ...getWeekRange(monday),
+    ...defaultRange,
     memberIds: [],
     kind: 'weekly',
     shifts: [newShift],
@@ -54,6 +55,7 @@ export function RosterPatternScreen({ route }: ScreenComponentProps<'RosterPatte
       form={form}
       sendChange={applyPattern}
       getRange={({ from, to }) => ({ from, to })}
+      describeBody={({ days }) => removeDuplicates(days.flat().map(formatShiftTimes)).join(', ')}
     >
       <FormCard>
         <PeopleField form={form} name="memberIds" />
@@ -81,7 +83,7 @@ export function RosterPatternScreen({ route }: ScreenComponentProps<'RosterPatte
         size="small"
         icon="add"
         label={t('schedule.pattern.addShift')}
-        onPress={() => append(newShift, { shouldFocus: false })}
+        onPress={() => append({ ...newShift, weekdays: [] }, { shouldFocus: false })}
       />
       {kind === 'rotation' && (
         <FormCard>

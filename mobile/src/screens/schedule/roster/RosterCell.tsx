@@ -55,7 +55,7 @@ export function RosterCell({ label, day, shift, isWide, onPress }: RosterCellPro
   }
 
   const block = (
-    <View style={[styles.block, appearance && { backgroundColor: tint.fill }]}>
+    <View style={[styles.block, { backgroundColor: appearance ? tint.fill : colors.page }]}>
       {renderContent()}
     </View>
   );

@@ -3,13 +3,12 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGetTeamWeekInfiniteQuery } from '../../../api/roster';
 import { WeekStepper } from '../../../components/calendar/WeekStepper';
-import { SearchBox } from '../../../components/forms/SearchBox';
 import type { IconAction } from '../../../components/IconButton';
 import { Screen } from '../../../components/layout/Screen';
 import { Column, layoutStyles, Row } from '../../../components/layout/Stack';
 import { Toolbar } from '../../../components/layout/Toolbar';
 import { PagedList } from '../../../components/lists/PagedList';
-import { TeamFilter } from '../../../components/people/TeamFilter';
+import { PeopleSearch } from '../../../components/people/PeopleSearch';
 import { Pill } from '../../../components/Pill';
 import { TimezoneNote } from '../../../components/TimezoneNote';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
@@ -64,12 +63,14 @@ export function RosterScreen({ route }: ScreenComponentProps<'Roster'>): ReactNo
       <Toolbar>
         <Column gap={isWide ? 'xxl' : 'sm'} style={isWide && layoutStyles.row}>
           {isFilterVisible && (
-            <Row gap="sm" isFlexible={isWide}>
-              <Column isFlexible>
-                <SearchBox value={search} onChange={setSearch} />
-              </Column>
-              <TeamFilter teamId={teamId} onChange={setTeamId} />
-            </Row>
+            <Column isFlexible={isWide}>
+              <PeopleSearch
+                search={search}
+                teamId={teamId}
+                onSearchChange={setSearch}
+                onTeamChange={setTeamId}
+              />
+            </Column>
           )}
           <Column isFlexible={isWide}>
             <WeekStepper monday={monday} onChange={setMonday} />
