@@ -10,6 +10,10 @@ import {
 } from '../support/attendance-actions';
 import { expect, test } from '../support/fixtures';
 
+async function listRequests(member) {
+  return (await member.api.get('/requests')).body.items;
+}
+
 async function listClocks(member) {
   return (await member.api.get('/clock-events')).body.items;
 }
@@ -96,9 +100,7 @@ test('an employee asks to remove a clock', async ({ openApp, organization: { emp
   await getButton(page, 'Send for approval').click();
 
   await expect(getText(page, 'Correction sent for approval')).toBeVisible();
-  expect((await employee.api.get('/requests')).body.items).toMatchObject([
-    { wrongClockId: clock.id, clockAt: null },
-  ]);
+  expect(await listRequests(employee)).toMatchObject([{ wrongClockId: clock.id, clockAt: null }]);
 });
 
 test("a correction for a parked clock keeps that clock's seconds", async ({
@@ -112,7 +114,27 @@ test("a correction for a parked clock keeps that clock's seconds", async ({
   await getButton(page, 'Send for approval').click();
 
   await expect(getText(page, 'Correction sent for approval')).toBeVisible();
-  expect((await employee.api.get('/requests')).body.items).toMatchObject([
-    { clockType: 'in', clockAt: at },
-  ]);
+  expect(await listRequests(employee)).toMatchObject([{ clockType: 'in', clockAt: at }]);
+});
+
+test('a correction for a forgotten day goes on from its in to its out', async ({
+  openApp,
+  server,
+  organization: { employee },
+}) => {
+  await seedShift(server, employee, { date: '2026-10-05' });
+  const page = await openApp(employee, { path: 'new-correction?date=2026-10-05' });
+  await expect(getClockInput(page, 'Time')).toHaveValue('09:00');
+
+  await selectRadio(page, 'Off site');
+  await getButton(page, 'Send for approval').click();
+  await expect(getText(page, 'Counts 9 h since 09:00.')).toBeVisible();
+  await getButton(page, 'Send for approval').click();
+
+  await expect
+    .poll(() => listRequests(employee))
+    .toMatchObject([
+      { clockAt: toOctoberInstant(5, '18:00') },
+      { clockAt: toOctoberInstant(5, '09:00') },
+    ]);
 });

@@ -61,27 +61,34 @@ test('a response that is older than a clock does not undo it', async ({
   await expect(getButton(page, /^Eva Pinto, In/)).toBeVisible();
   await heldRoutes[0].fulfill({ json: staleStatus });
 
-  await expect(getRows(page)).toHaveText([/Due 14:00/, /In at 09:00/, /Day off/]);
+  await expect(getRows(page)).toHaveText([/In at 09:00/, /Due 14:00/, /Day off/]);
 });
 
-test('without its socket the dashboard polls and shows a retry banner', async ({
+test('without its socket the dashboard shows a banner and polls', async ({
   openApp,
   organization: { manager, employee },
 }) => {
   const page = await openApp(manager, { path: 'team' });
-  let isSocketBlocked = true;
-  await page.routeWebSocket(/socket\.io/, (socket) =>
-    isSocketBlocked ? socket.close() : socket.connectToServer(),
-  );
+  await page.routeWebSocket(/socket\.io/, (socket) => socket.close());
   await page.reload();
   await expect(getSocketBanner(page)).toBeVisible();
   await expect(getRows(page)).toHaveCount(3);
 
   await postSelfClock(employee, 'in', toOctoberInstant(6, '09:00'));
+
   await expect(getButton(page, /^Eva Pinto, In/)).toBeVisible();
+});
+
+test("the banner's Retry reconnects the socket", async ({ openApp, organization }) => {
+  const page = await openApp(organization.manager, { path: 'team' });
+  let attemptCount = 0;
+  await page.routeWebSocket(/socket\.io/, (socket) =>
+    attemptCount++ === 0 ? socket.close() : socket.connectToServer(),
+  );
+  await page.reload();
 
   await getButton(page, 'Retry').click();
-  isSocketBlocked = false;
+
   await expect(getSocketBanner(page)).toBeHidden();
 });
 

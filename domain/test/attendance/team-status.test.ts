@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
-import { applyClocks, sortOverdueFirst } from '../../src/attendance/team-status';
+import { MEMBER_STATES, SHIFT_STATUSES } from '../../src/attendance/member-status';
+import { applyClocks, sortByState } from '../../src/attendance/team-status';
 import { buildClock } from './builders';
 
 const ITEMS = [
@@ -23,13 +24,22 @@ test.each([
   expect(applyClocks(ITEMS, [clock])[0]).toBe(ITEMS[0]);
 });
 
-test('overdue members move to the front and the rest keep their order', () => {
-  const statuses = ['due', null, 'overdue', 'day_off'].map((shiftStatus) => ({ shiftStatus }));
+test('overdue members sort first, and members in one state keep their order', () => {
+  const statuses = [
+    { name: 'Ana', state: 'not_yet_clocked', shiftStatus: 'day_off' },
+    { name: 'Bia', state: 'in', shiftStatus: null },
+    { name: 'Caio', state: 'not_yet_clocked', shiftStatus: 'overdue' },
+    { name: 'Duda', state: 'in', shiftStatus: null },
+  ];
 
-  expect(sortOverdueFirst(statuses).map((status) => status.shiftStatus)).toEqual([
-    'overdue',
-    'due',
-    null,
-    'day_off',
-  ]);
+  expect(sortByState(statuses).map(({ name }) => name)).toEqual(['Caio', 'Bia', 'Duda', 'Ana']);
+});
+
+test('sorting drops no state', () => {
+  const statuses = [
+    ...MEMBER_STATES.map((state) => ({ state })),
+    ...SHIFT_STATUSES.map((shiftStatus) => ({ shiftStatus })),
+  ];
+
+  expect(sortByState(statuses)).toHaveLength(statuses.length);
 });

@@ -8,6 +8,7 @@ import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useMembership } from '../../hooks/useMembership';
+import { AppText } from '../AppText';
 import { DateTimeInput } from '../forms/DateTimeInput';
 import { FieldError, FieldFrame } from '../forms/FieldFrame';
 import { FieldRow } from '../forms/FieldRow';
@@ -17,9 +18,10 @@ import { OptionRow } from '../overlays/OptionRow';
 import { TimezoneNote } from '../TimezoneNote';
 
 /** Holds a `ClockTimeInput`. For a time that daylight saving repeats, it asks which one is meant. */
-export function ClockTimeField<Values extends FieldValues, Output>(
-  binding: FieldBinding<Values, Output>,
-): ReactNode {
+export function ClockTimeField<Values extends FieldValues, Output>({
+  hint,
+  ...binding
+}: FieldBinding<Values, Output> & { hint: string | undefined }): ReactNode {
   const { t } = useTranslation();
   const { timezone } = useMembership().company;
   const { value, onChange, error } = useField(binding);
@@ -43,6 +45,11 @@ export function ClockTimeField<Values extends FieldValues, Output>(
         ))}
       </FieldRow>
       <FieldError error={error} />
+      {hint && !error ? (
+        <AppText variant="hint" color="muted">
+          {hint}
+        </AppText>
+      ) : null}
       {occurrences.length > 1 && (
         <FieldFrame label={question}>
           <Column gap="sm" role="radiogroup" aria-label={question}>

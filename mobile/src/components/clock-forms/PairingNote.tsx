@@ -7,10 +7,11 @@ import { Banner } from '../Banner';
 
 /** Undefined for an `in` that is still open, which needs no comment. */
 export function describePairing(
-  { warning, pairedClock, pairSeconds }: ManualClockPreview,
+  { warning, pairedClock, pairSeconds, isOutMissing }: ManualClockPreview,
   t: TFunction,
 ): string | undefined {
-  if (!pairedClock) return warning && t('team.form.pairing.unpaired');
+  if (!pairedClock)
+    return warning && t(`team.form.pairing.${isOutMissing ? 'outMissing' : 'unpaired'}`);
   const pairText = t(`team.form.pairing.${pairedClock.type}`, {
     time: formatTime(pairedClock.at, pairedClock.timezone),
     duration: formatDuration(pairSeconds),

@@ -9,7 +9,12 @@ import type { LocalDate } from '@shiftlark/domain/time/units';
 import { useMembership } from '../../hooks/useMembership';
 import { useNow } from '../../hooks/useNow';
 import type { ClockDraft } from './clock-draft';
-import { buildWorkDaysTimeline, useNearbyWorkDays, type WorkDaysQuery } from './useNearbyWorkDays';
+import {
+  buildWorkDaysTimeline,
+  useNearbyWorkDays,
+  type ProposedChanges,
+  type WorkDaysQuery,
+} from './useNearbyWorkDays';
 
 export interface ClockPreview {
   query: WorkDaysQuery;
@@ -17,26 +22,29 @@ export interface ClockPreview {
   date: LocalDate | undefined;
   /** Undefined while the draft is incomplete or the work days are loading. */
   preview: ManualClockPreview | undefined;
-  /** `preview` from freshly fetched clocks. Rejects if the fetch fails. */
-  fetchPreview: () => Promise<ManualClockPreview | undefined>;
+  /** `preview` from refetched clocks, less `clockId`, which an attempt that timed out may have stored. */
+  fetchPreview: (clockId: string) => Promise<ManualClockPreview | undefined>;
 }
 
-/** What adding `draft`, in place of the clock `replacedClockId` if given, would do to a member's hours. */
+/** What adding `draft` would do to a member's hours. */
 export function useClockPreview(
   memberId: string | null,
   draft: ClockDraft,
-  replacedClockId?: string,
+  changes?: ProposedChanges,
 ): ClockPreview {
   const { timezone } = useMembership().company;
   const now = useNow();
   const calendarDate = dateSchema.safeParse(draft.at.date).data;
   const query = useNearbyWorkDays(memberId, calendarDate);
 
-  function buildPreview(days: WorkDayRecord[] | undefined): ManualClockPreview | undefined {
+  function buildPreview(
+    days: WorkDayRecord[] | undefined,
+    previewChanges = changes,
+  ): ManualClockPreview | undefined {
     const { at } = resolveClockTime(draft.at, timezone);
     if (!days || !at) return undefined;
     return previewManualClock(
-      buildWorkDaysTimeline(days, replacedClockId),
+      buildWorkDaysTimeline(days, previewChanges),
       { type: draft.type, at, timezone },
       now,
     );
@@ -47,6 +55,7 @@ export function useClockPreview(
     query,
     date: preview?.date ?? calendarDate,
     preview,
-    fetchPreview: async () => buildPreview(await query.refetch().unwrap()),
+    fetchPreview: async (clockId) =>
+      buildPreview(await query.refetch().unwrap(), { removedClockId: clockId }),
   };
 }

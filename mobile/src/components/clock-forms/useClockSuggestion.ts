@@ -10,7 +10,11 @@ import { useLanguage } from '../../hooks/useLanguage';
 import { useMembership } from '../../hooks/useMembership';
 import { useNow } from '../../hooks/useNow';
 import type { ClockDraft } from './clock-draft';
-import { buildWorkDaysTimeline, useNearbyWorkDays } from './useNearbyWorkDays';
+import {
+  buildWorkDaysTimeline,
+  useNearbyWorkDays,
+  type ProposedChanges,
+} from './useNearbyWorkDays';
 
 interface SuggestionOptions {
   memberId: string | null;
@@ -19,6 +23,7 @@ interface SuggestionOptions {
   /** Limits the suggestion to this type. */
   type: ClockType | undefined;
   draft: ClockDraft;
+  changes?: ProposedChanges;
   onPrefill: (draft: ClockDraft) => void;
 }
 
@@ -31,6 +36,7 @@ export function useClockSuggestion({
   date,
   type,
   draft,
+  changes,
   onPrefill,
 }: SuggestionOptions): string | undefined {
   const { t } = useTranslation();
@@ -38,7 +44,8 @@ export function useClockSuggestion({
   const { timezone } = useMembership().company;
   const now = useNow();
   const { currentData: days, isFetching } = useNearbyWorkDays(memberId, date);
-  const suggestions = days && date ? suggestClocks(buildWorkDaysTimeline(days), date, now) : [];
+  const suggestions =
+    days && date ? suggestClocks(buildWorkDaysTimeline(days, changes), date, now) : [];
   const suggestion = suggestions.find((other) => !type || other.type === type);
   const lastPrefillRef = useRef<{ memberId: string | null; draft: ClockDraft }>({
     memberId: null,

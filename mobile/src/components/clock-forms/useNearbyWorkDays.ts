@@ -1,5 +1,9 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { buildTimeline, type Timeline } from '@shiftlark/domain/attendance/timeline';
+import {
+  buildTimeline,
+  type ClockTimes,
+  type Timeline,
+} from '@shiftlark/domain/attendance/timeline';
 import { expandRange } from '@shiftlark/domain/attendance/work-days';
 import type { WorkDayRecord } from '@shiftlark/domain/schemas/work-days';
 import type { LocalDate } from '@shiftlark/domain/time/units';
@@ -21,12 +25,19 @@ export function useNearbyWorkDays(
   );
 }
 
+/** Changes to the stored clocks that a preview treats as already made. */
+export interface ProposedChanges {
+  removedClockId?: string;
+  addedClock?: ClockTimes;
+}
+
 export function buildWorkDaysTimeline(
   days: readonly WorkDayRecord[],
-  excludedClockId?: string,
+  { removedClockId, addedClock }: ProposedChanges = {},
 ): Timeline {
+  const clocks = days.flatMap((day) => day.events).filter((clock) => clock.id !== removedClockId);
   return buildTimeline(
-    days.flatMap((day) => day.events).filter((clock) => clock.id !== excludedClockId),
+    addedClock ? [...clocks, addedClock] : clocks,
     days.flatMap((day) => day.shifts),
   );
 }

@@ -4,6 +4,7 @@ import type { LocalDate } from '@shiftlark/domain/time/units';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../hooks/useLanguage';
+import type { Action } from '../Button';
 import { RowGroup } from '../Card';
 import { ListRow } from '../ListRow';
 import { Section } from '../Section';
@@ -13,15 +14,20 @@ import { ClockRow } from './ClockRow';
 export function WorkDaySection({
   date,
   day,
+  action,
 }: {
   date: LocalDate;
   day: WorkDayRecord | undefined;
+  action?: Action;
 }): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const { shifts = [], events = [], leaveType, workedSeconds = 0 } = day ?? {};
   return (
-    <Section title={t('team.workDay', { date: formatDate(date, language, 'weekdayDayMonth') })}>
+    <Section
+      action={action}
+      title={t('team.workDay', { date: formatDate(date, language, 'weekdayDayMonth') })}
+    >
       <RowGroup>
         {shifts.map((shift) => (
           <ListRow

@@ -24,6 +24,7 @@ export const inconsistencies = {
   addClock: {
     in: 'Add clock-in',
     out: 'Add clock-out',
+    any: 'Add clock',
   },
   reportAbsence: 'Report an absence',
   archivedBy: 'Archived by {{name}}',

@@ -48,6 +48,7 @@ export const team = {
       unpaired: 'This clock pairs with no other, so it counts no hours.',
       long_pair: 'That is over 16 hours in a row.',
       splits_pair: 'It splits an existing pair, so the rest of that time stops counting.',
+      outMissing: 'This clock-in counts no hours without a clock-out.',
     },
   },
   addClock: {
@@ -59,6 +60,7 @@ export const team = {
       in: 'Clock-in at {{time}} added',
       out: 'Clock-out at {{time}} added',
     },
+    cancel: 'Keep editing',
   },
   correction: {
     subtitle: 'It counts once it is approved',

@@ -33,7 +33,7 @@ export const common: Translation<typeof source> = {
   dayCount_one: '{{count, number}} día',
   dayCount_other: '{{count, number}} días',
   person: 'Persona',
-  everyone: 'Todas las personas',
+  everyone: 'Todos',
   team: 'Equipo',
   allTeams: 'Todos los equipos',
   discard: {

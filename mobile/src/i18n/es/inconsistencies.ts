@@ -28,6 +28,7 @@ export const inconsistencies: Translation<typeof source> = {
   addClock: {
     in: 'Añadir entrada',
     out: 'Añadir salida',
+    any: 'Añadir',
   },
   reportAbsence: 'Comunicar una ausencia',
   archivedBy: 'Archivada por {{name}}',

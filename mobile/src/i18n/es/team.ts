@@ -52,17 +52,19 @@ export const team: Translation<typeof source> = {
       long_pair: 'Son más de 16 horas seguidas.',
       splits_pair:
         'Divide una pareja que ya existe, así que el resto de ese tiempo deja de contar.',
+      outMissing: 'Esta entrada no cuenta horas sin una salida.',
     },
   },
   addClock: {
     subtitle: 'Queda con tu nombre y el motivo',
     save: 'Guardar fichaje',
     confirmTitle: '¿Guardar este fichaje?',
-    confirm: 'Guardar igualmente',
+    confirm: 'Guardar',
     saved: {
       in: 'Entrada a las {{time}} añadida',
       out: 'Salida a las {{time}} añadida',
     },
+    cancel: 'Revisar',
   },
   correction: {
     subtitle: 'Cuenta cuando se apruebe',

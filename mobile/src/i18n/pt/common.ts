@@ -32,7 +32,7 @@ export const common: Translation<typeof source> = {
   dayCount_one: '{{count, number}} dia',
   dayCount_other: '{{count, number}} dias',
   person: 'Pessoa',
-  everyone: 'Todas as pessoas',
+  everyone: 'Todos',
   team: 'Equipa',
   allTeams: 'Todas as equipas',
   discard: {

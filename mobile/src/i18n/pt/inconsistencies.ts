@@ -28,6 +28,7 @@ export const inconsistencies: Translation<typeof source> = {
   addClock: {
     in: 'Registar entrada',
     out: 'Registar saída',
+    any: 'Adicionar',
   },
   reportAbsence: 'Comunicar ausência',
   archivedBy: 'Arquivada por {{name}}',

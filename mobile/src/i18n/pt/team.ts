@@ -51,17 +51,19 @@ export const team: Translation<typeof source> = {
       unpaired: 'Este registo não faz par com nenhum outro, por isso não conta horas.',
       long_pair: 'São mais de 16 horas seguidas.',
       splits_pair: 'Divide um par que já existe, por isso o resto desse tempo deixa de contar.',
+      outMissing: 'Esta entrada não conta horas sem uma saída.',
     },
   },
   addClock: {
     subtitle: 'Fica com o seu nome e o motivo',
     save: 'Guardar registo',
     confirmTitle: 'Guardar este registo?',
-    confirm: 'Guardar na mesma',
+    confirm: 'Guardar',
     saved: {
       in: 'Entrada às {{time}} adicionada',
       out: 'Saída às {{time}} adicionada',
     },
+    cancel: 'Rever',
   },
   correction: {
     subtitle: 'Conta depois de aprovada',

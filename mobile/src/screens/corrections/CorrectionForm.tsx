@@ -1,14 +1,11 @@
-import { formatDate, formatTime } from '@shiftlark/domain/format';
+import type { ClockTimes } from '@shiftlark/domain/attendance/timeline';
 import type { ClockDetail } from '@shiftlark/domain/schemas/clock-events';
 import { createBlankClockTime, toClockTimeInput } from '@shiftlark/domain/schemas/clock-time';
-import { toLocalDate } from '@shiftlark/domain/time/zones';
 import { randomUUID } from 'expo-crypto';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useCreateRequestMutation } from '../../api/requests';
-import { Banner } from '../../components/Banner';
-import { RowGroup } from '../../components/Card';
 import type { ClockFormParams } from '../../components/clock-forms/clock-draft';
 import { ClockReasonField } from '../../components/clock-forms/ClockReasonField';
 import { ClockTimeField } from '../../components/clock-forms/ClockTimeField';
@@ -17,38 +14,34 @@ import { PairingNote } from '../../components/clock-forms/PairingNote';
 import { PreviewedWorkDay } from '../../components/clock-forms/PreviewedWorkDay';
 import { useClockPreview } from '../../components/clock-forms/useClockPreview';
 import { useClockSuggestion } from '../../components/clock-forms/useClockSuggestion';
-import { APPEARANCE_BY_CLOCK_TYPE } from '../../components/clocks/clock-appearance';
 import { ChipField } from '../../components/forms/ChipField';
 import { FormCard, FormScreen } from '../../components/forms/FormScreen';
 import { useSchemaForm } from '../../components/forms/useSchemaForm';
-import { ListRow } from '../../components/ListRow';
-import { useLanguage } from '../../hooks/useLanguage';
 import { useMembership } from '../../hooks/useMembership';
 import { useToday } from '../../hooks/useNow';
 import { goBack } from '../../navigation/navigate';
 import { showToast } from '../../services/feedback';
 import { createCorrectionFormSchema, type CorrectionValues } from './correction-schema';
+import { WrongClockCard } from './WrongClockCard';
 
-function WrongClockCard({ clock: { type, at, timezone } }: { clock: ClockDetail }): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <RowGroup>
-      <ListRow
-        {...APPEARANCE_BY_CLOCK_TYPE[type]}
-        title={t(`clocks.clockAt.${type}`, { time: formatTime(at, timezone) })}
-        hint={formatDate(toLocalDate(Date.parse(at), timezone), useLanguage(), 'full')}
-      />
-    </RowGroup>
-  );
+export interface CorrectionDefaults extends Pick<ClockFormParams, 'type' | 'date' | 'at'> {
+  /** The `in` that was just proposed, when the form goes on to its `out`. */
+  addedClock?: ClockTimes;
 }
 
 interface CorrectionFormProps {
-  defaults: Pick<ClockFormParams, 'type' | 'date' | 'at'>;
+  defaults: CorrectionDefaults;
+  /** Called in place of leaving the screen, after proposing an `in` that lacks its `out`. */
+  onContinue?: (defaults: CorrectionDefaults) => void;
   /** The clock to replace or remove. Without it, the form proposes a missing clock. */
   wrongClock?: ClockDetail;
 }
 
-export function CorrectionForm({ defaults, wrongClock }: CorrectionFormProps): ReactNode {
+export function CorrectionForm({
+  defaults,
+  onContinue,
+  wrongClock,
+}: CorrectionFormProps): ReactNode {
   const { t } = useTranslation();
   const { member, company } = useMembership();
   const today = useToday();
@@ -71,12 +64,14 @@ export function CorrectionForm({ defaults, wrongClock }: CorrectionFormProps): R
     control: form.control,
     name: ['action', 'clockType', 'clockAt'],
   });
-  const { query, date, preview } = useClockPreview(member.id, { type, at }, wrongClock?.id);
+  const changes = { removedClockId: wrongClock?.id, addedClock: defaults.addedClock };
+  const { query, date, preview } = useClockPreview(member.id, { type, at }, changes);
   const suggestionText = useClockSuggestion({
     memberId: member.id,
     date: defaults.at ? undefined : (defaults.date ?? today),
     type: defaults.type,
     draft: { type, at },
+    changes,
     onPrefill(draft) {
       form.setValue('clockType', draft.type);
       form.setValue('clockAt', draft.at);
@@ -93,7 +88,15 @@ export function CorrectionForm({ defaults, wrongClock }: CorrectionFormProps): R
       attachments: [],
     }).unwrap();
     showToast(t('team.correction.sent'));
-    goBack();
+    if (onContinue && preview?.isOutMissing && values.clockAt) {
+      onContinue({
+        type: 'out',
+        date,
+        addedClock: { type: 'in', at: values.clockAt, timezone: company.timezone },
+      });
+    } else {
+      goBack();
+    }
   }
 
   return (
@@ -105,7 +108,6 @@ export function CorrectionForm({ defaults, wrongClock }: CorrectionFormProps): R
       submitLabel={t('team.correction.send')}
       submitIcon="paper-plane"
     >
-      {suggestionText ? <Banner tone="info" icon="bulb" message={suggestionText} /> : null}
       {wrongClock && <WrongClockCard clock={wrongClock} />}
       <FormCard>
         {wrongClock && (
@@ -123,7 +125,7 @@ export function CorrectionForm({ defaults, wrongClock }: CorrectionFormProps): R
         {action === 'propose' && (
           <>
             <ClockTypeField form={form} name="clockType" />
-            <ClockTimeField form={form} name="clockAt" />
+            <ClockTimeField form={form} name="clockAt" hint={suggestionText} />
             <PairingNote preview={preview} />
           </>
         )}

@@ -1,5 +1,5 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGetClockQuery } from '../../api/clock-events';
 import { Banner } from '../../components/Banner';
@@ -8,7 +8,7 @@ import { Screen } from '../../components/layout/Screen';
 import { QueryBody } from '../../components/layout/ScrollBody';
 import { useMembership } from '../../hooks/useMembership';
 import type { ScreenComponentProps } from '../../navigation/screen-definition';
-import { CorrectionForm } from './CorrectionForm';
+import { CorrectionForm, type CorrectionDefaults } from './CorrectionForm';
 
 export function NewCorrectionScreen({ route }: ScreenComponentProps<'NewCorrection'>): ReactNode {
   const { t } = useTranslation();
@@ -16,8 +16,14 @@ export function NewCorrectionScreen({ route }: ScreenComponentProps<'NewCorrecti
   const params = clockFormParamsSchema.parse(route.params);
   const query = useGetClockQuery(params.clockId ?? skipToken);
   const clock = query.currentData;
+  const [nextDefaults, setNextDefaults] = useState<CorrectionDefaults>();
 
-  if (!params.clockId) return <CorrectionForm defaults={params} />;
+  if (nextDefaults) return <CorrectionForm key="next" defaults={nextDefaults} />;
+  // `at` comes from a parked clock, whose `out` may be parked too, with an exact time of its own.
+  if (!params.clockId)
+    return (
+      <CorrectionForm defaults={params} onContinue={params.at ? undefined : setNextDefaults} />
+    );
   if (clock?.memberId === member.id && !clock.voidedAt)
     return <CorrectionForm defaults={clock} wrongClock={clock} />;
   return (

@@ -3,6 +3,7 @@ import type { ListedInconsistency } from '@shiftlark/domain/schemas/inconsistenc
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
+import { Column } from '../../components/layout/Stack';
 import type { TextVariant } from '../../theme/typography';
 
 /** What happened in plain words, such as "In at 09:25, 25 min after the start". */
@@ -14,15 +15,20 @@ export function Findings({
   variant?: TextVariant;
 }): ReactNode {
   const { t } = useTranslation();
-  return item.findings.map(({ clock, shift, deviationSeconds }, index) => (
-    <AppText key={index} variant={variant}>
-      {t(`inconsistencies.findings.${item.kind}`, {
-        clock:
-          clock &&
-          t(`clocks.clockAt.${clock.type}`, { time: formatTime(clock.at, clock.timezone) }),
-        shift: shift && formatShiftTimes(shift),
-        duration: formatDuration(deviationSeconds ?? 0),
-      })}
-    </AppText>
-  ));
+  if (item.findings.length === 0) return null;
+  return (
+    <Column gap="xs">
+      {item.findings.map(({ clock, shift, deviationSeconds }, index) => (
+        <AppText key={index} variant={variant}>
+          {t(`inconsistencies.findings.${item.kind}`, {
+            clock:
+              clock &&
+              t(`clocks.clockAt.${clock.type}`, { time: formatTime(clock.at, clock.timezone) }),
+            shift: shift && formatShiftTimes(shift),
+            duration: formatDuration(deviationSeconds ?? 0),
+          })}
+        </AppText>
+      ))}
+    </Column>
+  );
 }

@@ -33,7 +33,9 @@ function CardContent({
       <Row>
         <Avatar name={item.memberName} tone={tone} />
         <Column gap="xs" isFlexible>
-          <AppText variant="cardTitle">{item.memberName}</AppText>
+          <AppText variant="cardTitle" numberOfLines={2}>
+            {item.memberName}
+          </AppText>
           <Row gap="sm" isWrapping>
             <Pill
               isTag

@@ -12,6 +12,7 @@ import { Column, Row } from '../../components/layout/Stack';
 import { Pill } from '../../components/Pill';
 import { TimezoneNote } from '../../components/TimezoneNote';
 import { useLanguage } from '../../hooks/useLanguage';
+import { openScreen } from '../../navigation/navigate';
 import type { ScreenComponentProps } from '../../navigation/screen-definition';
 import { ArchiveDialog } from './ArchiveDialog';
 import { ArchiveNote } from './ArchiveNote';
@@ -64,7 +65,19 @@ export function InconsistencyDetailScreen({
       {(item) => (
         <>
           <SummaryCard item={item} />
-          <WorkDaySection date={item.date} day={item.workDay} />
+          <WorkDaySection
+            date={item.date}
+            day={item.workDay}
+            action={
+              item.canArchive
+                ? {
+                    label: t('inconsistencies.addClock.any'),
+                    onPress: () =>
+                      openScreen('AddClock', { memberId: item.memberId, date: item.date }),
+                  }
+                : undefined
+            }
+          />
           <TimezoneNote />
         </>
       )}

@@ -7,7 +7,6 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useAddManualClockMutation } from '../../api/manual-clocks';
-import { Banner } from '../../components/Banner';
 import {
   clockFormParamsSchema,
   type ClockFormParams,
@@ -79,12 +78,10 @@ function AddClockForm({ defaults, onContinue }: AddClockFormProps): ReactNode {
   });
 
   async function saveClock(values: Omit<ManualClock, 'id'>): Promise<void> {
-    const currentPreview = await fetchPreview();
+    const id = getClockId(JSON.stringify(values));
+    const currentPreview = await fetchPreview(id);
     if (!(await confirmPairing(currentPreview))) return;
-    const clock = await addManualClock({
-      ...values,
-      id: getClockId(JSON.stringify(values)),
-    }).unwrap();
+    const clock = await addManualClock({ ...values, id }).unwrap();
     playSuccessHaptic();
     showToast(
       t(`team.addClock.saved.${clock.type}`, { time: formatTime(clock.at, clock.timezone) }),
@@ -109,7 +106,6 @@ function AddClockForm({ defaults, onContinue }: AddClockFormProps): ReactNode {
       onSubmit={saveClock}
       submitLabel={t('team.addClock.save')}
     >
-      {suggestionText ? <Banner tone="info" icon="bulb" message={suggestionText} /> : null}
       <FormCard>
         <MemberField
           form={form}
@@ -118,7 +114,7 @@ function AddClockForm({ defaults, onContinue }: AddClockFormProps): ReactNode {
           filter={{ status: 'active' }}
         />
         <ClockTypeField form={form} name="type" />
-        <ClockTimeField form={form} name="at" />
+        <ClockTimeField form={form} name="at" hint={suggestionText} />
         <PairingNote preview={preview} />
         <ClockReasonField form={form} name="reason" problem="missingClock" />
       </FormCard>

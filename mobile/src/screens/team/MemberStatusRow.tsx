@@ -1,5 +1,8 @@
-import type { MemberState, ShiftStatus } from '@shiftlark/domain/attendance/member-status';
-import { isOverdue } from '@shiftlark/domain/attendance/team-status';
+import {
+  getDetailedState,
+  isOverdue,
+  type DetailedState,
+} from '@shiftlark/domain/attendance/team-status';
 import type { TeamStatusItem } from '@shiftlark/domain/schemas/team-status';
 import type { EpochMs } from '@shiftlark/domain/time/units';
 import { memo, type ReactNode } from 'react';
@@ -18,7 +21,7 @@ import type { ToneName } from '../../theme/palettes';
 import { useTheme } from '../../theme/theme';
 import { describeLastClock, describeState } from './status-text';
 
-const TONE_BY_STATUS: Record<MemberState | ShiftStatus, ToneName> = {
+const TONE_BY_STATE: Record<DetailedState, ToneName> = {
   in: 'success',
   out: 'neutral',
   absent: 'info',
@@ -39,7 +42,7 @@ export const MemberStatusRow = memo(function MemberStatusRow({
   const warningColor = useTheme().tones.warning.text;
   const { timezone } = useMembership().company;
   const { memberId, displayName, openInconsistencyCount: count } = item;
-  const tone = TONE_BY_STATUS[item.shiftStatus ?? item.state];
+  const tone = item.hasJoined ? TONE_BY_STATE[getDetailedState(item)] : 'neutral';
   const stateLabel = t(`terms.memberStates.${item.state}`);
   const stateDetail = describeState(item, now, timezone);
   const lastClockText = item.lastClock && describeLastClock(item.lastClock, now);
@@ -64,13 +67,18 @@ export const MemberStatusRow = memo(function MemberStatusRow({
           </Row>
         </Row>
         <Row gap="xs">
-          <AppText variant="hint" color="muted" style={layoutStyles.flexible}>
-            <AppText variant="caption" color={isOverdue(item) ? 'error' : 'label'}>
-              {stateDetail}
-            </AppText>
-            {stateDetail && lastClockText ? ' · ' : null}
-            {lastClockText}
-          </AppText>
+          <Row isFlexible isWrapping style={styles.details}>
+            {stateDetail ? (
+              <AppText variant="caption" color={isOverdue(item) ? 'error' : 'label'}>
+                {stateDetail}
+              </AppText>
+            ) : null}
+            {lastClockText ? (
+              <AppText variant="hint" color="muted">
+                {lastClockText}
+              </AppText>
+            ) : null}
+          </Row>
           {count > 0 && (
             <>
               <Icon name="warning" size={14} color={warningColor} />
@@ -91,8 +99,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     minHeight: 72,
     paddingHorizontal: spacing.md,
-    paddingVertical: spacing.xs,
+    paddingVertical: spacing.sm,
   },
   lines: { gap: 2 },
+  details: { columnGap: spacing.sm, rowGap: 0 },
   state: { maxWidth: '55%' },
 });

@@ -1,5 +1,5 @@
 import { MEMBER_STATES, type MemberState } from '@shiftlark/domain/attendance/member-status';
-import { isOverdue, sortOverdueFirst } from '@shiftlark/domain/attendance/team-status';
+import { isOverdue, sortByState } from '@shiftlark/domain/attendance/team-status';
 import { memoize } from '@shiftlark/domain/memoize';
 import { normalizeSearchText } from '@shiftlark/domain/search';
 import { useState, type ReactNode } from 'react';
@@ -86,7 +86,7 @@ export function TeamDashboardScreen(): ReactNode {
     >
       <QueryList
         query={query}
-        items={visibleItems && sortOverdueFirst(visibleItems)}
+        items={visibleItems && sortByState(visibleItems)}
         getKey={(item) => item.memberId}
         renderItem={(item) => <MemberStatusRow item={item} now={now} />}
         isFiltered={isFiltered}
@@ -119,4 +119,4 @@ export function TeamDashboardScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ search: { flexGrow: 1, flexBasis: 140 } });
+const styles = StyleSheet.create({ search: { flexGrow: 1, flexBasis: 128 } });

@@ -34,7 +34,7 @@ export function usePairingConfirmation(): PairingConfirmation {
         title={t('team.addClock.confirmTitle')}
         message={describePairing(pending.preview, t)}
         confirmLabel={t('team.addClock.confirm')}
-        cancelLabel={t('common.discard.cancel')}
+        cancelLabel={t('team.addClock.cancel')}
         onConfirm={() => pending.resolve(true)}
         onClose={() => pending.resolve(false)}
       />

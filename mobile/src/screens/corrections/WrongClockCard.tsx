@@ -1,0 +1,26 @@
+import { formatDate, formatTime } from '@shiftlark/domain/format';
+import type { ClockDetail } from '@shiftlark/domain/schemas/clock-events';
+import { toLocalDate } from '@shiftlark/domain/time/zones';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RowGroup } from '../../components/Card';
+import { APPEARANCE_BY_CLOCK_TYPE } from '../../components/clocks/clock-appearance';
+import { ListRow } from '../../components/ListRow';
+import { useLanguage } from '../../hooks/useLanguage';
+
+export function WrongClockCard({
+  clock: { type, at, timezone },
+}: {
+  clock: ClockDetail;
+}): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <RowGroup>
+      <ListRow
+        {...APPEARANCE_BY_CLOCK_TYPE[type]}
+        title={t(`clocks.clockAt.${type}`, { time: formatTime(at, timezone) })}
+        hint={formatDate(toLocalDate(Date.parse(at), timezone), useLanguage(), 'full')}
+      />
+    </RowGroup>
+  );
+}
