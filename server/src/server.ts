@@ -2,7 +2,7 @@ import type { Context } from './core/context';
 import { createApp } from './http/app';
 import { drainApp } from './http/drain';
 import { registerWebApp } from './http/web-app';
-import { startWorker } from './jobs/worker';
+import { startWorker, type Worker } from './jobs/worker';
 import { ALL_ROUTES } from './routes';
 import { openRuntime, type Dependencies } from './runtime';
 
@@ -28,7 +28,7 @@ export async function startServer(
   app.addHook('preClose', async () => realtime.closeConnections());
   const url = await app.listen({ host: context.settings.HOST, port: context.settings.PORT });
 
-  let worker: { stop(): Promise<void> } | undefined;
+  let worker: Worker | undefined;
   return {
     url,
     context,
