@@ -1,6 +1,7 @@
 import { fillField, getButton, getDialog, getText, openTab } from '../support/actions';
 import { attachFile, createPdfFile, createPhotoFile } from '../support/attachments';
 import { expect, test } from '../support/fixtures';
+import { getNotification, waitForPushRegistration } from '../support/notifications';
 import {
   ABSENCE,
   EXPENSE,
@@ -16,6 +17,7 @@ test('acceptance check 5: an expense of 0 is blocked, and 42.50 with a PDF reach
   organization: { employee, manager },
 }) => {
   const managerPage = await openApp(manager);
+  await waitForPushRegistration(manager);
   const page = await openApp(employee, { path: 'requests' });
   await getButton(page, 'New request').first().click();
   await page.getByRole('radio', { name: 'Expense' }).click();
@@ -29,7 +31,7 @@ test('acceptance check 5: an expense of 0 is blocked, and 42.50 with a PDF reach
   await submitRequestForm(page);
   await expect(getButton(page, /€42\.50.*Pending/)).toBeVisible();
 
-  await getText(managerPage, 'New expense claim from Eva Pinto').first().click();
+  await getNotification(managerPage).getByText('New expense claim from Eva Pinto').click();
   const [pdfResponse] = await Promise.all([
     managerPage
       .context()
@@ -56,7 +58,7 @@ test('acceptance check 7: the manager sees the absence that a justification link
   await expect(getDialog(managerPage).getByRole('img', { name: 'Certificate.jpg' })).toBeVisible();
   await getButton(managerPage, 'Close').click();
   await expect(managerPage.getByRole('heading', { name: 'Linked absence' })).toBeVisible();
-  await getButton(managerPage, /^2 Oct 2026.*Approved.*Absence/).click();
+  await getButton(managerPage, /^Fri, 2 Oct 2026.*Approved.*Absence/).click();
   await expect(managerPage).toHaveURL(new RegExp(absenceId));
 });
 

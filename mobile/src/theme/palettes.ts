@@ -73,6 +73,15 @@ export const TONES: Record<ColorScheme, Record<ToneName, Tone>> = {
   },
 };
 
+/** For a status bar or dot in either scheme. These have too little contrast for text. */
+export const TONE_ACCENTS: Record<ToneName, string> = {
+  success: '#10b981',
+  warning: '#f59e0b',
+  danger: '#ef4444',
+  info: '#3b82f6',
+  neutral: '#94a3b8',
+};
+
 export const shadows = {
   card: '0 2px 8px rgba(15, 23, 42, 0.05)',
   floating: '0 6px 20px rgba(15, 23, 42, 0.22)',

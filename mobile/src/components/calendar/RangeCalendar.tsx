@@ -42,7 +42,8 @@ export function RangeCalendar({
         onPress={() => selectDate(date)}
         style={[
           styles.day,
-          isSelected && { backgroundColor: isBound ? hue.gradient[0] : hue.fill },
+          isBound && { backgroundColor: hue.gradient[0] },
+          isSelected && !isBound && { backgroundColor: hue.fill, borderRadius: 0 },
           date === today && { borderWidth: 1, borderColor: hue.text },
         ]}
       >

@@ -17,6 +17,8 @@ interface FormScreenProps<Values extends FieldValues, Output>
   extends Omit<ScreenProps, 'footer'>, SubmitProps<Values, Output> {
   submitLabel: string;
   submitIcon?: IconName;
+  /** Pinned above the submit button, for a consequence that must be seen before submitting. */
+  summary?: ReactNode;
 }
 
 /** A screen of `FormCard`s with a pinned submit button. `onSubmit` may leave the screen once it has saved. */
@@ -25,6 +27,7 @@ export function FormScreen<Values extends FieldValues, Output>({
   onSubmit,
   submitLabel,
   submitIcon,
+  summary,
   children,
   ...screenProps
 }: FormScreenProps<Values, Output>): ReactNode {
@@ -39,6 +42,7 @@ export function FormScreen<Values extends FieldValues, Output>({
       {...screenProps}
       footer={
         <>
+          {summary}
           <ErrorBanner error={failure} onRetry={submitForm} />
           {hasFieldErrors && (
             <AppText variant="caption" color="error" isCentered>

@@ -30,8 +30,8 @@ export const requests = {
   cost: {
     days_one: 'Costs {{count}} day.',
     days_other: 'Costs {{count}} days.',
-    left_one: 'That leaves {{days}} day in {{year}}.',
-    left_other: 'That leaves {{days}} days in {{year}}.',
+    left_one: 'Leaves {{days}} in {{year}}.',
+    left_other: 'Leaves {{days}} in {{year}}.',
     over_one: 'That is {{days}} day over the {{year}} allowance.',
     over_other: 'That is {{days}} days over the {{year}} allowance.',
   },

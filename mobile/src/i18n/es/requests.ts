@@ -33,8 +33,8 @@ export const requests: Translation<typeof source> = {
   cost: {
     days_one: 'Descuenta {{count}} día.',
     days_other: 'Descuenta {{count}} días.',
-    left_one: 'Queda {{days}} día en {{year}}.',
-    left_other: 'Quedan {{days}} días en {{year}}.',
+    left_one: 'Queda {{days}} en {{year}}.',
+    left_other: 'Quedan {{days}} en {{year}}.',
     over_one: 'Supera el saldo de {{year}} en {{days}} día.',
     over_other: 'Supera el saldo de {{year}} en {{days}} días.',
   },

@@ -33,8 +33,8 @@ export const requests: Translation<typeof source> = {
   cost: {
     days_one: 'Desconta {{count}} dia.',
     days_other: 'Desconta {{count}} dias.',
-    left_one: 'Resta {{days}} dia em {{year}}.',
-    left_other: 'Restam {{days}} dias em {{year}}.',
+    left_one: 'Resta {{days}} em {{year}}.',
+    left_other: 'Restam {{days}} em {{year}}.',
     over_one: 'Excede o saldo de {{year}} em {{days}} dia.',
     over_other: 'Excede o saldo de {{year}} em {{days}} dias.',
   },

@@ -2,8 +2,8 @@ import { listEnabledRequestTypes } from '@shiftlark/domain/access';
 import type { RequestType } from '@shiftlark/domain/enums';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FilterBar } from '../../components/FilterBar';
 import { FilterChip } from '../../components/FilterChip';
-import { Row } from '../../components/layout/Stack';
 import { MemberFilter } from '../../components/people/MemberFilter';
 import { TeamFilter } from '../../components/people/TeamFilter';
 import { useMembership } from '../../hooks/useMembership';
@@ -25,7 +25,7 @@ export function ApprovalFilters({
   const { t } = useTranslation();
   const { company } = useMembership();
   return (
-    <Row gap="sm" isWrapping>
+    <FilterBar>
       <FilterChip
         title={t('requests.type')}
         allLabel={t('requests.approvals.allTypes')}
@@ -38,6 +38,6 @@ export function ApprovalFilters({
         onChange={(memberId) => onChange({ ...filter, memberId })}
       />
       <TeamFilter teamId={filter.teamId} onChange={(teamId) => onChange({ ...filter, teamId })} />
-    </Row>
+    </FilterBar>
   );
 }

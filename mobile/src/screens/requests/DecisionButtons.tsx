@@ -64,4 +64,4 @@ export function DecisionButtons({ request, onReject }: DecisionButtonsProps): Re
   );
 }
 
-const styles = StyleSheet.create({ button: { flexGrow: 1, minWidth: '38%' } });
+const styles = StyleSheet.create({ button: { flexGrow: 1, minWidth: '45%' } });

@@ -1,13 +1,14 @@
+import { skipToken } from '@reduxjs/toolkit/query';
 import type { NewRequest } from '@shiftlark/domain/schemas/new-request';
 import { useEffect, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useCreateRequestMutation, useGetRequestQuery } from '../../api/requests';
+import { useGetVacationCostQuery } from '../../api/vacation-balances';
 import { Banner, ErrorBanner } from '../../components/Banner';
 import { AttachmentsField } from '../../components/files/AttachmentsField';
 import { ChipField } from '../../components/forms/ChipField';
 import { FormCard, FormScreen } from '../../components/forms/FormScreen';
-import { SelectField } from '../../components/forms/SelectField';
 import { TextField } from '../../components/forms/TextField';
 import { Skeleton } from '../../components/Skeleton';
 import { goBack } from '../../navigation/navigate';
@@ -16,12 +17,20 @@ import { showToast } from '../../services/feedback';
 import { buildTypeOption } from './request-format';
 import { RequestRow } from './RequestRow';
 import { RequestTypeFields } from './RequestTypeFields';
-import { useRequestForm } from './useRequestForm';
+import { useRequestForm, type RequestForm } from './useRequestForm';
+import { VacationCostNote } from './VacationCostNote';
 
 function LinkedLeave({ id }: { id: string }): ReactNode {
   const { data: leave, error, refetch } = useGetRequestQuery(id);
   if (leave) return <RequestRow request={leave} />;
   return error ? <ErrorBanner error={error} onRetry={refetch} /> : <Skeleton rowCount={1} />;
+}
+
+function VacationCostPreview({ form }: { form: RequestForm }): ReactNode {
+  const [from, to] = useWatch({ control: form.control, name: ['startDate', 'endDate'] });
+  // `data` keeps the previous range's cost while the next loads, which holds the layout still.
+  const { data: cost, isError } = useGetVacationCostQuery(from && to ? { from, to } : skipToken);
+  return !isError && <VacationCostNote cost={cost} />;
 }
 
 export function NewRequestScreen({ route }: ScreenComponentProps<'NewRequest'>): ReactNode {
@@ -30,8 +39,6 @@ export function NewRequestScreen({ route }: ScreenComponentProps<'NewRequest'>):
   const { form, selectableTypes, fixedLeaveId } = useRequestForm(route.params);
   const { control, clearErrors, resetField } = form;
   const type = useWatch({ control, name: 'type' });
-  // A type that was chosen on the previous screen needs less room.
-  const TypeField = route.params?.type ? SelectField : ChipField;
 
   // Choosing a type is not unsaved input, and the previous type's errors no longer apply.
   useEffect(() => {
@@ -47,29 +54,21 @@ export function NewRequestScreen({ route }: ScreenComponentProps<'NewRequest'>):
 
   return (
     <FormScreen
-      title={fixedLeaveId ? t(`terms.requestTypes.${type}`) : t('requests.form.title')}
+      title={selectableTypes ? t('requests.form.title') : t(`terms.requestTypes.${type}`)}
+subtitle={selectableTypes ? undefined : t('requests.form.title')}
       form={form}
       onSubmit={submitRequest}
       submitLabel={t('requests.form.submit')}
       submitIcon="paper-plane"
+summary={type === 'vacation' && <VacationCostPreview form={form} />}
     >
-      {fixedLeaveId ? (
-        <LinkedLeave id={fixedLeaveId} />
-      ) : (
-        <FormCard>
-          <TypeField
-            form={form}
-            name="type"
-            label={t('requests.type')}
-            options={selectableTypes.map(buildTypeOption)}
-          />
-          <RequestTypeFields form={form} type={type} />
-        </FormCard>
-      )}
+      {fixedLeaveId ? <LinkedLeave id={fixedLeaveId} /> : null}
       {type === 'cancellation' && (
         <Banner tone="info" message={t('requests.form.cancellationHint')} />
       )}
       <FormCard>
+{selectableTypes && <ChipField form={form} name="type" label={t('requests.type')} options={selectableTypes.map(buildTypeOption)} />}
+{!fixedLeaveId && <RequestTypeFields form={form} type={type} />}
         <TextField
           form={form}
           name="reason"

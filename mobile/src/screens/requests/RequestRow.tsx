@@ -7,7 +7,7 @@ import { Column, layoutStyles, Row } from '../../components/layout/Stack';
 import { Pill } from '../../components/Pill';
 import { openScreen } from '../../navigation/navigate';
 import { radii, spacing } from '../../theme/metrics';
-import { useTheme } from '../../theme/theme';
+import { TONE_ACCENTS } from '../../theme/palettes';
 import { getStatusDisplay, useRequestSummary } from './request-format';
 import { RequestTags } from './RequestTags';
 
@@ -23,12 +23,11 @@ export const RequestRow = memo(function RequestRow({
 }: RequestRowProps): ReactNode {
   const summary = useRequestSummary(request);
   const status = getStatusDisplay(request);
-  const barColor = useTheme().tones[status.tone].text;
   const hasSeparateReason = request.reason !== '' && request.reason !== summary;
 
   return (
     <Card onPress={() => openScreen('RequestDetail', { id: request.id })} style={styles.card}>
-      <View style={[styles.bar, { backgroundColor: barColor }]} />
+      <View style={[styles.bar, { backgroundColor: TONE_ACCENTS[status.tone] }]} />
       <Column gap="sm" isFlexible>
         <Column>
           <Row gap="sm" style={styles.titleRow}>

@@ -1,5 +1,5 @@
 import type { Language, RequestStatus, RequestType } from '@shiftlark/domain/enums';
-import { formatDateRange, formatDateTime, formatMoney } from '@shiftlark/domain/format';
+import { formatDate, formatDateRange, formatDateTime, formatMoney } from '@shiftlark/domain/format';
 import { getRequestRange } from '@shiftlark/domain/requests';
 import type { RequestRecord } from '@shiftlark/domain/schemas/requests';
 import type { IconName } from '../../components/Icon';
@@ -11,7 +11,7 @@ import type { ToneName } from '../../theme/palettes';
 
 export const ICON_BY_REQUEST_TYPE: Record<RequestType, IconName> = {
   absence: 'medkit',
-  vacation: 'sunny',
+  vacation: 'airplane',
   expense: 'receipt',
   allowance: 'wallet',
   justification: 'document-attach',
@@ -66,5 +66,7 @@ export function useRequestSummary(request: RequestRecord): string {
   if (amount && currency) return formatMoney(amount, currency, language);
   if (type === 'correction') return formatCorrection(request, timezone, language);
   if (type === 'other') return request.reason;
-  return formatDateRange(getRequestRange(request), language);
+  const range = getRequestRange(request);
+  const dates = formatDateRange(range, language);
+  return range.from === range.to ? `${formatDate(range.from, language, 'weekday')}, ${dates}` : dates;
 }

@@ -25,8 +25,9 @@ export type RequestForm = SchemaForm<RequestFormValues, NewRequest>;
 
 interface RequestFormSetup {
   form: RequestForm;
-  selectableTypes: RequestType[];
-  /** The leave that the form was opened from, which also fixes the type. */
+  /** Undefined when the type was chosen on the previous screen. */
+  selectableTypes: RequestType[] | undefined;
+  /** The leave that the form was opened from. */
   fixedLeaveId: string | undefined;
 }
 
@@ -35,19 +36,19 @@ export function useRequestForm(params: RequestScreenParams['NewRequest'] = {}): 
   const { company } = useMembership();
   const [id] = useState(() => randomUUID());
   // A correction has its own screen, and a cancellation starts from its leave.
-  const selectableTypes = listEnabledRequestTypes(company).filter(
+  const enabledTypes = listEnabledRequestTypes(company).filter(
     (type) => type !== 'correction' && type !== 'cancellation',
   );
   const isLinkedType = params.type === 'justification' || params.type === 'cancellation';
   const fixedLeaveId = isLinkedType ? params.linkedRequestId : undefined;
   const requestedType = fixedLeaveId
     ? params.type
-    : selectableTypes.find((type) => type === params.type);
+    : enabledTypes.find((type) => type === params.type);
   const date = dateSchema.safeParse(params.date).data ?? null;
 
   const form = useSchemaForm<RequestFormValues, NewRequest>(newRequestSchema, {
     id,
-    type: requestedType ?? selectableTypes[0] ?? 'other',
+    type: requestedType ?? enabledTypes[0] ?? 'other',
     startDate: date,
     endDate: date,
     amount: '',
@@ -56,5 +57,5 @@ export function useRequestForm(params: RequestScreenParams['NewRequest'] = {}): 
     reason: params.reason ?? '',
     attachments: [],
   });
-  return { form, selectableTypes, fixedLeaveId };
+  return { form, selectableTypes: requestedType ? undefined : enabledTypes, fixedLeaveId };
 }
