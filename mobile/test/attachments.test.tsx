@@ -8,19 +8,30 @@ import { FormDialog } from '../src/components/overlays/FormDialog';
 import { pickDocuments, takePhoto } from '../src/services/files/pickers';
 import { loadStore } from '../src/store/store';
 
-jest.mock('../src/services/files/pickers', () => ({ takePhoto: jest.fn(), pickDocuments: jest.fn() }));
+jest.mock('../src/services/files/pickers', () => ({
+  takePhoto: jest.fn(),
+  pickDocuments: jest.fn(),
+}));
 jest.mock('../src/services/files/transfer', () => ({
   getFileSize: async () => 1024,
   postFile: async (_url, { file }) => ({ status: 201, text: JSON.stringify({ path: file.name }) }),
 }));
 
 const createPdf = (name) => ({ uri: `file:///${name}`, name, mime: 'application/pdf' });
-const pressButton = (name) => act(async () => void fireEvent.press(screen.getByRole('button', { name })));
+const pressButton = (name) =>
+  act(async () => void fireEvent.press(screen.getByRole('button', { name })));
 
 function FileForm({ maxCount, onSubmit }) {
   const form = useSchemaForm(z.object({ files: z.unknown() }), { files: null });
   return (
-    <FormDialog icon="attach" title="Files" confirmLabel="Save" form={form} onSubmit={onSubmit} onClose={jest.fn()}>
+    <FormDialog
+      icon="attach"
+      title="Files"
+      confirmLabel="Save"
+      form={form}
+      onSubmit={onSubmit}
+      onClose={jest.fn()}
+    >
       <AttachmentsField form={form} name="files" label="Attachments" maxCount={maxCount} />
     </FormDialog>
   );
@@ -73,7 +84,10 @@ test('a sixth file is left out with a message', async () => {
   pickDocuments.mockResolvedValue([...'abcdef'].map(createPdf));
   await pressButton('PDF');
   await waitFor(() => expect(screen.getAllByText('Attached')).toHaveLength(5));
-  expect(showToast).toHaveBeenCalledWith({ type: 'error', text1: 'Some files were left out. The limit is 5.' });
+  expect(showToast).toHaveBeenCalledWith({
+    type: 'error',
+    text1: 'Some files were left out. The limit is 5.',
+  });
 });
 
 test('a field for one file holds its path, not an array', async () => {

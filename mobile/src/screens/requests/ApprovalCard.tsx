@@ -29,12 +29,20 @@ export const ApprovalCard = memo(function ApprovalCard({
   return (
     <Card style={styles.card}>
       <Touchable onPress={() => openScreen('RequestDetail', { id })}>
-<ApprovalCardContent request={request} />
-</Touchable>
-{request.canDecide && <Row gap="sm" isWrapping><DecisionButtons request={request} onReject={() => onReject(request)} /></Row>}
-<View style={styles.replyButton}>
-<IconButton icon="chatbubble-outline" label={t('requests.decision.replyTo', { name: memberName })} onPress={() => openScreen('RequestDetail', { id, focus: 'reply' })} />
-</View>
+        <ApprovalCardContent request={request} />
+      </Touchable>
+      {request.canDecide && (
+        <Row gap="sm" isWrapping>
+          <DecisionButtons request={request} onReject={() => onReject(request)} />
+        </Row>
+      )}
+      <View style={styles.replyButton}>
+        <IconButton
+          icon="chatbubble-outline"
+          label={t('requests.decision.replyTo', { name: memberName })}
+          onPress={() => openScreen('RequestDetail', { id, focus: 'reply' })}
+        />
+      </View>
     </Card>
   );
 });
@@ -57,7 +65,10 @@ export const SelectableApprovalCard = memo(function SelectableApprovalCard({
       onToggle={() => onToggle(request.id)}
       style={styles.card}
     >
-      <ApprovalCardContent request={request} selectionMark={<SelectionMark isSelected={isSelected} />} />
+      <ApprovalCardContent
+        request={request}
+        selectionMark={<SelectionMark isSelected={isSelected} />}
+      />
     </SelectableCard>
   );
 });
@@ -68,5 +79,11 @@ const useStyles = createThemedStyles(({ colors, tones, scheme }) => ({
     backgroundColor: scheme === 'light' ? getHue('inconsistencies', scheme).fill : colors.card,
     borderColor: tones.warning.fill,
   },
-  replyButton: { position: 'absolute', top: spacing.md, right: spacing.md, borderRadius: radii.button, backgroundColor: scheme === 'light' ? colors.card : colors.sunken },
+  replyButton: {
+    position: 'absolute',
+    top: spacing.md,
+    right: spacing.md,
+    borderRadius: radii.button,
+    backgroundColor: scheme === 'light' ? colors.card : colors.sunken,
+  },
 }));

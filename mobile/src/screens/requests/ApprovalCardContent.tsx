@@ -20,7 +20,10 @@ interface ApprovalCardContentProps {
   selectionMark?: ReactNode;
 }
 
-export function ApprovalCardContent({ request, selectionMark }: ApprovalCardContentProps): ReactNode {
+export function ApprovalCardContent({
+  request,
+  selectionMark,
+}: ApprovalCardContentProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
   const language = useLanguage();

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
 import type { NewRequest } from '@shiftlark/domain/schemas/new-request';
 import { useEffect, type ReactNode } from 'react';
@@ -11,7 +12,6 @@ import { ChipField } from '../../components/forms/ChipField';
 import { FormCard, FormScreen } from '../../components/forms/FormScreen';
 import { TextField } from '../../components/forms/TextField';
 import { Skeleton } from '../../components/Skeleton';
-import { goBack } from '../../navigation/navigate';
 import type { ScreenComponentProps } from '../../navigation/screen-definition';
 import { showToast } from '../../services/feedback';
 import { buildTypeOption } from './request-format';
@@ -35,6 +35,7 @@ function VacationCostPreview({ form }: { form: RequestForm }): ReactNode {
 
 export function NewRequestScreen({ route }: ScreenComponentProps<'NewRequest'>): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const [createRequest] = useCreateRequestMutation();
   const { form, selectableTypes, fixedLeaveId } = useRequestForm(route.params);
   const { control, clearErrors, resetField } = form;
@@ -49,26 +50,34 @@ export function NewRequestScreen({ route }: ScreenComponentProps<'NewRequest'>):
   async function submitRequest(request: NewRequest): Promise<void> {
     await createRequest(request).unwrap();
     showToast(t('requests.form.sent'));
-    goBack();
+    // On a slow connection the member may have left already.
+    if (navigation.isFocused()) navigation.goBack();
   }
 
   return (
     <FormScreen
       title={selectableTypes ? t('requests.form.title') : t(`terms.requestTypes.${type}`)}
-subtitle={selectableTypes ? undefined : t('requests.form.title')}
+      subtitle={selectableTypes ? undefined : t('requests.form.title')}
       form={form}
       onSubmit={submitRequest}
       submitLabel={t('requests.form.submit')}
       submitIcon="paper-plane"
-summary={type === 'vacation' && <VacationCostPreview form={form} />}
+      summary={type === 'vacation' && <VacationCostPreview form={form} />}
     >
       {fixedLeaveId ? <LinkedLeave id={fixedLeaveId} /> : null}
       {type === 'cancellation' && (
         <Banner tone="info" message={t('requests.form.cancellationHint')} />
       )}
       <FormCard>
-{selectableTypes && <ChipField form={form} name="type" label={t('requests.type')} options={selectableTypes.map(buildTypeOption)} />}
-{!fixedLeaveId && <RequestTypeFields form={form} type={type} />}
+        {selectableTypes && (
+          <ChipField
+            form={form}
+            name="type"
+            label={t('requests.type')}
+            options={selectableTypes.map(buildTypeOption)}
+          />
+        )}
+        {!fixedLeaveId && <RequestTypeFields form={form} type={type} />}
         <TextField
           form={form}
           name="reason"

@@ -22,12 +22,12 @@ export function RequestTypeFields({
     case 'absence':
     case 'vacation':
       return (
-          <DateRangeField
-            form={form}
-            startName="startDate"
-            endName="endDate"
-            label={t('requests.form.dates')}
-          />
+        <DateRangeField
+          form={form}
+          startName="startDate"
+          endName="endDate"
+          label={t('requests.form.dates')}
+        />
       );
     case 'expense':
     case 'allowance':

@@ -68,5 +68,7 @@ export function useRequestSummary(request: RequestRecord): string {
   if (type === 'other') return request.reason;
   const range = getRequestRange(request);
   const dates = formatDateRange(range, language);
-  return range.from === range.to ? `${formatDate(range.from, language, 'weekday')}, ${dates}` : dates;
+  return range.from === range.to
+    ? `${formatDate(range.from, language, 'weekday')}, ${dates}`
+    : dates;
 }
