@@ -35,7 +35,8 @@ export async function decideFromNotification(
   if (decision.action === 'reject' && !decision.reason.trim()) {
     return showError(i18n.t('alerts.decision.reasonMissing'), true);
   }
-  const { action, ...body } = decision;
+  const { action } = decision;
+  const body = action === 'reject' ? { reason: decision.reason } : undefined;
   const path = `/requests/${encodeURIComponent(alert.targetId)}/${action}`;
   const { data, error } = await sendRequest({ method: 'POST', path, body }, session.token);
   // Without an answer, the server may or may not have saved the decision.

@@ -1,0 +1,37 @@
+import { getButton } from '../support/actions';
+import { expect } from '../support/fixtures';
+import { getNotification, waitForPushRegistration } from '../support/notifications';
+import { defineScenes } from '../support/scenes';
+
+/** Makes a refresh return a copy of one of the demo's alerts, since a scene must not add records. */
+async function showRequestNotification(page, { demo: { manager } }) {
+  await waitForPushRegistration(manager);
+  await page.waitForLoadState('networkidle');
+  const { items } = (await manager.api.get('/alerts?unread=true')).body;
+  const alert = { ...items.find(({ kind }) => kind === 'request_new'), id: 'copy' };
+  await page.route('**/alerts?unread=true&limit=500', (route) => route.fulfill({ json: { items: [alert] } }));
+  // A hidden page pauses the banner's timer.
+  await page.addInitScript(() => Object.defineProperty(document, 'visibilityState', { value: 'hidden' }));
+  await page.reload();
+  await expect(getButton(getNotification(page), /^Approve/)).toBeVisible();
+}
+
+defineScenes([
+  { name: 'alerts', persona: 'manager', path: 'alerts', hasStates: true },
+  { name: 'notification-banner', persona: 'manager', prepareScreen: showRequestNotification },
+  { name: 'notification-preferences', persona: 'employee', path: 'profile/notifications' },
+  { name: 'privacy', persona: 'employee', path: 'profile/privacy' },
+  {
+    name: 'delete-account',
+    persona: 'employee',
+    path: 'profile/privacy',
+    prepareScreen: (page) => getButton(page, /^Delete account/).click(),
+  },
+  { name: 'audit-trail', persona: 'admin', path: 'audit-trail', hasStates: true },
+  {
+    name: 'audit-trail-dates',
+    persona: 'admin',
+    path: 'audit-trail',
+    prepareScreen: (page) => getButton(page, 'Any date').click(),
+  },
+]);
