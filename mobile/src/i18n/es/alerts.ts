@@ -2,28 +2,28 @@ import type { Translation } from '@shiftlark/domain/messages/translation';
 import type { alerts as source } from '../en/alerts';
 
 export const alerts: Translation<typeof source> = {
-  title: 'Alertas',
-  unreadCount_one: '{{count}} alerta sin leer',
-  unreadCount_other: '{{count}} alertas sin leer',
-  newCount_one: '{{count}} alerta nueva',
-  newCount_other: '{{count}} alertas nuevas',
+  title: 'Avisos',
+  unreadCount_one: '{{count}} aviso sin leer',
+  unreadCount_other: '{{count}} avisos sin leer',
+  newCount_one: '{{count}} aviso nuevo',
+  newCount_other: '{{count}} avisos nuevos',
   filters: {
-    all: 'Todas',
+    all: 'Todos',
     unread: 'Sin leer',
   },
-  markRead: 'Marcar como leída: {{title}}',
-  markAllRead: 'Marcar todas como leídas',
+  markRead: 'Marcar como leído: {{title}}',
+  markAllRead: 'Marcar todos como leídos',
   todayAt: 'Hoy, {{time}}',
   yesterdayAt: 'Ayer, {{time}}',
   moduleOff: 'Función desactivada',
   empty: {
     all: {
-      title: 'Aún no hay alertas',
+      title: 'Aún no hay avisos',
       hint: 'Aquí verás las decisiones, las respuestas y las fechas clave.',
     },
     unread: {
       title: 'Estás al día',
-      hint: 'Las alertas que ya has leído están en Todas.',
+      hint: 'Los avisos que ya has leído están en Todos.',
     },
   },
   notification: 'Notificación',
@@ -49,14 +49,14 @@ export const alerts: Translation<typeof source> = {
       email: 'Por correo',
     },
     bannerDescription:
-      'Un aviso en cuanto ocurre algo, mientras Shiftlark está abierto. Si está cerrado, no aparece nada.',
+      'Un mensaje en pantalla en cuanto ocurre algo, mientras Shiftlark está abierto. Si está cerrado, no aparece nada.',
     pushDescription:
       'Una notificación en cuanto ocurre algo. Si Shiftlark está cerrado, puede que no llegue hasta que lo abras.',
     emailDescription:
-      'Las alertas sin leer tras {{minutes}} minutos se envían a {{email}} en un solo mensaje, sin motivos ni importes.',
+      'Los avisos sin leer tras {{minutes}} minutos se envían a {{email}} en un solo mensaje, sin motivos ni importes.',
     permissionMissing:
-      'Las notificaciones de Shiftlark están desactivadas en este teléfono, así que solo verás avisos mientras esté abierto.',
-    listNote: 'Elijas lo que elijas, todas las alertas aparecen en Alertas.',
+      'Las notificaciones de Shiftlark están desactivadas en este teléfono, así que solo verás mensajes en pantalla mientras esté abierto.',
+    listNote: 'Elijas lo que elijas, todo queda en la lista de Avisos.',
     kinds: {
       request_new: 'Solicitudes por decidir',
       request_decided: 'Decisiones sobre tus solicitudes',

@@ -46,7 +46,7 @@ export const audit: Translation<typeof source> = {
   },
   fields: {
     active: 'Activo',
-    alertLeadDays: 'Antelación de las alertas',
+    alertLeadDays: 'Antelación de los avisos',
     archiveNote: 'Nota',
     at: 'Hora',
     breakMinutes: 'Descanso',
