@@ -19,7 +19,12 @@ test.each([
   ['doc_expiry', 'policy', {}, 'insurance'],
   ['doc_expiry', 'document', {}, 'documents'],
   ['key_date', 'request', {}, 'requests'],
-])('a %s alert on a %s with params %j needs the %s module', (kind, targetType, params, expected) => {
-  const alert = { kind, targetType, params };
-  expect(MODULES.filter((module) => isAlertModuleEnabled({ modules: [module] }, alert))).toEqual([expected]);
-});
+])(
+  'a %s alert on a %s with params %j needs the %s module',
+  (kind, targetType, params, expected) => {
+    const alert = { kind, targetType, params };
+    expect(MODULES.filter((module) => isAlertModuleEnabled({ modules: [module] }, alert))).toEqual([
+      expected,
+    ]);
+  },
+);

@@ -2,7 +2,8 @@ import { formatAuditLines, formatAuditSubject } from '../src/screens/audit/audit
 
 const CONTEXT = { language: 'en', timezone: 'Europe/Lisbon' };
 
-const formatChange = (field, from, to) => formatAuditLines({ changes: [{ field, from, to }] }, CONTEXT);
+const formatChange = (field, from, to) =>
+  formatAuditLines({ changes: [{ field, from, to }] }, CONTEXT);
 
 test.each([
   ['active', false, 'No'],
@@ -37,5 +38,7 @@ test.each([
   ['shift', '2026-10-12', 'Eva · 12 Oct 2026'],
   ['vacation_balance', null, 'Eva'],
 ])('formats the subject of a %s entry', (entityType, entityLabel, expected) => {
-  expect(formatAuditSubject({ entityType, entityLabel, memberName: 'Eva' }, CONTEXT)).toBe(expected);
+  expect(formatAuditSubject({ entityType, entityLabel, memberName: 'Eva' }, CONTEXT)).toBe(
+    expected,
+  );
 });

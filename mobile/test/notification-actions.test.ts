@@ -3,7 +3,13 @@ import { Platform } from 'react-native';
 import '../src/App';
 import { setCurrentLanguage } from '../src/i18n/i18n';
 import { removeStoredValue, writeStoredValue } from '../src/services/storage';
-import { buildAlert, displayAlerts, getLastNotification, mockResponses, storeManagerSession } from './support/notifications';
+import {
+  buildAlert,
+  displayAlerts,
+  getLastNotification,
+  mockResponses,
+  storeManagerSession,
+} from './support/notifications';
 
 const APPROVE_ROUTE = 'POST /requests/request-1/approve';
 const REJECT_ROUTE = 'POST /requests/request-1/reject';
@@ -14,7 +20,10 @@ const [[handleBackgroundEvent]] = notifee.onBackgroundEvent.mock.calls;
 
 async function pressAction(id, { input, alert = buildAlert() } = {}) {
   const notification = await displayAlerts(alert);
-  await handleBackgroundEvent({ type: EventType.ACTION_PRESS, detail: { notification, pressAction: { id }, input } });
+  await handleBackgroundEvent({
+    type: EventType.ACTION_PRESS,
+    detail: { notification, pressAction: { id }, input },
+  });
 }
 
 function listActions({ android, ios }) {
@@ -58,13 +67,16 @@ test('Reject posts the typed reason', async () => {
   expect(calls).toMatchObject([{ route: REJECT_ROUTE, body: { reason: 'No receipt' } }]);
 });
 
-test.each([undefined, '', '  '])('Reject with input %p posts nothing and says so', async (input) => {
-  const calls = mockResponses();
-  await pressAction('reject', { input });
-  expect(calls).toEqual([]);
-  expect(getLastNotification().body).toContain('The request is still pending.');
-  expect(listActions(getLastNotification())).toHaveLength(2);
-});
+test.each([undefined, '', '  '])(
+  'Reject with input %p posts nothing and says so',
+  async (input) => {
+    const calls = mockResponses();
+    await pressAction('reject', { input });
+    expect(calls).toEqual([]);
+    expect(getLastNotification().body).toContain('The request is still pending.');
+    expect(listActions(getLastNotification())).toHaveLength(2);
+  },
+);
 
 test('a decision without a response says so and keeps the actions', async () => {
   mockResponses();
@@ -74,7 +86,10 @@ test('a decision without a response says so and keeps the actions', async () => 
 });
 
 test('a decision that lost a race names the decider and drops the actions', async () => {
-  const body = { code: 'request_already_rejected', message: 'Ada has already rejected this request.' };
+  const body = {
+    code: 'request_already_rejected',
+    message: 'Ada has already rejected this request.',
+  };
   mockResponses({ [APPROVE_ROUTE]: { status: 409, body } });
   await pressAction('approve');
   expect(getLastNotification().body).toContain(body.message);

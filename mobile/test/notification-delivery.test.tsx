@@ -5,11 +5,19 @@ import { App } from '../src/App';
 import { navigationRef } from '../src/navigation/navigate';
 import { socket } from '../src/services/socket';
 import { createMemoryPushGateway } from './support/memory-push-gateway';
-import { buildAlert, displayAlerts, getLastNotification, mockResponses, storeManagerSession } from './support/notifications';
+import {
+  buildAlert,
+  displayAlerts,
+  getLastNotification,
+  mockResponses,
+  storeManagerSession,
+} from './support/notifications';
 
 jest.mock('../src/services/socket', () => {
   const { EventEmitter } = jest.requireActual('node:events');
-  return { socket: Object.assign(new EventEmitter(), { connect: jest.fn(), disconnect: jest.fn() }) };
+  return {
+    socket: Object.assign(new EventEmitter(), { connect: jest.fn(), disconnect: jest.fn() }),
+  };
 });
 jest.useFakeTimers();
 
@@ -37,7 +45,9 @@ let gateway;
 beforeEach(async () => {
   jest.clearAllMocks();
   notifee.getInitialNotification.mockResolvedValue(null);
-  notifee.getNotificationSettings.mockResolvedValue({ authorizationStatus: AuthorizationStatus.AUTHORIZED });
+  notifee.getNotificationSettings.mockResolvedValue({
+    authorizationStatus: AuthorizationStatus.AUTHORIZED,
+  });
   gateway = createMemoryPushGateway();
   mockResponses();
   await storeManagerSession();
@@ -46,7 +56,9 @@ beforeEach(async () => {
 test("the gateway's token is sent to the server", async () => {
   const calls = mockResponses();
   await renderApp(gateway);
-  expect(calls.find(({ route }) => route === 'PUT /me/push-token').body).toEqual({ token: 'memory-push-token' });
+  expect(calls.find(({ route }) => route === 'PUT /me/push-token').body).toEqual({
+    token: 'memory-push-token',
+  });
 });
 
 test('without a gateway an alert shows as a banner, and no permission is requested', async () => {
@@ -74,14 +86,18 @@ test('an alert shown as a banner raises no notification after a restart', async 
 });
 
 test('a denied permission falls back to a banner', async () => {
-  notifee.getNotificationSettings.mockResolvedValue({ authorizationStatus: AuthorizationStatus.DENIED });
+  notifee.getNotificationSettings.mockResolvedValue({
+    authorizationStatus: AuthorizationStatus.DENIED,
+  });
   await renderApp(gateway);
   await act(() => gateway.emitMessage(buildAlert()));
   expect(screen.getByText(TITLE)).toBeOnTheScreen();
 });
 
 test('a group that arrives in two batches is one notification', async () => {
-  const [firstAlert, ...laterAlerts] = ['a', 'b', 'c'].map((id) => buildAlert({ id, groupKey: 'night' }));
+  const [firstAlert, ...laterAlerts] = ['a', 'b', 'c'].map((id) =>
+    buildAlert({ id, groupKey: 'night' }),
+  );
   await renderApp(gateway);
   await act(() => gateway.emitMessage(firstAlert));
   await act(() => gateway.emitMessage(...laterAlerts));
@@ -102,7 +118,8 @@ test('a press opens the item', async () => {
 
 test('a press opens the item from a cold start', async () => {
   const notification = await displayAlerts(buildAlert());
-  if (Platform.OS === 'android') notifee.getInitialNotification.mockResolvedValueOnce({ notification });
+  if (Platform.OS === 'android')
+    notifee.getInitialNotification.mockResolvedValueOnce({ notification });
   else await pressNotification(notification);
   await renderApp(gateway);
   expect(navigationRef.getCurrentRoute()).toMatchObject(REQUEST_ROUTE);
@@ -123,7 +140,9 @@ test("a press on another member's notification opens nothing", async () => {
 test('the end of the session cancels shown notifications', async () => {
   await renderApp(gateway);
   expect(notifee.cancelAllNotifications).not.toHaveBeenCalled();
-  mockResponses({ 'GET /me': { status: 401, body: { code: 'unauthenticated', message: 'Sign in again.' } } });
+  mockResponses({
+    'GET /me': { status: 401, body: { code: 'unauthenticated', message: 'Sign in again.' } },
+  });
   await act(async () => socket.emit('changed', ['company']));
   await waitFor(() => expect(notifee.cancelAllNotifications).toHaveBeenCalled());
 });

@@ -16,7 +16,10 @@ async function createExpiringPolicy(admin, member) {
   return body;
 }
 
-test('alerts are read by opening them, singly or all at once', async ({ openApp, organization: { employee, manager } }) => {
+test('alerts are read by opening them, singly or all at once', async ({
+  openApp,
+  organization: { employee, manager },
+}) => {
   for (const fields of [ABSENCE, VACATION, EXPENSE]) await seedRequest(employee, fields, manager);
   const page = await openApp(employee);
   await expect(getText(page, '3 unread alerts')).toBeVisible();
@@ -32,7 +35,11 @@ test('alerts are read by opening them, singly or all at once', async ({ openApp,
   await expect(getText(page, 'You are up to date')).toBeVisible();
 });
 
-test('an alert says that its target is gone or its module is off', async ({ openApp, server, organization: { admin, employee } }) => {
+test('an alert says that its target is gone or its module is off', async ({
+  openApp,
+  server,
+  organization: { admin, employee },
+}) => {
   const policy = await createExpiringPolicy(admin, employee);
   await server.runJob('expiry');
   await admin.api.delete(`/policies/${policy.id}`);
@@ -46,7 +53,10 @@ test('an alert says that its target is gone or its module is off', async ({ open
   await expect(getText(page, 'Your company has turned this feature off.')).toBeVisible();
 });
 
-test('a request is approved from its notification in one tap', async ({ openApp, organization: { employee, manager } }) => {
+test('a request is approved from its notification in one tap', async ({
+  openApp,
+  organization: { employee, manager },
+}) => {
   const page = await openApp(manager);
   await waitForPushRegistration(manager);
   await seedRequest(employee, EXPENSE);
@@ -57,7 +67,10 @@ test('a request is approved from its notification in one tap', async ({ openApp,
   expect(await listRequests(employee)).toMatchObject([{ status: 'approved' }]);
 });
 
-test('rejecting from a notification needs a reason', async ({ openApp, organization: { employee, manager } }) => {
+test('rejecting from a notification needs a reason', async ({
+  openApp,
+  organization: { employee, manager },
+}) => {
   const page = await openApp(manager);
   await waitForPushRegistration(manager);
   await seedRequest(employee, EXPENSE);
@@ -68,15 +81,23 @@ test('rejecting from a notification needs a reason', async ({ openApp, organizat
   await fillField(page, 'Reason', 'No receipt');
   await getButton(getDialog(page), 'Reject').click();
   await expect(getDialog(page)).toBeHidden();
-  expect(await listRequests(employee)).toMatchObject([{ status: 'rejected', rejectReason: 'No receipt' }]);
+  expect(await listRequests(employee)).toMatchObject([
+    { status: 'rejected', rejectReason: 'No receipt' },
+  ]);
 });
 
-test('an alert raised while the app was closed is shown at the next start only', async ({ openApp, organization: { employee, manager } }) => {
+test('an alert raised while the app was closed is shown at the next start only', async ({
+  openApp,
+  organization: { employee, manager },
+}) => {
   const page = await openApp(manager);
   const appUrl = page.url();
   await waitForPushRegistration(manager);
 
-  for (const [fields, title] of [[EXPENSE, 'New expense claim'], [VACATION, 'New vacation request']]) {
+  for (const [fields, title] of [
+    [EXPENSE, 'New expense claim'],
+    [VACATION, 'New vacation request'],
+  ]) {
     await page.goto('about:blank');
     await seedRequest(employee, fields);
     await page.goto(appUrl);
@@ -86,7 +107,11 @@ test('an alert raised while the app was closed is shown at the next start only',
   expect(await getNotification(page).count()).toBe(0);
 });
 
-test("a job's alerts are one banner, which leaves Back reachable and opens the list", async ({ openApp, server, organization: { admin, colleague, employee, manager } }) => {
+test("a job's alerts are one banner, which leaves Back reachable and opens the list", async ({
+  openApp,
+  server,
+  organization: { admin, colleague, employee, manager },
+}) => {
   for (const member of [employee, colleague]) await createExpiringPolicy(admin, member);
   const page = await openApp(manager, { path: 'profile/privacy' });
   await waitForPushRegistration(manager);
@@ -98,7 +123,10 @@ test("a job's alerts are one banner, which leaves Back reachable and opens the l
   await expect(getMarkReadButtons(page)).toHaveCount(2);
 });
 
-test('a kind that is switched off is counted but raises no banner', async ({ openApp, organization: { admin, employee, manager } }) => {
+test('a kind that is switched off is counted but raises no banner', async ({
+  openApp,
+  organization: { admin, employee, manager },
+}) => {
   const page = await openApp(manager, { path: 'profile/notifications' });
   await waitForPushRegistration(manager);
   await page.getByRole('switch', { name: 'In the app: Requests to decide' }).click();

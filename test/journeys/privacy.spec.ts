@@ -14,7 +14,10 @@ async function deleteAccount(page) {
   await getButton(getDialog(page), 'Delete').click();
 }
 
-test("Privacy follows the company's settings", async ({ openApp, organization: { admin, employee } }) => {
+test("Privacy follows the company's settings", async ({
+  openApp,
+  organization: { admin, employee },
+}) => {
   const page = await openApp(employee, { path: 'profile' });
   await getButton(page, /^Privacy and account/).click();
   await expect(getText(page, 'Your company has set no time limit.')).toBeVisible();
@@ -33,7 +36,11 @@ test('a member downloads a copy of their data', async ({ openApp, organization: 
   expect(await readFile(await download.path(), 'utf8')).toContain(requestId);
 });
 
-test('signing out everywhere signs out another open device', async ({ openApp, server, organization: { employee } }) => {
+test('signing out everywhere signs out another open device', async ({
+  openApp,
+  server,
+  organization: { employee },
+}) => {
   const otherPage = await openApp(await signInMember(server, employee));
   const page = await openApp(employee, PRIVACY_OPTIONS);
   await getButton(page, /^Sign out everywhere/).click();
@@ -63,7 +70,10 @@ test('an account without a membership deletes itself', async ({ openApp, server 
   await expect(getText(page, 'Your account was deleted')).toBeVisible();
 });
 
-test('an admin filters the audit trail by kind, person and dates', async ({ openApp, organization: { admin, employee, manager } }) => {
+test('an admin filters the audit trail by kind, person and dates', async ({
+  openApp,
+  organization: { admin, employee, manager },
+}) => {
   await admin.api.patch('/company', { alertLeadDays: 14 });
   await seedRequest(employee, EXPENSE, manager);
   const page = await openApp(admin, { path: 'audit-trail' });

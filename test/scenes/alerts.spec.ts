@@ -9,9 +9,13 @@ async function showRequestNotification(page, { demo: { manager } }) {
   await page.waitForLoadState('networkidle');
   const { items } = (await manager.api.get('/alerts?unread=true')).body;
   const alert = { ...items.find(({ kind }) => kind === 'request_new'), id: 'copy' };
-  await page.route('**/alerts?unread=true&limit=500', (route) => route.fulfill({ json: { items: [alert] } }));
+  await page.route('**/alerts?unread=true&limit=500', (route) =>
+    route.fulfill({ json: { items: [alert] } }),
+  );
   // A hidden page pauses the banner's timer.
-  await page.addInitScript(() => Object.defineProperty(document, 'visibilityState', { value: 'hidden' }));
+  await page.addInitScript(() =>
+    Object.defineProperty(document, 'visibilityState', { value: 'hidden' }),
+  );
   await page.reload();
   await expect(getButton(getNotification(page), /^Approve/)).toBeVisible();
 }

@@ -6,8 +6,10 @@ export function createMemoryPushGateway() {
     handlers.add(handler);
     return () => handlers.delete(handler);
   };
-  const createEmitter = (handlers) => (...alerts) =>
-    Promise.all([...handlers].map((handler) => handler({ alerts })));
+  const createEmitter =
+    (handlers) =>
+    (...alerts) =>
+      Promise.all([...handlers].map((handler) => handler({ alerts })));
 
   return {
     register: async () => 'memory-push-token',

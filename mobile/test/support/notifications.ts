@@ -27,7 +27,11 @@ export function buildAlert(values = {}) {
 }
 
 export function storeManagerSession() {
-  return writeStoredValue('session', { token: 'marta-token', profile: MANAGER_PROFILE, retiredTokens: [] });
+  return writeStoredValue('session', {
+    token: 'marta-token',
+    profile: MANAGER_PROFILE,
+    retiredTokens: [],
+  });
 }
 
 /**

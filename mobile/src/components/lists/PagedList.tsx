@@ -7,6 +7,7 @@ import { QueryList, type ListProps } from './QueryList';
 /** The part of an RTK Query infinite hook's result that `PagedList` reads. */
 export interface PagedQueryState<Item> extends QueryState<{ pages: Page<Item>[] }> {
   hasNextPage: boolean;
+  isFetchingNextPage: boolean;
   fetchNextPage: () => unknown;
 }
 
@@ -28,7 +29,7 @@ export function PagedList<Item>({
       query={query}
       items={items}
       onEndReached={hasMoreItems ? () => query.fetchNextPage() : undefined}
-      ListFooterComponent={hasMoreItems ? <Skeleton rowCount={1} /> : null}
+      ListFooterComponent={query.isFetchingNextPage ? <Skeleton rowCount={1} /> : null}
     />
   );
 }

@@ -43,7 +43,11 @@ interface NotificationBannerProps {
   onDismiss: () => void;
 }
 
-export function NotificationBanner({ notification, onOpen, onDismiss }: NotificationBannerProps): ReactNode {
+export function NotificationBanner({
+  notification,
+  onOpen,
+  onDismiss,
+}: NotificationBannerProps): ReactNode {
   const { alert, isGroup, hasActions } = notification;
   const { t } = useTranslation();
   const language = useLanguage();
@@ -79,9 +83,13 @@ export function NotificationBanner({ notification, onOpen, onDismiss }: Notifica
           </Touchable>
           <IconButton icon="close" label={t('alerts.dismiss')} onPress={onDismiss} />
         </Row>
-        {request?.canDecide && <BannerActions request={request} onReject={() => setIsRejecting(true)} />}
+        {request?.canDecide && (
+          <BannerActions request={request} onReject={() => setIsRejecting(true)} />
+        )}
       </View>
-      {isRejecting && request && <RejectDialog request={request} onClose={() => setIsRejecting(false)} />}
+      {isRejecting && request && (
+        <RejectDialog request={request} onClose={() => setIsRejecting(false)} />
+      )}
     </View>
   );
 }
