@@ -10,6 +10,7 @@ import { PagedList, usePagedItems } from '../../components/lists/PagedList';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { SelectionBar } from '../../components/selection/SelectionBar';
 import { useSelection } from '../../components/selection/useSelection';
+import { TimezoneNote } from '../../components/TimezoneNote';
 import { useMembership } from '../../hooks/useMembership';
 import { ApprovalCard, SelectableApprovalCard } from './ApprovalCard';
 import { ApprovalFilters, type ApprovalFilter } from './ApprovalFilters';
@@ -98,6 +99,7 @@ export function ApprovalsScreen(): ReactNode {
               }}
             />
             <ApprovalFilters filter={filter} onChange={setFilter} />
+            <TimezoneNote />
           </>
         }
         renderItem={renderRequest}
