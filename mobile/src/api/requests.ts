@@ -16,7 +16,15 @@ const SUBMISSION_TAGS: Resource[] = ['requests', 'vacationBalances'];
 /** An approval can also add or void a clock, and archive inconsistencies. */
 const DECISION_TAGS: Resource[] = [...SUBMISSION_TAGS, 'alerts', 'clocks', 'inconsistencies'];
 
-export const requestsApi = baseApi.injectEndpoints({
+export const {
+  useListRequestsInfiniteQuery,
+  useGetRequestQuery,
+  useCreateRequestMutation,
+  useWithdrawRequestMutation,
+  useApproveRequestMutation,
+  useApproveRequestsMutation,
+  useRejectRequestMutation,
+} = baseApi.injectEndpoints({
   endpoints: (build) => ({
     listRequests: build.infiniteQuery<Page<RequestRecord>, Filter<RequestQuery>, Cursor>({
       ...definePagedQuery('/requests'),
@@ -48,13 +56,3 @@ export const requestsApi = baseApi.injectEndpoints({
     }),
   }),
 });
-
-export const {
-  useListRequestsInfiniteQuery,
-  useGetRequestQuery,
-  useCreateRequestMutation,
-  useWithdrawRequestMutation,
-  useApproveRequestMutation,
-  useApproveRequestsMutation,
-  useRejectRequestMutation,
-} = requestsApi;
