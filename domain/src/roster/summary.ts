@@ -47,6 +47,7 @@ export function summarizeOutcomes(
 
   return {
     addedCount: added.length,
+    firstAddedDate: takeEarliest(added)[0]?.shift.date ?? null,
     memberCount: new Set(added.map(({ shift }) => shift.memberId)).size,
     pastCount: added.filter(({ shift }) => shift.date < today).length,
     unchangedCount: outcomes.filter(({ status }) => status === 'unchanged').length,

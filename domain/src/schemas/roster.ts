@@ -73,6 +73,7 @@ const listedShiftSchema = shiftSchema
 /** What a pattern or a copy did, or in a preview would do. Each list holds only its earliest items. */
 export const rosterSummarySchema = z.object({
   addedCount: z.number(),
+  firstAddedDate: z.string().nullable(),
   /** How many people get an added shift. */
   memberCount: z.number(),
   /** Added shifts dated before today, which can raise inconsistencies. */

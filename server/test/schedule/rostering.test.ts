@@ -42,6 +42,10 @@ describe('a pattern', () => {
     expect(await listShiftDates(colleague)).toEqual(['2026-10-15', '2026-10-16', '2026-10-19']);
   });
 
+  test('reports the date of its first shift', async () => {
+    expect((await postPattern({ from: '2026-10-10' })).body.firstAddedDate).toBe('2026-10-12');
+  });
+
   test('is audited in one entry for each member', async () => {
     await postPattern({ to: '2026-10-13' });
     const shifts = ['2026-10-12 09:00–17:00 (−60 min)', '2026-10-13 09:00–17:00 (−60 min)'];

@@ -46,9 +46,10 @@ export function BulkChangeForm<Values extends FieldValues, Body>({
 
   async function saveChange(body: Body): Promise<BulkSummary> {
     const summary = await sendChange({ body, isPreview: false }).unwrap();
+    const firstAddedDate = 'firstAddedDate' in summary ? summary.firstAddedDate : null;
     form.reset(form.getValues());
     setPreview(undefined);
-    setFirstSavedDate(getRange(body).from);
+    setFirstSavedDate(firstAddedDate ?? getRange(body).from);
     return summary;
   }
 
