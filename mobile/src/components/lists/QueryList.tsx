@@ -18,6 +18,8 @@ export interface ListProps<Item> {
   isFiltered?: boolean;
   /** Scrolls with the list: filters, a search box, a summary. */
   header?: ReactNode;
+  /** Leaves no gap between the items, or between the header and the first item. */
+  isTable?: boolean;
 }
 
 interface QueryListProps<Item>
@@ -36,6 +38,7 @@ export function QueryList<Item>({
   empty,
   isFiltered,
   header,
+  isTable,
   ...listProps
 }: QueryListProps<Item>): ReactNode {
   const { t } = useTranslation();
@@ -66,7 +69,7 @@ export function QueryList<Item>({
         ) : null
       }
       ListEmptyComponent={renderPlaceholder()}
-      contentContainerStyle={contentStyle}
+      contentContainerStyle={[contentStyle, isTable && { gap: 0 }]}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
       tabIndex={0}
