@@ -76,8 +76,8 @@ export function formatShortDuration(seconds: number): string {
 }
 
 /** `formatDuration` with a plus sign on a surplus: "+25 min", "−1 h" or "0 h". */
-export function formatDifference(seconds: number): string {
-  return (Math.round(seconds / 60) > 0 ? '+' : '') + formatDuration(seconds);
+export function formatDifference(seconds: number, formatSeconds = formatDuration): string {
+  return (Math.round(seconds / 60) > 0 ? '+' : '') + formatSeconds(seconds);
 }
 
 export function formatNumber(value: number, language: Language): string {

@@ -141,7 +141,7 @@ export function listPeriodClocks<Clock>(period: Period<Clock, ShiftTimes>): Cloc
 
 /** The last period, if it is an `in` that is within its deadline at `now`. */
 export function findOpenPeriod<Clock, Times extends ShiftTimes>(
-  { periods }: Timeline<Clock, Times>,
+  { periods }: Pick<Timeline<Clock, Times>, 'periods'>,
   now: EpochMs,
 ): Period<Clock, Times> | undefined {
   const last = periods.at(-1);

@@ -20,10 +20,12 @@ const moneySchema = z.object({ amount: z.string(), currency: z.string() });
 const totalsSchema = z.object({
   scheduledSeconds: z.number(),
   workedSeconds: z.number(),
-  /** Worked minus scheduled. */
+  /** Worked minus what was due, which is scheduled less `leaveSeconds` and `upcomingSeconds`. */
   differenceSeconds: z.number(),
-  /** The part of `scheduledSeconds` that falls on days of leave. */
+  /** The unworked part of `scheduledSeconds` on days of leave. */
   leaveSeconds: z.number(),
+  /** The unworked part of `scheduledSeconds` on other days that are not over yet. */
+  upcomingSeconds: z.number(),
   workedDays: z.number(),
   vacationDays: z.number(),
   absenceDays: z.number(),
@@ -68,16 +70,21 @@ export type TimesheetRecord = z.infer<typeof timesheetSchema>;
 
 const clockTimeSchema = z.object({ id: z.string(), at: instantSchema, timezone: z.string() });
 
+const hoursSchema = totalsSchema.pick({ scheduledSeconds: true, workedSeconds: true, differenceSeconds: true, leaveSeconds: true, upcomingSeconds: true });
+export type Hours = z.infer<typeof hoursSchema>;
+
+const dayHoursSchema = hoursSchema.extend({ date: z.string() });
+export type DayHours = z.infer<typeof dayHoursSchema>;
+
 const dayRecordSchema = workDayRecordSchema
   .pick({
     date: true,
-    scheduledSeconds: true,
-    workedSeconds: true,
     shifts: true,
     leaveType: true,
     inconsistencies: true,
   })
   .extend({
+    ...hoursSchema.shape,
     /** Null when the day's first event is not an `in`. */
     firstIn: clockTimeSchema.nullable(),
     /** Null when the day's last event is not an `out`. */
@@ -99,7 +106,7 @@ export const timesheetSummarySchema = z.object({
   memberCount: z.number(),
   totals: totalsSchema,
   /** Every date of the period, in order. */
-  days: z.array(dayRecordSchema.pick({ date: true, scheduledSeconds: true, workedSeconds: true })),
+  days: z.array(dayHoursSchema),
   warningCount: z.number(),
   /** The kinds that occur, in the order of `WARNING_KINDS`. */
   warningCounts: z.array(z.object({ kind: z.enum(WARNING_KINDS), count: z.number() })),

@@ -1,10 +1,10 @@
-import type { ClockTimes } from '../attendance/timeline';
+import { findOpenPeriod, type ClockTimes } from '../attendance/timeline';
 import { createEmptyWorkDay, type WorkDay } from '../attendance/work-days';
 import type { RequestType } from '../enums';
 import type { LeaveDay } from '../leave/leave-days';
 import type { Money } from '../money';
 import type { WorkDayRecord } from '../schemas/work-days';
-import type { LocalDate } from '../time/units';
+import type { EpochMs, LocalDate } from '../time/units';
 
 export const PAYMENT_TYPES = ['expense', 'allowance'] as const satisfies RequestType[];
 export type PaymentType = (typeof PAYMENT_TYPES)[number];
@@ -30,13 +30,15 @@ interface TimesheetFacts<Clock> {
 export interface TimesheetDay<Clock = ClockTimes> {
   date: LocalDate;
   work: WorkDay<Clock>;
+  /** A shift of the day has not ended, or an `in` is still open. */
+  isUnfinished: boolean;
   leave: LeaveDay | undefined;
   inconsistencies: DayInconsistency[];
   payments: Payment[];
 }
 
 export function createTimesheetDay<Clock>(work: WorkDay<Clock>): TimesheetDay<Clock> {
-  return { date: work.date, work, leave: undefined, inconsistencies: [], payments: [] };
+  return { date: work.date, work, isUnfinished: false, leave: undefined, inconsistencies: [], payments: [] };
 }
 
 export function compareByDate(first: { date: LocalDate }, second: { date: LocalDate }): number {
@@ -44,8 +46,14 @@ export function compareByDate(first: { date: LocalDate }, second: { date: LocalD
 }
 
 /** The dates that have any of `facts`, in order. */
-export function listTimesheetDays<Clock>(facts: TimesheetFacts<Clock>): TimesheetDay<Clock>[] {
-  const daysByDate = new Map(facts.workDays.map((work) => [work.date, createTimesheetDay(work)]));
+export function listTimesheetDays<Clock>(facts: TimesheetFacts<Clock>, now: EpochMs): TimesheetDay<Clock>[] {
+  const daysByDate = new Map<LocalDate, TimesheetDay<Clock>>();
+  for (const work of facts.workDays) {
+    const day = createTimesheetDay(work);
+    day.isUnfinished = work.shifts.some(({ endTime }) => endTime > now) || findOpenPeriod(work, now) !== undefined;
+    daysByDate.set(work.date, day);
+  }
+
   function getDay(date: LocalDate): TimesheetDay<Clock> {
     const day = daysByDate.get(date) ?? createTimesheetDay<Clock>(createEmptyWorkDay(date));
     daysByDate.set(date, day);

@@ -1,6 +1,6 @@
 import { sumBy } from '../collections';
 import { sumByCurrency, type Money } from '../money';
-import type { TimesheetTotals } from '../schemas/timesheets';
+import type { Hours, TimesheetTotals } from '../schemas/timesheets';
 import { HOUR_MS, SECOND_MS } from '../time/units';
 import type { Payment, PaymentType, TimesheetDay } from './timesheet-days';
 
@@ -11,34 +11,43 @@ function sumPayments(payments: readonly Payment[], type: PaymentType): Money[] {
   return sumByCurrency(payments.filter((payment) => payment.type === type));
 }
 
-export function getDayTotals({
-  work,
-  leave,
-  inconsistencies,
-  payments,
-}: TimesheetDay): TimesheetTotals {
+/** Neither leave nor time that can still be worked counts as missing. */
+export function getDayHours({ work, leave, isUnfinished }: TimesheetDay): Hours {
   const { scheduledSeconds, workedSeconds } = work;
+  const unworkedSeconds = Math.max(0, scheduledSeconds - workedSeconds);
+  const leaveSeconds = leave ? unworkedSeconds : 0;
+  const upcomingSeconds = !leave && isUnfinished ? unworkedSeconds : 0;
+  const differenceSeconds = workedSeconds - scheduledSeconds + leaveSeconds + upcomingSeconds;
+  return { scheduledSeconds, workedSeconds, differenceSeconds, leaveSeconds, upcomingSeconds };
+}
+
+export function sumHours(items: readonly Hours[]): Hours {
   return {
-    scheduledSeconds,
-    workedSeconds,
-    differenceSeconds: workedSeconds - scheduledSeconds,
-    leaveSeconds: leave ? scheduledSeconds : 0,
-    workedDays: Number(workedSeconds > 0),
+    scheduledSeconds: sumBy(items, (item) => item.scheduledSeconds),
+    workedSeconds: sumBy(items, (item) => item.workedSeconds),
+    differenceSeconds: sumBy(items, (item) => item.differenceSeconds),
+    leaveSeconds: sumBy(items, (item) => item.leaveSeconds),
+    upcomingSeconds: sumBy(items, (item) => item.upcomingSeconds),
+  };
+}
+
+export function getDayTotals(day: TimesheetDay): TimesheetTotals {
+  const { work, leave, inconsistencies, payments } = day;
+  return {
+    workedDays: Number(work.workedSeconds > 0),
     vacationDays: Number(leave?.type === 'vacation'),
     absenceDays: Number(leave?.type === 'absence'),
     inconsistencyCount: inconsistencies.length,
     openInconsistencyCount: inconsistencies.filter(({ status }) => status === 'open').length,
     expenses: sumPayments(payments, 'expense'),
     allowances: sumPayments(payments, 'allowance'),
+    ...getDayHours(day),
   };
 }
 
 export function sumTotals(items: readonly TimesheetTotals[]): TimesheetTotals {
   return {
-    scheduledSeconds: sumBy(items, (item) => item.scheduledSeconds),
-    workedSeconds: sumBy(items, (item) => item.workedSeconds),
-    differenceSeconds: sumBy(items, (item) => item.differenceSeconds),
-    leaveSeconds: sumBy(items, (item) => item.leaveSeconds),
+    ...sumHours(items),
     workedDays: sumBy(items, (item) => item.workedDays),
     vacationDays: sumBy(items, (item) => item.vacationDays),
     absenceDays: sumBy(items, (item) => item.absenceDays),

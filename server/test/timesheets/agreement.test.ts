@@ -1,13 +1,16 @@
+import { createOrganization } from '@shiftlark/dev/factories';
 import { sumBy } from '@shiftlark/domain/collections';
-import { describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { startTestServer } from '../support/server';
 import { readPayrollRows, readRecordPages } from './read-exports';
-import { NOVEMBER, OCTOBER } from './records';
+import { createRecordWriter, NOVEMBER, OCTOBER } from './records';
 import { createSampleMonth } from './sample-month';
 
 const server = await startTestServer();
 const { manager, nightWorker, leaver } = await createSampleMonth(server);
 const { api } = manager;
+
+beforeEach(() => server.setTime('2026-11-03T09:00:00Z'));
 
 const roundToMinutes = (seconds) => Math.round(seconds / 60);
 
@@ -102,9 +105,23 @@ test('the summary adds up all members', async () => {
   expect(totals).toMatchObject({
     workedSeconds: (2978 + 370) * 60,
     scheduledSeconds: 2925 * 60,
-    differenceSeconds: 423 * 60,
+    differenceSeconds: 903 * 60,
     leaveSeconds: 480 * 60,
     workedDays: 7,
     absenceDays: 1,
   });
+});
+
+test('in mid-month, the screen and the export leave later shifts out of the difference', async () => {
+  const { employee } = await createOrganization(server);
+  const { insertShift, insertPair } = createRecordWriter(server, employee);
+  await insertShift('2026-11-02', '09:00', '17:00');
+  await insertPair('2026-11-02T09:30:00Z', '2026-11-02T17:00:00Z');
+  await insertShift('2026-11-04', '09:00', '17:00');
+
+  const { totals } = (await employee.api.get(`/timesheets/summary?${NOVEMBER}`)).body;
+  const rows = await readPayrollRows(employee.api, 'csv', `${NOVEMBER}&by=person`);
+
+  expect(totals).toMatchObject({ differenceSeconds: -1800, upcomingSeconds: 8 * 3600 });
+  expect(rows).toMatchObject([{ 'Difference in hours': -0.5, 'Scheduled hours still to come': 8 }]);
 });

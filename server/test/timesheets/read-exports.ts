@@ -3,8 +3,7 @@ import { readSheet } from 'read-excel-file/node';
 import { extractText } from 'unpdf';
 
 /** The rows of a payroll export, as objects keyed by heading, with dates as `YYYY-MM-DD`. */
-export async function readPayrollRows(api, format, query) {
-  const { body } = await api.get(`/exports/payroll?format=${format}&${query}`);
+export async function parsePayrollRows(body, format) {
   if (format === 'csv') {
     const dynamicTyping = (heading) => !['First in', 'Last out'].includes(heading);
     return papaparse.parse(String(body), { header: true, skipEmptyLines: true, dynamicTyping })
@@ -18,8 +17,17 @@ export async function readPayrollRows(api, format, query) {
 }
 
 /** The text of each page of a working-time export, with every run of whitespace as one space. */
-export async function readRecordPages(api, query) {
-  const { body } = await api.get(`/exports/working-time?${query}`);
+export async function parseRecordPages(body) {
   const { text } = await extractText(new Uint8Array(body));
   return text.map((page) => page.replace(/\s+/g, ' '));
+}
+
+export async function readPayrollRows(api, format, query) {
+  const { body } = await api.get(`/exports/payroll?format=${format}&${query}`);
+  return parsePayrollRows(body, format);
+}
+
+export async function readRecordPages(api, query) {
+  const { body } = await api.get(`/exports/working-time?${query}`);
+  return parseRecordPages(body);
 }

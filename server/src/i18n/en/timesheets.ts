@@ -21,6 +21,7 @@ export const timesheets = {
     workedHours: 'Worked hours',
     differenceHours: 'Difference in hours',
     leaveHours: 'Scheduled hours on leave',
+    upcomingHours: 'Scheduled hours still to come',
     vacationDays: 'Vacation days',
     absenceDays: 'Absence days',
     inconsistencies: 'Inconsistencies',
@@ -46,7 +47,7 @@ export const timesheets = {
     weekTotal: 'Week {{period}}',
     unpaired: '{{clock}} unpaired',
     legend:
-      '* Manual clock.  (+1) The next day.  Unpaired and voided clocks count no time.  Totals add up the exact seconds, so they can differ slightly from the sum of the rounded days.',
+      '* Manual clock.  (+1) The next day.  Unpaired and voided clocks count no time.  Leave and shifts still to come do not count in the difference.  Totals add up the exact seconds, so they can differ slightly from the sum of the rounded days.',
     changes: 'Manual and voided clocks',
     clock: 'Clock',
     change: 'Change',

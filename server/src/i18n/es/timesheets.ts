@@ -24,6 +24,7 @@ export const timesheets: Translation<typeof source> = {
     workedHours: 'Horas trabajadas',
     differenceHours: 'Diferencia en horas',
     leaveHours: 'Horas previstas en ausencia o vacaciones',
+    upcomingHours: 'Horas previstas aún por llegar',
     vacationDays: 'Días de vacaciones',
     absenceDays: 'Días de ausencia',
     inconsistencies: 'Incidencias',
@@ -49,7 +50,7 @@ export const timesheets: Translation<typeof source> = {
     weekTotal: 'Semana {{period}}',
     unpaired: '{{clock}} sin pareja',
     legend:
-      '* Fichaje manual.  (+1) Día siguiente.  Los fichajes sin pareja y los anulados no cuentan.  Los totales suman los segundos exactos, por lo que pueden diferir ligeramente de la suma de los días redondeados.',
+      '* Fichaje manual.  (+1) Día siguiente.  Los fichajes sin pareja y los anulados no cuentan.  Las ausencias, las vacaciones y los turnos por llegar no cuentan en la diferencia.  Los totales suman los segundos exactos, por lo que pueden diferir ligeramente de la suma de los días redondeados.',
     changes: 'Fichajes manuales y anulados',
     clock: 'Fichaje',
     change: 'Cambio',

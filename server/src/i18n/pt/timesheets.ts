@@ -24,6 +24,7 @@ export const timesheets: Translation<typeof source> = {
     workedHours: 'Horas trabalhadas',
     differenceHours: 'Diferença em horas',
     leaveHours: 'Horas previstas em ausência ou férias',
+    upcomingHours: 'Horas previstas ainda por decorrer',
     vacationDays: 'Dias de férias',
     absenceDays: 'Dias de ausência',
     inconsistencies: 'Inconsistências',
@@ -49,7 +50,7 @@ export const timesheets: Translation<typeof source> = {
     weekTotal: 'Semana {{period}}',
     unpaired: '{{clock}} sem par',
     legend:
-      '* Registo manual.  (+1) Dia seguinte.  Os registos sem par e os anulados não contam.  Os totais somam os segundos exatos, pelo que podem diferir ligeiramente da soma dos dias arredondados.',
+      '* Registo manual.  (+1) Dia seguinte.  Os registos sem par e os anulados não contam.  As ausências, as férias e os turnos por decorrer não entram na diferença.  Os totais somam os segundos exatos, pelo que podem diferir ligeiramente da soma dos dias arredondados.',
     changes: 'Registos manuais e anulados',
     clock: 'Registo',
     change: 'Alteração',

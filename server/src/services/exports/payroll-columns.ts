@@ -63,6 +63,7 @@ const TOTAL_COLUMNS: PayrollColumn[] = [
   defineHoursColumn('workedHours', 'workedSeconds'),
   defineHoursColumn('differenceHours', 'differenceSeconds'),
   defineHoursColumn('leaveHours', 'leaveSeconds'),
+  defineHoursColumn('upcomingHours', 'upcomingSeconds'),
   defineCountColumn('vacationDays', 'vacationDays'),
   defineCountColumn('absenceDays', 'absenceDays'),
   defineCountColumn('inconsistencies', 'inconsistencyCount'),

@@ -39,7 +39,7 @@ async function loadTimesheets<Clock extends MemberClock>(
       leaveDays: leaveDaysByMemberId.get(member.id) ?? [],
       inconsistencies: inconsistenciesByMemberId.get(member.id) ?? [],
       payments: paymentsByMemberId.get(member.id) ?? [],
-    }),
+    }, context.clock.getTime()),
   }));
 }
 

@@ -8,7 +8,7 @@ import type {
 import type { DateRange } from '@shiftlark/domain/time/units';
 import { getDaySpan } from '@shiftlark/domain/timesheets/day-span';
 import type { TimesheetDay } from '@shiftlark/domain/timesheets/timesheet-days';
-import { sumDays } from '@shiftlark/domain/timesheets/totals';
+import { getDayHours, sumDays } from '@shiftlark/domain/timesheets/totals';
 import type { Actor, Context } from '../../core/context';
 import { createNotFoundError } from '../../core/errors';
 import type { PayrollClock } from '../../db/queries/clock-windows';
@@ -32,8 +32,7 @@ function toDayRecord(day: TimesheetDay<PayrollClock>): TimesheetDayRecord {
   const { firstIn = null, lastOut = null, breakSeconds } = getDaySpan(day.work);
   return {
     date: day.date,
-    scheduledSeconds: day.work.scheduledSeconds,
-    workedSeconds: day.work.workedSeconds,
+    ...getDayHours(day),
     shifts: day.work.shifts,
     firstIn,
     lastOut,
