@@ -1,4 +1,67 @@
 import type { Translation } from '@shiftlark/domain/messages/translation';
 import type { timesheets as source } from '../en/timesheets';
 
-export const timesheets: Translation<typeof source> = {};
+export const timesheets: Translation<typeof source> = {
+  memberTitle: 'Folha de horas',
+  worked: 'Trabalhado',
+  scheduled: 'Previsto',
+  difference: 'Diferença',
+  onLeave: 'Férias e ausências',
+  upcoming: 'Por decorrer',
+  differenceNote:
+    'As férias, as ausências e os turnos por decorrer não contam como horas em falta.',
+  allowances: 'Ajudas de custo',
+  openOfTotal_one: '{{total}} ({{count}} aberta)',
+  openOfTotal_other: '{{total}} ({{count}} abertas)',
+  totals: 'Totais',
+  people: 'Pessoas',
+  days: 'Dias',
+  leftOn: 'Saiu a {{date}}',
+  emptyTitle: 'Ninguém neste período',
+  emptyHint: 'Escolha outro período ou outra equipa.',
+  memberEmptyTitle: 'Nada neste período',
+  memberEmptyHint: 'Os dias com turno, registo de ponto, ausência ou valor aprovado aparecem aqui.',
+  chartLabels: {
+    day: 'Horas trabalhadas por dia',
+    week: 'Horas trabalhadas por semana',
+    month: 'Horas trabalhadas por mês',
+  },
+  period: {
+    title: 'Período',
+    thisMonth: 'Este mês',
+    lastMonth: 'Mês passado',
+    thisWeek: 'Esta semana',
+    lastWeek: 'Semana passada',
+    custom: 'Outras datas',
+    apply: 'Mostrar estas datas',
+  },
+  warnings: {
+    title: 'A rever antes dos salários ({{count}})',
+    count: '{{count}} a rever',
+    undecided: '{{type}} por decidir',
+    none: 'Nada a rever antes dos salários.',
+    showMore: 'Mostrar mais',
+    truncated: 'Estes são os mais antigos. Os restantes aparecem à medida que os resolver.',
+  },
+  export: {
+    title: 'Exportar',
+    submitAnyway: 'Exportar mesmo assim',
+    warning_one: 'Há {{count}} item por rever, que pode alterar estes valores.',
+    warning_other: 'Há {{count}} itens por rever, que podem alterar estes valores.',
+    format: 'Formato',
+    xlsx: {
+      label: 'Salários (XLSX)',
+      hint: 'Horas, ausências e valores, para o Excel',
+    },
+    csv: {
+      label: 'Salários (CSV)',
+      hint: 'Os mesmos dados, para o programa de salários',
+    },
+    pdf: {
+      label: 'Registo de tempos de trabalho (PDF)',
+      hint: 'As horas de cada dia, para imprimir e assinar',
+    },
+    perPerson: 'Linha por pessoa',
+    perDay: 'Linha por dia',
+  },
+};

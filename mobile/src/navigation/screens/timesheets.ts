@@ -1,3 +1,6 @@
+import type { Module } from '@shiftlark/domain/enums';
+import { MemberTimesheetScreen } from '../../screens/timesheets/MemberTimesheetScreen';
+import { TimesheetsScreen } from '../../screens/timesheets/TimesheetsScreen';
 import type { ScreenDefinitions } from '../screen-definition';
 
 export type TimesheetScreenParams = {
@@ -5,4 +8,10 @@ export type TimesheetScreenParams = {
   MemberTimesheet: { memberId: string; from?: string; to?: string };
 };
 
-export const timesheetScreens: ScreenDefinitions<TimesheetScreenParams> = {};
+/** Payroll takes hours, leave and approved amounts. */
+const PAYROLL_MODULES: Module[] = ['clock', 'requests', 'expenses'];
+
+export const timesheetScreens: ScreenDefinitions<TimesheetScreenParams> = {
+  Timesheets: { component: TimesheetsScreen, path: 'timesheets', hue: 'reports', role: 'manager', modules: PAYROLL_MODULES },
+  MemberTimesheet: { component: MemberTimesheetScreen, path: 'timesheets/:memberId', hue: 'reports', modules: PAYROLL_MODULES },
+};

@@ -1,0 +1,57 @@
+import { timesheetPeriodSchema } from '@shiftlark/domain/schemas/timesheets';
+import { getMonthRange } from '@shiftlark/domain/time/dates';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useGetTimesheetQuery } from '../../api/timesheets';
+import { QueryList } from '../../components/lists/QueryList';
+import { Section } from '../../components/Section';
+import { TimezoneNote } from '../../components/TimezoneNote';
+import { useMemberName } from '../../hooks/useMemberName';
+import { useToday } from '../../hooks/useNow';
+import type { ScreenComponentProps } from '../../navigation/screen-definition';
+import { PayrollWarnings } from './PayrollWarnings';
+import { PeriodBar } from './PeriodBar';
+import { LeaverPill } from './TimesheetCard';
+import { TimesheetDayCard } from './TimesheetDayCard';
+import { TimesheetFrame } from './TimesheetFrame';
+import { TotalsCard } from './TotalsCard';
+
+export function MemberTimesheetScreen({ route }: ScreenComponentProps<'MemberTimesheet'>): ReactNode {
+  const { t } = useTranslation();
+  const today = useToday();
+  const { memberId } = route.params;
+  const memberName = useMemberName(memberId) ?? '';
+  // The params can come from a typed address, so an invalid period is ignored.
+  const [period, setPeriod] = useState(() => timesheetPeriodSchema.safeParse(route.params).data ?? getMonthRange(today));
+  const filter = { ...period, memberId };
+  const query = useGetTimesheetQuery(filter);
+  const timesheet = query.currentData;
+
+  return (
+    <TimesheetFrame title={t('timesheets.memberTitle')} subjectName={memberName} filter={filter} summary={timesheet}>
+      <QueryList
+        query={query}
+        items={timesheet?.days}
+        header={
+          <>
+            <PeriodBar period={period} onChange={setPeriod}>
+              {timesheet?.leftAt ? <LeaverPill leftAt={timesheet.leftAt} /> : null}
+            </PeriodBar>
+            {timesheet && <PayrollWarnings warnings={timesheet.warnings} warningCount={timesheet.warningCount} />}
+            {timesheet && timesheet.days.length > 0 && (
+              <>
+                <TotalsCard totals={timesheet.totals} days={timesheet.days} period={period} />
+                <Section title={t('timesheets.days')}>
+                  <TimezoneNote />
+                </Section>
+              </>
+            )}
+          </>
+        }
+        getKey={({ date }) => date}
+        renderItem={(day) => <TimesheetDayCard memberId={memberId} day={day} isToday={day.date === today} />}
+        empty={{ icon: 'bar-chart', title: t('timesheets.memberEmptyTitle'), hint: t('timesheets.memberEmptyHint') }}
+      />
+    </TimesheetFrame>
+  );
+}

@@ -1,0 +1,28 @@
+import type { DayHours, TimesheetTotals } from '@shiftlark/domain/schemas/timesheets';
+import type { DateRange } from '@shiftlark/domain/time/units';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { HoursChart } from './HoursChart';
+import { TotalsGrid } from './TotalsGrid';
+
+interface TotalsCardProps {
+  totals: TimesheetTotals;
+  days: DayHours[];
+  period: DateRange;
+}
+
+export const TotalsCard = memo(function TotalsCard({ totals, days, period }: TotalsCardProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Card>
+      <AppText role="heading" variant="cardTitle">{t('timesheets.totals')}</AppText>
+      <HoursChart days={days} period={period} />
+      <TotalsGrid totals={totals} />
+      {totals.leaveSeconds + totals.upcomingSeconds > 0 && (
+        <AppText variant="hint" color="muted">{t('timesheets.differenceNote')}</AppText>
+      )}
+    </Card>
+  );
+});

@@ -1,0 +1,34 @@
+import type { TimesheetTotals } from '@shiftlark/domain/schemas/timesheets';
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Column } from '../../components/layout/Stack';
+import { spacing } from '../../theme/metrics';
+import { createThemedStyles } from '../../theme/theme';
+import { useFigures } from './useFigures';
+
+const MIN_CELL_WIDTH = 104;
+
+/** The figures of `totals` that have a value, up to three across, below a card's heading. */
+export function TotalsGrid({ totals }: { totals: TimesheetTotals }): ReactNode {
+  const styles = useStyles();
+  const minWidth = MIN_CELL_WIDTH * useWindowDimensions().fontScale;
+  const { hours, others } = useFigures(totals);
+  const figures = [...hours, ...others].filter(({ value }) => value !== '');
+  return (
+    <View style={styles.grid}>
+      {figures.map(({ label, value, color }) => (
+        <Column key={label} style={styles.cell}>
+          <AppText variant="hint" color="muted" style={{ minWidth }}>{label}</AppText>
+          <AppText variant="row" color={color} isTabular style={styles.value}>{value}</AppText>
+        </Column>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md, paddingTop: spacing.md, borderTopWidth: 1, borderTopColor: colors.border },
+  cell: { minWidth: '33.3%', maxWidth: '100%' },
+  value: { paddingRight: spacing.sm },
+}));
