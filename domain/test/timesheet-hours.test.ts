@@ -14,7 +14,13 @@ const toInstant = (time) => `${date}T${time}:00Z`;
 /** The hours of a day with a shift from 09:00 to 17:00. `clockTimes` alternate between in and out. */
 function getShiftDayHours({ now, clockTimes = [], hasLeave }) {
   const shifts = [{ date, timezone, start: '09:00', end: '17:00', breakMinutes: 0 }];
-  const clocks = clockTimes.map((time, index) => ({ id: time, type: index % 2 === 0 ? 'in' : 'out', at: toInstant(time), timezone, voidedAt: null }));
+  const clocks = clockTimes.map((time, index) => ({
+    id: time,
+    type: index % 2 === 0 ? 'in' : 'out',
+    at: toInstant(time),
+    timezone,
+    voidedAt: null,
+  }));
   const facts = {
     workDays: listWorkDays(buildTimeline(clocks, shifts), { from: date, to: date }),
     leaveDays: hasLeave ? [{ date, type: 'absence' }] : [],
@@ -31,9 +37,17 @@ test.each([
   ['a no-show', { now: '18:00' }, { difference: -8 }],
   ['overtime', { now: '20:00', clockTimes: ['09:00', '19:00'] }, { difference: 2 }],
   ['leave that has not begun', { now: '08:00', hasLeave: true }, { leave: 8 }],
-  ['leave after some work', { now: '18:00', hasLeave: true, clockTimes: ['09:00', '12:00'] }, { leave: 5 }],
+  [
+    'leave after some work',
+    { now: '18:00', hasLeave: true, clockTimes: ['09:00', '12:00'] },
+    { leave: 5 },
+  ],
 ])('the hours of %s', (_name, scenario, { difference = 0, leave = 0, upcoming = 0 }) => {
-  expect(getShiftDayHours(scenario)).toMatchObject({ differenceSeconds: difference * 3600, leaveSeconds: leave * 3600, upcomingSeconds: upcoming * 3600 });
+  expect(getShiftDayHours(scenario)).toMatchObject({
+    differenceSeconds: difference * 3600,
+    leaveSeconds: leave * 3600,
+    upcomingSeconds: upcoming * 3600,
+  });
 });
 
 test.each([

@@ -8,7 +8,10 @@ import { deleteDeliveredFiles } from '../src/services/files/transfer';
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 const CSV_TEXT = 'Name,Worked hours\nInês,49.5\n';
-const CSV_HEADERS = { 'content-type': 'text/csv; charset=utf-8', 'content-disposition': 'attachment; filename="payroll.csv"' };
+const CSV_HEADERS = {
+  'content-type': 'text/csv; charset=utf-8',
+  'content-disposition': 'attachment; filename="payroll.csv"',
+};
 
 function downloadExport(response) {
   jest.spyOn(globalThis, 'fetch').mockResolvedValueOnce(response);
@@ -30,7 +33,9 @@ beforeEach(() => {
 test("an export reaches the share sheet with the server's name, type and bytes", async () => {
   await downloadCsv(CSV_TEXT);
 
-  expect(shareAsync).toHaveBeenCalledWith(expect.stringMatching(/\/payroll\.csv$/), { mimeType: 'text/csv' });
+  expect(shareAsync).toHaveBeenCalledWith(expect.stringMatching(/\/payroll\.csv$/), {
+    mimeType: 'text/csv',
+  });
   expect(await getSharedFile().text()).toBe(CSV_TEXT);
 });
 

@@ -1,5 +1,12 @@
 import { postRecord } from '../../server/test/support/sample-records';
-import { chooseOption, fillField, getButton, getDialog, getText, openTab } from '../support/actions';
+import {
+  chooseOption,
+  fillField,
+  getButton,
+  getDialog,
+  getText,
+  openTab,
+} from '../support/actions';
 import { attachFile, createPdfFile } from '../support/attachments';
 import { expect, test } from '../support/fixtures';
 
@@ -10,7 +17,11 @@ async function deleteOpenRecord(page) {
   await getButton(getDialog(page), 'Delete').click();
 }
 
-test('acceptance check 10: a document that expires in 30 days alerts the manager and the employee once', async ({ openApp, server, organization: { manager, employee } }) => {
+test('acceptance check 10: a document that expires in 30 days alerts the manager and the employee once', async ({
+  openApp,
+  server,
+  organization: { manager, employee },
+}) => {
   const managerPage = await openApp(manager);
   await getButton(managerPage, 'Employee Documents').click();
   await getButton(managerPage, /^Eva Pinto/).click();
@@ -34,7 +45,10 @@ test('acceptance check 10: a document that expires in 30 days alerts the manager
   }
 });
 
-test('a manager renews an expired document with a new file, a new title and no expiry', async ({ openApp, organization: { manager, employee } }) => {
+test('a manager renews an expired document with a new file, a new title and no expiry', async ({
+  openApp,
+  organization: { manager, employee },
+}) => {
   await postRecord('documents', manager, employee, { expiresOn: '2026-10-01' });
   const page = await openApp(manager, { path: 'employee-documents' });
   await openTab(page, 'To renew (1)');
@@ -53,7 +67,10 @@ test('a manager renews an expired document with a new file, a new title and no e
   await expect(getText(page, 'Nothing to renew')).toBeVisible();
 });
 
-test("a deleted document leaves the employee's open list", async ({ openApp, organization: { manager, employee } }) => {
+test("a deleted document leaves the employee's open list", async ({
+  openApp,
+  organization: { manager, employee },
+}) => {
   const { id } = (await postRecord('documents', manager, employee)).body;
   const employeePage = await openApp(employee, { path: 'documents' });
   await expect(getButton(employeePage, /^Passport/)).toBeVisible();
@@ -63,7 +80,10 @@ test("a deleted document leaves the employee's open list", async ({ openApp, org
   await expect(getText(employeePage, 'No documents yet')).toBeVisible();
 });
 
-test('an employee opens their PDF with a ticket, and cannot change it', async ({ openApp, organization: { manager, employee } }) => {
+test('an employee opens their PDF with a ticket, and cannot change it', async ({
+  openApp,
+  organization: { manager, employee },
+}) => {
   const { file } = (await postRecord('documents', manager, employee)).body;
   const page = await openApp(employee);
   await getButton(page, 'Documents').click();
@@ -79,7 +99,10 @@ test('an employee opens their PDF with a ticket, and cannot change it', async ({
   await expect(getButton(page, /^(Edit or replace|Delete)$/)).toHaveCount(0);
 });
 
-test('an admin adds, changes and removes a policy', async ({ openApp, organization: { admin, employee } }) => {
+test('an admin adds, changes and removes a policy', async ({
+  openApp,
+  organization: { admin, employee },
+}) => {
   const employeePage = await openApp(employee, { path: 'insurance' });
   const page = await openApp(admin, { path: 'company/insurance' });
 
@@ -90,7 +113,9 @@ test('an admin adds, changes and removes a policy', async ({ openApp, organizati
   await fillField(page, 'Coverage', 'Dental care');
   await fillField(page, 'Expiry date', '2026-10-07');
   await getButton(page, 'Save').click();
-  await expect(getButton(employeePage, /^Tejo Saúde Policy TS-1 Dental care Expires in 1 day/)).toBeVisible();
+  await expect(
+    getButton(employeePage, /^Tejo Saúde Policy TS-1 Dental care Expires in 1 day/),
+  ).toBeVisible();
 
   await getButton(page, /^Tejo Saúde/).click();
   await getButton(page, 'Edit policy').click();
@@ -102,7 +127,10 @@ test('an admin adds, changes and removes a policy', async ({ openApp, organizati
   await expect(getText(page, 'No policies yet')).toBeVisible();
 });
 
-test('an admin adds an allocation past 100% with a warning, lowers it and removes it', async ({ openApp, organization: { admin, employee } }) => {
+test('an admin adds an allocation past 100% with a warning, lowers it and removes it', async ({
+  openApp,
+  organization: { admin, employee },
+}) => {
   await postRecord('allocations', admin, employee, { percent: 60 });
   const page = await openApp(admin, { path: `projects?memberId=${employee.id}` });
 
@@ -124,9 +152,14 @@ test('an admin adds an allocation past 100% with a warning, lowers it and remove
   await expect(getButton(page, /^Banquets/)).toBeHidden();
 });
 
-test('a save that is retried after a lost answer adds one record', async ({ openApp, organization: { admin, employee } }) => {
+test('a save that is retried after a lost answer adds one record', async ({
+  openApp,
+  organization: { admin, employee },
+}) => {
   const page = await openApp(admin, { path: `projects/edit?memberId=${employee.id}` });
-  await page.route('**/allocations', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await page.route('**/allocations', (route) => route.fetch().then(() => route.abort()), {
+    times: 1,
+  });
   await fillField(page, 'Project', 'Banquets');
   await fillField(page, 'Percentage', '70');
 

@@ -70,7 +70,13 @@ export type TimesheetRecord = z.infer<typeof timesheetSchema>;
 
 const clockTimeSchema = z.object({ id: z.string(), at: instantSchema, timezone: z.string() });
 
-const hoursSchema = totalsSchema.pick({ scheduledSeconds: true, workedSeconds: true, differenceSeconds: true, leaveSeconds: true, upcomingSeconds: true });
+const hoursSchema = totalsSchema.pick({
+  scheduledSeconds: true,
+  workedSeconds: true,
+  differenceSeconds: true,
+  leaveSeconds: true,
+  upcomingSeconds: true,
+});
 export type Hours = z.infer<typeof hoursSchema>;
 
 const dayHoursSchema = hoursSchema.extend({ date: z.string() });

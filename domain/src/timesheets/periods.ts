@@ -1,6 +1,13 @@
 import { groupBy } from '../collections';
 import type { DayHours, Hours } from '../schemas/timesheets';
-import { addDays, countDaysBetween, getMonthRange, getWeekRange, isDateInRange, listDates } from '../time/dates';
+import {
+  addDays,
+  countDaysBetween,
+  getMonthRange,
+  getWeekRange,
+  isDateInRange,
+  listDates,
+} from '../time/dates';
 import { getEnclosingRange } from '../time/ranges';
 import type { DateRange, LocalDate } from '../time/units';
 import { sumHours } from './totals';

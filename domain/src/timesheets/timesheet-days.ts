@@ -38,7 +38,14 @@ export interface TimesheetDay<Clock = ClockTimes> {
 }
 
 export function createTimesheetDay<Clock>(work: WorkDay<Clock>): TimesheetDay<Clock> {
-  return { date: work.date, work, isUnfinished: false, leave: undefined, inconsistencies: [], payments: [] };
+  return {
+    date: work.date,
+    work,
+    isUnfinished: false,
+    leave: undefined,
+    inconsistencies: [],
+    payments: [],
+  };
 }
 
 export function compareByDate(first: { date: LocalDate }, second: { date: LocalDate }): number {
@@ -46,11 +53,15 @@ export function compareByDate(first: { date: LocalDate }, second: { date: LocalD
 }
 
 /** The dates that have any of `facts`, in order. */
-export function listTimesheetDays<Clock>(facts: TimesheetFacts<Clock>, now: EpochMs): TimesheetDay<Clock>[] {
+export function listTimesheetDays<Clock>(
+  facts: TimesheetFacts<Clock>,
+  now: EpochMs,
+): TimesheetDay<Clock>[] {
   const daysByDate = new Map<LocalDate, TimesheetDay<Clock>>();
   for (const work of facts.workDays) {
     const day = createTimesheetDay(work);
-    day.isUnfinished = work.shifts.some(({ endTime }) => endTime > now) || findOpenPeriod(work, now) !== undefined;
+    day.isUnfinished =
+      work.shifts.some(({ endTime }) => endTime > now) || findOpenPeriod(work, now) !== undefined;
     daysByDate.set(work.date, day);
   }
 

@@ -5,10 +5,9 @@ export const timesheets = {
   difference: 'Difference',
   onLeave: 'On leave',
   upcoming: 'Still to come',
-  differenceNote: 'Leave and shifts still to come do not count as missing hours.',
+  differenceNote:
+    'The difference is against the hours due, which exclude leave and shifts still to come.',
   allowances: 'Allowances',
-  openOfTotal_one: '{{total}} ({{count}} open)',
-  openOfTotal_other: '{{total}} ({{count}} open)',
   totals: 'Totals',
   people: 'People',
   days: 'Days',
@@ -60,4 +59,9 @@ export const timesheets = {
     perPerson: 'Row per person',
     perDay: 'Row per day',
   },
+  due: '{{duration}} due',
+  leave: 'Leave',
+  vacationCount: '{{count}} vacation',
+  openCount_one: '{{count}} open',
+  openCount_other: '{{count}} open',
 };

@@ -9,10 +9,8 @@ export const timesheets: Translation<typeof source> = {
   onLeave: 'Vacaciones y ausencias',
   upcoming: 'Por llegar',
   differenceNote:
-    'Las vacaciones, las ausencias y los turnos por llegar no cuentan como horas que faltan.',
+    'La diferencia es respecto a las horas debidas, sin vacaciones, ausencias ni turnos por llegar.',
   allowances: 'Dietas',
-  openOfTotal_one: '{{total}} ({{count}} abierta)',
-  openOfTotal_other: '{{total}} ({{count}} abiertas)',
   totals: 'Totales',
   people: 'Personas',
   days: 'Días',
@@ -36,7 +34,7 @@ export const timesheets: Translation<typeof source> = {
     apply: 'Mostrar estas fechas',
   },
   warnings: {
-    title: 'Revisar antes de la nómina ({{count}})',
+    title: 'Antes de la nómina ({{count}})',
     count: '{{count}} por revisar',
     undecided: '{{type}} sin decidir',
     none: 'Nada que revisar antes de la nómina.',
@@ -64,4 +62,9 @@ export const timesheets: Translation<typeof source> = {
     perPerson: 'Fila por persona',
     perDay: 'Fila por día',
   },
+  due: '{{duration}} debidas',
+  leave: 'Ausencias',
+  vacationCount: '{{count}} de vacaciones',
+  openCount_one: '{{count}} abierta',
+  openCount_other: '{{count}} abiertas',
 };

@@ -9,10 +9,8 @@ export const timesheets: Translation<typeof source> = {
   onLeave: 'Férias e ausências',
   upcoming: 'Por decorrer',
   differenceNote:
-    'As férias, as ausências e os turnos por decorrer não contam como horas em falta.',
+    'A diferença é face às horas devidas, que excluem férias, ausências e turnos por decorrer.',
   allowances: 'Ajudas de custo',
-  openOfTotal_one: '{{total}} ({{count}} aberta)',
-  openOfTotal_other: '{{total}} ({{count}} abertas)',
   totals: 'Totais',
   people: 'Pessoas',
   days: 'Dias',
@@ -64,4 +62,9 @@ export const timesheets: Translation<typeof source> = {
     perPerson: 'Linha por pessoa',
     perDay: 'Linha por dia',
   },
+  due: '{{duration}} devidas',
+  leave: 'Ausências',
+  vacationCount: '{{count}} de férias',
+  openCount_one: '{{count}} aberta',
+  openCount_other: '{{count}} abertas',
 };

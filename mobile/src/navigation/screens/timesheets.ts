@@ -12,6 +12,17 @@ export type TimesheetScreenParams = {
 const PAYROLL_MODULES: Module[] = ['clock', 'requests', 'expenses'];
 
 export const timesheetScreens: ScreenDefinitions<TimesheetScreenParams> = {
-  Timesheets: { component: TimesheetsScreen, path: 'timesheets', hue: 'reports', role: 'manager', modules: PAYROLL_MODULES },
-  MemberTimesheet: { component: MemberTimesheetScreen, path: 'timesheets/:memberId', hue: 'reports', modules: PAYROLL_MODULES },
+  Timesheets: {
+    component: TimesheetsScreen,
+    path: 'timesheets',
+    hue: 'reports',
+    role: 'manager',
+    modules: PAYROLL_MODULES,
+  },
+  MemberTimesheet: {
+    component: MemberTimesheetScreen,
+    path: 'timesheets/:memberId',
+    hue: 'reports',
+    modules: PAYROLL_MODULES,
+  },
 };

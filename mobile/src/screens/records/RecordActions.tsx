@@ -1,9 +1,9 @@
 import type { MemberRecord } from '@shiftlark/domain/schemas/records';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDeleteRecordMutation, type RecordResource } from '../../api/records';
 import { Button } from '../../components/Button';
-import { ConfirmDialog } from '../../components/overlays/ConfirmDialog';
+import { RemoveButton } from '../../components/RemoveButton';
 import { goBack, openScreen } from '../../navigation/navigate';
 import { showToast } from '../../services/feedback';
 import { RECORD_KINDS } from './record-kinds';
@@ -17,7 +17,6 @@ interface RecordActionsProps {
 export function RecordActions({ resource, record, title }: RecordActionsProps): ReactNode {
   const { t } = useTranslation();
   const [deleteRecord] = useDeleteRecordMutation();
-  const [isConfirming, setIsConfirming] = useState(false);
   const { id, memberName } = record;
 
   async function confirmDeletion(): Promise<void> {
@@ -33,24 +32,12 @@ export function RecordActions({ resource, record, title }: RecordActionsProps): 
         label={t(`records.${resource}.edit`)}
         onPress={() => openScreen(RECORD_KINDS[resource].formScreen, { id })}
       />
-      <Button
-        variant="text"
-        hue="negative"
-        icon="trash"
+      <RemoveButton
         label={t('common.delete')}
-        onPress={() => setIsConfirming(true)}
+        question={t(`records.${resource}.deleteTitle`)}
+        message={t('records.deleteMessage', { title, memberName })}
+        onConfirm={confirmDeletion}
       />
-      {isConfirming && (
-        <ConfirmDialog
-          isDestructive
-          icon="trash"
-          title={t(`records.${resource}.deleteTitle`)}
-          message={t('records.deleteMessage', { title, memberName })}
-          confirmLabel={t('common.delete')}
-          onConfirm={confirmDeletion}
-          onClose={() => setIsConfirming(false)}
-        />
-      )}
     </>
   );
 }

@@ -27,7 +27,12 @@ interface ExportSheetProps {
   onClose: () => void;
 }
 
-export function ExportSheet({ filter, subjectName, warningCount, onClose }: ExportSheetProps): ReactNode {
+export function ExportSheet({
+  filter,
+  subjectName,
+  warningCount,
+  onClose,
+}: ExportSheetProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const [format, setFormat] = useState<(typeof FORMATS)[number]['value']>('xlsx');
@@ -36,7 +41,9 @@ export function ExportSheet({ filter, subjectName, warningCount, onClose }: Expo
 
   async function exportFile(): Promise<void> {
     const result = await downloadFile(
-      format === 'pdf' ? { path: '/exports/working-time', query: filter } : { path: '/exports/payroll', query: { ...filter, format, by } },
+      format === 'pdf'
+        ? { path: '/exports/working-time', query: filter }
+        : { path: '/exports/payroll', query: { ...filter, format, by } },
     );
     if (!result.error) onClose();
   }
@@ -48,16 +55,38 @@ export function ExportSheet({ filter, subjectName, warningCount, onClose }: Expo
       footer={
         <>
           <ErrorBanner error={error} onRetry={exportFile} />
-          <Button icon="share-outline" label={t(warningCount > 0 ? 'timesheets.export.submitAnyway' : 'timesheets.export.title')} isBusy={isLoading} onPress={exportFile} />
+          <Button
+            icon="share-outline"
+            label={t(
+              warningCount > 0 ? 'timesheets.export.submitAnyway' : 'timesheets.export.title',
+            )}
+            isBusy={isLoading}
+            onPress={exportFile}
+          />
         </>
       }
     >
       <ScrollBody>
-        <AppText variant="row" color="label">{`${subjectName} · ${formatPeriod(filter, language)}`}</AppText>
-        {warningCount > 0 && <Banner tone="warning" message={t('timesheets.export.warning', { count: warningCount })} />}
+        <AppText
+          variant="row"
+          color="label"
+        >{`${subjectName} · ${formatPeriod(filter, language)}`}</AppText>
+        {warningCount > 0 && (
+          <Banner
+            tone="warning"
+            message={t('timesheets.export.warning', { count: warningCount })}
+          />
+        )}
         <Column gap="sm" role="radiogroup" aria-label={t('timesheets.export.format')}>
           {FORMATS.map(({ value, icon }) => (
-            <OptionRow key={value} icon={icon} label={t(`timesheets.export.${value}.label`)} hint={t(`timesheets.export.${value}.hint`)} isSelected={value === format} onPress={() => setFormat(value)} />
+            <OptionRow
+              key={value}
+              icon={icon}
+              label={t(`timesheets.export.${value}.label`)}
+              hint={t(`timesheets.export.${value}.hint`)}
+              isSelected={value === format}
+              onPress={() => setFormat(value)}
+            />
           ))}
         </Column>
         {format !== 'pdf' && (

@@ -1,11 +1,21 @@
-import { formatDate, formatDateRange, formatDuration, formatNumber, type DateStyle } from '@shiftlark/domain/format';
+import {
+  formatDate,
+  formatDateRange,
+  formatDuration,
+  formatNumber,
+  type DateStyle,
+} from '@shiftlark/domain/format';
 import type { DayHours } from '@shiftlark/domain/schemas/timesheets';
 import type { DateRange } from '@shiftlark/domain/time/units';
-import { getBucketUnit, listHoursBuckets, type BucketUnit } from '@shiftlark/domain/timesheets/periods';
+import {
+  getBucketUnit,
+  listHoursBuckets,
+  type BucketUnit,
+} from '@shiftlark/domain/timesheets/periods';
 import { sumHours, toDecimalHours } from '@shiftlark/domain/timesheets/totals';
 import { lazy, Suspense, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Row } from '../../components/layout/Stack';
 import { useLanguage } from '../../hooks/useLanguage';
@@ -14,10 +24,16 @@ import { useHue, useTheme } from '../../theme/theme';
 import { typography } from '../../theme/typography';
 
 // Loaded on first use, which keeps it out of the browser's first download.
-const BarChart = lazy(async () => ({ default: (await import('react-native-chart-kit/v2')).BarChart }));
+const BarChart = lazy(async () => ({
+  default: (await import('react-native-chart-kit/v2')).BarChart,
+}));
 
 const CHART_HEIGHT = 180;
-const DATE_STYLE_BY_UNIT: Record<BucketUnit, DateStyle> = { day: 'day', week: 'dayMonth', month: 'month' };
+const DATE_STYLE_BY_UNIT: Record<BucketUnit, DateStyle> = {
+  day: 'day',
+  week: 'dayMonth',
+  month: 'month',
+};
 
 /** Stacks worked time, leave and time still to come. Renders nothing for a period without any. */
 export function HoursChart({ days, period }: { days: DayHours[]; period: DateRange }): ReactNode {
@@ -42,50 +58,54 @@ export function HoursChart({ days, period }: { days: DayHours[]; period: DateRan
   }));
   const workedTexts = buckets
     .filter(({ workedSeconds }) => workedSeconds > 0)
-    .map((bucket) => `${formatDateRange(bucket, language)}: ${formatDuration(bucket.workedSeconds)}`);
+    .map(
+      (bucket) => `${formatDateRange(bucket, language)}: ${formatDuration(bucket.workedSeconds)}`,
+    );
+  const spinner = <ActivityIndicator aria-label={t('common.loading')} color={colors.muted} />;
 
   return (
     <>
-      <View
-        accessible
-        role="img"
-        aria-label={[t(`timesheets.chartLabels.${unit}`), ...workedTexts].join('. ')}
-        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-        style={styles.chart}
-      >
-        <View aria-hidden>
-          <Suspense>
-            {width > 0 && (
-              <BarChart
-                mode="stacked"
-                data={data}
-                xKey="from"
-                series={series}
-                width={width}
-                height={CHART_HEIGHT}
-                barRadius={2}
-                yTickCount={4}
-                legend={false}
-                formatXLabel={(date) => formatDate(String(date), language, DATE_STYLE_BY_UNIT[unit])}
-                formatYLabel={(hours) => `${formatNumber(hours, language)} h`}
-                theme={{
-                  background: colors.card,
-                  plotBackground: colors.card,
-                  grid: colors.border,
-                  axis: colors.border,
-                  mutedText: colors.muted,
-                  typography: { fontFamily: typography.hint.fontFamily, axisLabelSize: typography.tiny.fontSize },
-                }}
-              />
-            )}
-          </Suspense>
-        </View>
+      <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)} style={styles.chart}>
+        <Suspense fallback={spinner}>
+          {width === 0 ? (
+            spinner
+          ) : (
+            <BarChart
+              accessibilityLabel={[t(`timesheets.chartLabels.${unit}`), ...workedTexts].join('. ')}
+              mode="stacked"
+              data={data}
+              xKey="from"
+              series={series}
+              width={width}
+              height={CHART_HEIGHT}
+              barRadius={2}
+              yTickCount={4}
+              legend={false}
+              formatXLabel={(date) => formatDate(String(date), language, DATE_STYLE_BY_UNIT[unit])}
+              formatYLabel={(hours) => `${formatNumber(hours, language)} h`}
+              theme={{
+                background: colors.card,
+                plotBackground: colors.card,
+                grid: colors.border,
+                axis: colors.border,
+                mutedText: colors.muted,
+                typography: {
+                  fontFamily: typography.hint.fontFamily,
+                  axisLabelSize: typography.tiny.fontSize,
+                },
+              }}
+            />
+          )}
+        </Suspense>
       </View>
       <Row gap="xs" isWrapping>
         {series.map(({ yKey, label, color }) => (
           <Row key={yKey} gap="xs" style={styles.legendItem}>
             <View style={[styles.swatch, { backgroundColor: color }]} />
-            <AppText variant="hint" color="label">{`${label} ${formatDuration(totals[yKey])}`}</AppText>
+            <AppText
+              variant="hint"
+              color="label"
+            >{`${label} ${formatDuration(totals[yKey])}`}</AppText>
           </Row>
         ))}
       </Row>
@@ -94,7 +114,7 @@ export function HoursChart({ days, period }: { days: DayHours[]; period: DateRan
 }
 
 const styles = StyleSheet.create({
-  chart: { height: CHART_HEIGHT, overflow: 'hidden' },
+  chart: { height: CHART_HEIGHT, justifyContent: 'center', overflow: 'hidden' },
   legendItem: { flexShrink: 1, paddingRight: spacing.md },
   swatch: { width: 10, height: 10, borderRadius: radii.full },
 });

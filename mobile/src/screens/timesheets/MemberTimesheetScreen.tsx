@@ -1,11 +1,16 @@
-import { timesheetPeriodSchema } from '@shiftlark/domain/schemas/timesheets';
+import { formatDate } from '@shiftlark/domain/format';
+import {
+  timesheetPeriodSchema,
+  type TimesheetDayRecord,
+} from '@shiftlark/domain/schemas/timesheets';
 import { getMonthRange } from '@shiftlark/domain/time/dates';
-import { useState, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGetTimesheetQuery } from '../../api/timesheets';
 import { QueryList } from '../../components/lists/QueryList';
 import { Section } from '../../components/Section';
 import { TimezoneNote } from '../../components/TimezoneNote';
+import { useLanguage } from '../../hooks/useLanguage';
 import { useMemberName } from '../../hooks/useMemberName';
 import { useToday } from '../../hooks/useNow';
 import type { ScreenComponentProps } from '../../navigation/screen-definition';
@@ -16,19 +21,37 @@ import { TimesheetDayCard } from './TimesheetDayCard';
 import { TimesheetFrame } from './TimesheetFrame';
 import { TotalsCard } from './TotalsCard';
 
-export function MemberTimesheetScreen({ route }: ScreenComponentProps<'MemberTimesheet'>): ReactNode {
+export function MemberTimesheetScreen({
+  route,
+}: ScreenComponentProps<'MemberTimesheet'>): ReactNode {
   const { t } = useTranslation();
+  const language = useLanguage();
   const today = useToday();
   const { memberId } = route.params;
   const memberName = useMemberName(memberId) ?? '';
   // The params can come from a typed address, so an invalid period is ignored.
-  const [period, setPeriod] = useState(() => timesheetPeriodSchema.safeParse(route.params).data ?? getMonthRange(today));
+  const [period, setPeriod] = useState(
+    () => timesheetPeriodSchema.safeParse(route.params).data ?? getMonthRange(today),
+  );
   const filter = { ...period, memberId };
   const query = useGetTimesheetQuery(filter);
   const timesheet = query.currentData;
 
+  function renderDay(day: TimesheetDayRecord, index: number): ReactElement {
+    const card = <TimesheetDayCard memberId={memberId} day={day} isToday={day.date === today} />;
+    // A card shows no month, so each later month of the period gets a heading.
+    const previousDate = timesheet?.days[index - 1]?.date ?? period.from;
+    if (day.date <= getMonthRange(previousDate).to) return card;
+    return <Section title={formatDate(day.date, language, 'monthYear')}>{card}</Section>;
+  }
+
   return (
-    <TimesheetFrame title={t('timesheets.memberTitle')} subjectName={memberName} filter={filter} summary={timesheet}>
+    <TimesheetFrame
+      title={t('timesheets.memberTitle')}
+      subjectName={memberName}
+      filter={filter}
+      summary={timesheet}
+    >
       <QueryList
         query={query}
         items={timesheet?.days}
@@ -37,7 +60,12 @@ export function MemberTimesheetScreen({ route }: ScreenComponentProps<'MemberTim
             <PeriodBar period={period} onChange={setPeriod}>
               {timesheet?.leftAt ? <LeaverPill leftAt={timesheet.leftAt} /> : null}
             </PeriodBar>
-            {timesheet && <PayrollWarnings warnings={timesheet.warnings} warningCount={timesheet.warningCount} />}
+            {timesheet && (
+              <PayrollWarnings
+                warnings={timesheet.warnings}
+                warningCount={timesheet.warningCount}
+              />
+            )}
             {timesheet && timesheet.days.length > 0 && (
               <>
                 <TotalsCard totals={timesheet.totals} days={timesheet.days} period={period} />
@@ -49,8 +77,12 @@ export function MemberTimesheetScreen({ route }: ScreenComponentProps<'MemberTim
           </>
         }
         getKey={({ date }) => date}
-        renderItem={(day) => <TimesheetDayCard memberId={memberId} day={day} isToday={day.date === today} />}
-        empty={{ icon: 'bar-chart', title: t('timesheets.memberEmptyTitle'), hint: t('timesheets.memberEmptyHint') }}
+        renderItem={renderDay}
+        empty={{
+          icon: 'bar-chart',
+          title: t('timesheets.memberEmptyTitle'),
+          hint: t('timesheets.memberEmptyHint'),
+        }}
       />
     </TimesheetFrame>
   );

@@ -16,7 +16,11 @@ import { openScreen } from '../../navigation/navigate';
 const INITIAL_ROW_COUNT = 3;
 const ROW_COUNT_STEP = 20;
 
-const SCREEN_BY_TARGET_TYPE = { inconsistency: 'InconsistencyDetail', clock: 'ClockDetail', request: 'RequestDetail' } as const;
+const SCREEN_BY_TARGET_TYPE = {
+  inconsistency: 'InconsistencyDetail',
+  clock: 'ClockDetail',
+  request: 'RequestDetail',
+} as const;
 
 const ICON_BY_KIND: Record<TimesheetWarning['kind'], IconName> = {
   missing_out: 'log-out',
@@ -26,13 +30,23 @@ const ICON_BY_KIND: Record<TimesheetWarning['kind'], IconName> = {
   pending_leave: 'airplane',
 };
 
-function getWarningTitle({ kind, marks = [], requestType = 'other' }: TimesheetWarning, t: TFunction): string {
+function getWarningTitle(
+  { kind, marks = [], requestType = 'other' }: TimesheetWarning,
+  t: TFunction,
+): string {
   if (kind === 'missing_out' || kind === 'missing_in') return t(`terms.inconsistencyKinds.${kind}`);
-  if (kind === 'marked_clock') return marks.map((mark) => t(`terms.clockMarks.${mark}`)).join(' · ');
+  if (kind === 'marked_clock')
+    return marks.map((mark) => t(`terms.clockMarks.${mark}`)).join(' · ');
   return t('timesheets.warnings.undecided', { type: t(`terms.requestTypes.${requestType}`) });
 }
 
-function WarningRow({ warning, hasMemberName }: { warning: TimesheetWarning; hasMemberName?: boolean }): ReactNode {
+function WarningRow({
+  warning,
+  hasMemberName,
+}: {
+  warning: TimesheetWarning;
+  hasMemberName?: boolean;
+}): ReactNode {
   const { t } = useTranslation();
   const canOpenScreen = useCanOpenScreen();
   const { kind, memberName, date, endDate = date, targetType, targetId } = warning;
@@ -44,7 +58,9 @@ function WarningRow({ warning, hasMemberName }: { warning: TimesheetWarning; has
       icon={ICON_BY_KIND[kind]}
       title={getWarningTitle(warning, t)}
       hint={hasMemberName ? `${memberName} · ${dates}` : dates}
-      onPress={canOpenScreen(screenName) ? () => openScreen(screenName, { id: targetId }) : undefined}
+      onPress={
+        canOpenScreen(screenName) ? () => openScreen(screenName, { id: targetId }) : undefined
+      }
     />
   );
 }
@@ -57,7 +73,11 @@ interface PayrollWarningsProps {
 }
 
 /** What can still change the period's payroll, each row opening its fix. Renders nothing without any. */
-export function PayrollWarnings({ warnings, warningCount, hasMemberNames }: PayrollWarningsProps): ReactNode {
+export function PayrollWarnings({
+  warnings,
+  warningCount,
+  hasMemberNames,
+}: PayrollWarningsProps): ReactNode {
   const { t } = useTranslation();
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
   const hasHiddenRows = warnings.length > rowCount;
@@ -66,11 +86,24 @@ export function PayrollWarnings({ warnings, warningCount, hasMemberNames }: Payr
     <Section title={t('timesheets.warnings.title', { count: warningCount })}>
       <RowGroup>
         {warnings.slice(0, rowCount).map((warning) => (
-          <WarningRow key={warning.kind + warning.targetId} warning={warning} hasMemberName={hasMemberNames} />
+          <WarningRow
+            key={warning.kind + warning.targetId}
+            warning={warning}
+            hasMemberName={hasMemberNames}
+          />
         ))}
-        {hasHiddenRows && <Button variant="text" size="small" label={t('timesheets.warnings.showMore')} onPress={() => setRowCount(rowCount + ROW_COUNT_STEP)} />}
+        {hasHiddenRows && (
+          <Button
+            variant="text"
+            size="small"
+            label={t('timesheets.warnings.showMore')}
+            onPress={() => setRowCount(rowCount + ROW_COUNT_STEP)}
+          />
+        )}
       </RowGroup>
-      {!hasHiddenRows && warningCount > warnings.length && <Banner tone="neutral" message={t('timesheets.warnings.truncated')} />}
+      {!hasHiddenRows && warningCount > warnings.length && (
+        <Banner tone="neutral" message={t('timesheets.warnings.truncated')} />
+      )}
     </Section>
   );
 }

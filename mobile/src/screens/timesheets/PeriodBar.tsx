@@ -23,10 +23,15 @@ interface PeriodProps {
 }
 
 export function formatPeriod(period: DateRange, language: Language): string {
-  return isWholeMonth(period) ? formatDate(period.from, language, 'monthYear') : formatDateRange(period, language);
+  return isWholeMonth(period)
+    ? formatDate(period.from, language, 'monthYear')
+    : formatDateRange(period, language);
 }
 
-function usePresets({ from, to }: DateRange): { label: string; range: DateRange; isSelected: boolean }[] {
+function usePresets({
+  from,
+  to,
+}: DateRange): { label: string; range: DateRange; isSelected: boolean }[] {
   const { t } = useTranslation();
   const today = useToday();
   const month = getMonthRange(today);
@@ -36,10 +41,18 @@ function usePresets({ from, to }: DateRange): { label: string; range: DateRange;
     { label: t('timesheets.period.lastMonth'), range: getAdjacentPeriod(month, -1) },
     { label: t('timesheets.period.thisWeek'), range: week },
     { label: t('timesheets.period.lastWeek'), range: getAdjacentPeriod(week, -1) },
-  ].map(({ label, range }) => ({ label, range, isSelected: range.from === from && range.to === to }));
+  ].map(({ label, range }) => ({
+    label,
+    range,
+    isSelected: range.from === from && range.to === to,
+  }));
 }
 
-function PeriodSheet({ period, onChange, onClose }: PeriodProps & { onClose: () => void }): ReactNode {
+function PeriodSheet({
+  period,
+  onChange,
+  onClose,
+}: PeriodProps & { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const presets = usePresets(period);
   const form = useSchemaForm<Partial<DateRange>, DateRange>(timesheetPeriodSchema, {});
@@ -50,33 +63,64 @@ function PeriodSheet({ period, onChange, onClose }: PeriodProps & { onClose: () 
   }
 
   return (
-    <Sheet title={t('timesheets.period.title')} onClose={onClose} footer={<Button label={t('timesheets.period.apply')} onPress={form.handleSubmit(selectPeriod)} />}>
+    <Sheet
+      title={t('timesheets.period.title')}
+      onClose={onClose}
+      footer={
+        <Button label={t('timesheets.period.apply')} onPress={form.handleSubmit(selectPeriod)} />
+      }
+    >
       <ScrollBody>
         <Row gap="sm" isWrapping role="radiogroup" aria-label={t('timesheets.period.title')}>
           {presets.map(({ range, ...chipProps }) => (
-            <Chip key={chipProps.label} role="radio" {...chipProps} onPress={() => selectPeriod(range)} />
+            <Chip
+              key={chipProps.label}
+              role="radio"
+              {...chipProps}
+              onPress={() => selectPeriod(range)}
+            />
           ))}
         </Row>
-        <DateRangeField form={form} startName="from" endName="to" label={t('timesheets.period.custom')} />
+        <DateRangeField
+          form={form}
+          startName="from"
+          endName="to"
+          label={t('timesheets.period.custom')}
+        />
       </ScrollBody>
     </Sheet>
   );
 }
 
 /** Steps through periods or chooses any other. `children` are further filter chips. */
-export function PeriodBar({ period, onChange, children }: PeriodProps & { children?: ReactNode }): ReactNode {
+export function PeriodBar({
+  period,
+  onChange,
+  children,
+}: PeriodProps & { children?: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const preset = usePresets(period).find(({ isSelected }) => isSelected);
   return (
     <>
-      <PeriodStepper title={formatPeriod(period, language)} onStep={(direction) => onChange(getAdjacentPeriod(period, direction))} />
+      <PeriodStepper
+        title={formatPeriod(period, language)}
+        onStep={(direction) => onChange(getAdjacentPeriod(period, direction))}
+      />
       <Row gap="sm" isWrapping>
-        <Chip role="button" icon="calendar-outline" label={preset?.label ?? t('timesheets.period.title')} isSelected={false} onPress={() => setIsSheetOpen(true)} />
+        <Chip
+          role="button"
+          icon="calendar-outline"
+          label={preset?.label ?? t('timesheets.period.title')}
+          isSelected={false}
+          onPress={() => setIsSheetOpen(true)}
+        />
         {children}
       </Row>
-      {isSheetOpen && <PeriodSheet period={period} onChange={onChange} onClose={() => setIsSheetOpen(false)} />}
+      {isSheetOpen && (
+        <PeriodSheet period={period} onChange={onChange} onClose={() => setIsSheetOpen(false)} />
+      )}
     </>
   );
 }

@@ -33,7 +33,13 @@ export function TimesheetPills({ timesheet }: { timesheet: TimesheetRecord }): R
   return (
     <Row gap="xs" isWrapping>
       {leftAt ? <LeaverPill leftAt={leftAt} /> : null}
-      {warningCount > 0 && <Pill tone="warning" icon="warning" label={t('timesheets.warnings.count', { count: warningCount })} />}
+      {warningCount > 0 && (
+        <Pill
+          tone="warning"
+          icon="warning"
+          label={t('timesheets.warnings.count', { count: warningCount })}
+        />
+      )}
     </Row>
   );
 }
@@ -42,11 +48,18 @@ export function describeTimesheetMember({ teamName, employeeNumber }: TimesheetR
   return [teamName, employeeNumber].filter(Boolean).join(' · ');
 }
 
-export const TimesheetCard = memo(function TimesheetCard({ timesheet, period }: TimesheetItemProps): ReactNode {
+export const TimesheetCard = memo(function TimesheetCard({
+  timesheet,
+  period,
+}: TimesheetItemProps): ReactNode {
   const { memberId, memberName, totals } = timesheet;
   return (
     <Card onPress={() => openScreen('MemberTimesheet', { memberId, ...period })}>
-      <CardHeading leading={<Avatar name={memberName} />} title={memberName} hint={describeTimesheetMember(timesheet)} />
+      <CardHeading
+        leading={<Avatar name={memberName} />}
+        title={memberName}
+        hint={describeTimesheetMember(timesheet)}
+      />
       <TimesheetPills timesheet={timesheet} />
       <TotalsGrid totals={totals} />
     </Card>

@@ -1,4 +1,10 @@
-import { formatDifference, formatDuration, formatMoney, formatShiftTimes, formatTime } from '@shiftlark/domain/format';
+import {
+  formatDifference,
+  formatMoney,
+  formatShiftTimes,
+  formatShortDuration,
+  formatTime,
+} from '@shiftlark/domain/format';
 import type { TimesheetDayRecord } from '@shiftlark/domain/schemas/timesheets';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -21,7 +27,9 @@ interface TimesheetDayCardProps {
 }
 
 function formatSpan({ firstIn, lastOut }: TimesheetDayRecord): string {
-  return [firstIn, lastOut].map((clock) => (clock ? formatTime(clock.at, clock.timezone) : '…')).join(' – ');
+  return [firstIn, lastOut]
+    .map((clock) => (clock ? formatTime(clock.at, clock.timezone) : '…'))
+    .join(' – ');
 }
 
 function DayPills({ day }: { day: TimesheetDayRecord }): ReactNode {
@@ -33,17 +41,30 @@ function DayPills({ day }: { day: TimesheetDayRecord }): ReactNode {
     <Row gap="xs" isWrapping>
       {leaveType ? <Pill tone="info" label={t(`terms.requestTypes.${leaveType}`)} /> : null}
       {inconsistencies.map(({ id, kind, status }) => (
-        <Pill key={id} tone={status === 'open' ? 'warning' : 'neutral'} icon={status === 'open' ? 'warning' : 'archive'} label={t(`terms.inconsistencyKinds.${kind}`)} />
+        <Pill
+          key={id}
+          tone={status === 'open' ? 'warning' : 'neutral'}
+          icon={status === 'open' ? 'warning' : 'archive'}
+          label={t(`terms.inconsistencyKinds.${kind}`)}
+        />
       ))}
       {payments.map(({ requestId, type, amount, currency }) => (
-        <Pill key={requestId} hue="requests" label={`${t(`terms.requestTypes.${type}`)} ${formatMoney(amount, currency, language)}`} />
+        <Pill
+          key={requestId}
+          hue="requests"
+          label={`${t(`terms.requestTypes.${type}`)} ${formatMoney(amount, currency, language)}`}
+        />
       ))}
     </Row>
   );
 }
 
 /** A day's hours against its shifts. It opens that day's clocks. */
-export const TimesheetDayCard = memo(function TimesheetDayCard({ memberId, day, isToday }: TimesheetDayCardProps): ReactNode {
+export const TimesheetDayCard = memo(function TimesheetDayCard({
+  memberId,
+  day,
+  isToday,
+}: TimesheetDayCardProps): ReactNode {
   const { t } = useTranslation();
   const canOpenScreen = useCanOpenScreen();
   const { date, shifts, firstIn, lastOut, workedSeconds, differenceSeconds, upcomingSeconds } = day;
@@ -57,14 +78,28 @@ export const TimesheetDayCard = memo(function TimesheetDayCard({ memberId, day, 
         <DateBlock date={date} isToday={isToday} />
         <Column gap="xs" isFlexible>
           <Row gap="xs" isWrapping style={styles.line}>
-            <AppText variant="row" color={hasClocks ? 'strong' : 'muted'} isTabular>{hasClocks ? formatSpan(day) : placeholder}</AppText>
-            {workedSeconds > 0 && <AppText variant="cardTitle" isTabular>{formatDuration(workedSeconds)}</AppText>}
+            <AppText variant="row" color={hasClocks ? 'strong' : 'muted'} isTabular>
+              {hasClocks ? formatSpan(day) : placeholder}
+            </AppText>
+            {workedSeconds > 0 && (
+              <AppText variant="cardTitle" isTabular>
+                {formatShortDuration(workedSeconds)}
+              </AppText>
+            )}
           </Row>
           {shifts.length > 0 && (
             <Row gap="xs" isWrapping style={styles.line}>
-              <AppText variant="hint" color="muted">{t('clocks.shift', { times: shifts.map(formatShiftTimes).join(', ') })}</AppText>
+              <AppText variant="hint" color="muted">
+                {t('clocks.shift', { times: shifts.map(formatShiftTimes).join(', ') })}
+              </AppText>
               {Math.round(differenceSeconds / 60) !== 0 && (
-                <AppText variant="caption" color={getDifferenceColor(differenceSeconds) ?? 'muted'} isTabular>{formatDifference(differenceSeconds)}</AppText>
+                <AppText
+                  variant="caption"
+                  color={getDifferenceColor(differenceSeconds) ?? 'muted'}
+                  isTabular
+                >
+                  {formatDifference(differenceSeconds, formatShortDuration)}
+                </AppText>
               )}
             </Row>
           )}

@@ -1,5 +1,4 @@
 import type { TimesheetFilter, TimesheetSummary } from '@shiftlark/domain/schemas/timesheets';
-import { formatShortDuration } from '@shiftlark/domain/format';
 import { sumTotals } from '@shiftlark/domain/timesheets/totals';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,20 +15,40 @@ interface TimesheetFrameProps extends Pick<ScreenProps, 'title' | 'isWide' | 'ch
 }
 
 /** A screen with the period's hours and its export in the header. */
-export function TimesheetFrame({ filter, subjectName, summary, children, ...screenProps }: TimesheetFrameProps): ReactNode {
+export function TimesheetFrame({
+  filter,
+  subjectName,
+  summary,
+  children,
+  ...screenProps
+}: TimesheetFrameProps): ReactNode {
   const { t } = useTranslation();
   const [isExportOpen, setIsExportOpen] = useState(false);
-  const { hours } = useFigures(summary?.totals ?? sumTotals([]), formatShortDuration);
+  const figures = useFigures(summary?.totals ?? sumTotals([])).filter(
+    ({ key }) => key === 'worked' || key === 'difference',
+  );
   return (
     <Screen
       {...screenProps}
       subtitle={subjectName}
-      stats={hours.map(({ label, value }) => ({ label, value: summary && value }))}
-      actions={[{ icon: 'share-outline', label: t('timesheets.export.title'), isDisabled: !summary, onPress: () => setIsExportOpen(true) }]}
+      stats={figures.map(({ label, value }) => ({ label, value: summary && value }))}
+      actions={[
+        {
+          icon: 'share-outline',
+          label: t('timesheets.export.title'),
+          isDisabled: !summary,
+          onPress: () => setIsExportOpen(true),
+        },
+      ]}
     >
       {children}
       {isExportOpen && summary && (
-        <ExportSheet filter={filter} subjectName={subjectName} warningCount={summary.warningCount} onClose={() => setIsExportOpen(false)} />
+        <ExportSheet
+          filter={filter}
+          subjectName={subjectName}
+          warningCount={summary.warningCount}
+          onClose={() => setIsExportOpen(false)}
+        />
       )}
     </Screen>
   );

@@ -1,4 +1,3 @@
-import { formatShortDuration } from '@shiftlark/domain/format';
 import { sumTotals } from '@shiftlark/domain/timesheets/totals';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,32 +14,61 @@ import { useFigures } from './useFigures';
 export function TimesheetTableHeader(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { hours, others } = useFigures(sumTotals([]));
+  const figures = useFigures(sumTotals([]));
   return (
     <View aria-hidden style={[styles.row, styles.header]}>
-      <AppText variant="tiny" color="mutedOnFill" style={styles.nameCell}>{t('common.person')}</AppText>
-      {[...hours, ...others].map(({ label }) => (
-        <AppText key={label} variant="tiny" color="mutedOnFill" numberOfLines={1} style={[styles.cell, styles.value]}>{label}</AppText>
+      <AppText variant="tiny" color="mutedOnFill" style={styles.nameCell}>
+        {t('common.person')}
+      </AppText>
+      {figures.map(({ key, label }) => (
+        <AppText
+          key={key}
+          variant="tiny"
+          color="mutedOnFill"
+          style={[key === 'inconsistencies' ? styles.wideCell : styles.cell, styles.value]}
+        >
+          {label}
+        </AppText>
       ))}
     </View>
   );
 }
 
-export const TimesheetTableRow = memo(function TimesheetTableRow({ timesheet, period }: TimesheetItemProps): ReactNode {
+export const TimesheetTableRow = memo(function TimesheetTableRow({
+  timesheet,
+  period,
+}: TimesheetItemProps): ReactNode {
   const styles = useStyles();
   const { memberId, memberName, totals } = timesheet;
-  const { hours, others } = useFigures(totals, formatShortDuration);
+  const figures = useFigures(totals);
   return (
-    <Touchable onPress={() => openScreen('MemberTimesheet', { memberId, ...period })} style={styles.row}>
+    <Touchable
+      onPress={() => openScreen('MemberTimesheet', { memberId, ...period })}
+      style={styles.row}
+    >
       <Column style={styles.nameCell}>
         <AppText variant="row">{memberName}</AppText>
-        <AppText variant="hint" color="muted">{describeTimesheetMember(timesheet)}</AppText>
+        <AppText variant="hint" color="muted">
+          {describeTimesheetMember(timesheet)}
+        </AppText>
         <TimesheetPills timesheet={timesheet} />
       </Column>
-      {[...hours, ...others].map(({ label, value, color }) => (
+      {figures.map(({ key, label, value, note, color }) => (
         // The row is one button, so each cell names its own column.
-        <View key={label} role="group" aria-label={`${label} ${value || 0}`} style={styles.cell}>
-          <AppText color={value ? color : 'muted'} isTabular style={styles.value}>{value || '–'}</AppText>
+        <View
+          key={key}
+          role="group"
+          aria-label={`${label} ${value || 0} ${note ?? ''}`}
+          style={key === 'inconsistencies' ? styles.wideCell : styles.cell}
+        >
+          <AppText color={value ? color : 'muted'} isTabular style={styles.value}>
+            {value || '–'}
+          </AppText>
+          {note ? (
+            <AppText variant="hint" color="muted" style={styles.value}>
+              {note}
+            </AppText>
+          ) : null}
         </View>
       ))}
     </Touchable>
@@ -58,8 +86,14 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
-  header: { borderTopWidth: 1, borderTopLeftRadius: radii.input, borderTopRightRadius: radii.input, backgroundColor: colors.sunken },
-  nameCell: { flex: 1.8, gap: 2 },
+  header: {
+    borderTopWidth: 1,
+    borderTopLeftRadius: radii.input,
+    borderTopRightRadius: radii.input,
+    backgroundColor: colors.sunken,
+  },
+  nameCell: { flex: 1.6, gap: 2 },
   cell: { flex: 1 },
+  wideCell: { flex: 1.36 },
   value: { textAlign: 'right' },
 }));

@@ -1,9 +1,11 @@
 import { getMonthRange } from '@shiftlark/domain/time/dates';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useGetTimesheetSummaryQuery, useListTimesheetsInfiniteQuery } from '../../api/timesheets';
 import { Banner, ErrorBanner } from '../../components/Banner';
 import { SearchBox } from '../../components/forms/SearchBox';
+import { Column } from '../../components/layout/Stack';
 import { PagedList } from '../../components/lists/PagedList';
 import { TeamFilter, useTeamOptions } from '../../components/people/TeamFilter';
 import { Section } from '../../components/Section';
@@ -28,7 +30,10 @@ export function TimesheetsScreen(): ReactNode {
   // The search narrows only the list, so that a forgotten one cannot leave people out of payroll.
   const filter = { ...period, teamId };
   const summaryQuery = useGetTimesheetSummaryQuery(filter);
-  const listQuery = useListTimesheetsInfiniteQuery({ ...filter, search: useDebouncedValue(search) });
+  const listQuery = useListTimesheetsInfiniteQuery({
+    ...filter,
+    search: useDebouncedValue(search),
+  });
   const summary = summaryQuery.currentData;
   const refetch = (): unknown => Promise.all([summaryQuery.refetch(), listQuery.refetch()]);
   const Item = isWide ? TimesheetTableRow : TimesheetCard;
@@ -36,17 +41,32 @@ export function TimesheetsScreen(): ReactNode {
   function renderSummary(): ReactNode {
     if (!summary) return !summaryQuery.error && <Skeleton rowCount={3} />;
     const { totals, days, warnings, warningCount } = summary;
+    const isSideBySide = isWide && warningCount > 0;
     return (
-      <>
-        <PayrollWarnings warnings={warnings} warningCount={warningCount} hasMemberNames />
-        {warningCount === 0 && totals.workedSeconds > 0 && <Banner tone="success" message={t('timesheets.warnings.none')} />}
-        <TotalsCard totals={totals} days={days} period={period} />
-      </>
+      <Column gap="md" style={isSideBySide && styles.columns}>
+        {warningCount > 0 && (
+          <Column isFlexible={isSideBySide}>
+            <PayrollWarnings warnings={warnings} warningCount={warningCount} hasMemberNames />
+          </Column>
+        )}
+        {warningCount === 0 && totals.workedSeconds > 0 && (
+          <Banner tone="success" message={t('timesheets.warnings.none')} />
+        )}
+        <Column isFlexible={isSideBySide}>
+          <TotalsCard totals={totals} days={days} period={period} />
+        </Column>
+      </Column>
     );
   }
 
   return (
-    <TimesheetFrame isWide={isWide} title={t('navigation.destinations.Timesheets')} subjectName={teamName ?? t('common.everyone')} filter={filter} summary={summary}>
+    <TimesheetFrame
+      isWide={isWide}
+      title={t('navigation.destinations.Timesheets')}
+      subjectName={teamName ?? t('common.everyone')}
+      filter={filter}
+      summary={summary}
+    >
       <PagedList
         query={{ ...listQuery, refetch }}
         isTable={isWide}
@@ -66,8 +86,14 @@ export function TimesheetsScreen(): ReactNode {
         getKey={({ memberId }) => memberId}
         renderItem={(timesheet) => <Item timesheet={timesheet} period={period} />}
         isFiltered={search !== ''}
-        empty={{ icon: 'people', title: t('timesheets.emptyTitle'), hint: t('timesheets.emptyHint') }}
+        empty={{
+          icon: 'people',
+          title: t('timesheets.emptyTitle'),
+          hint: t('timesheets.emptyHint'),
+        }}
       />
     </TimesheetFrame>
   );
 }
+
+const styles = StyleSheet.create({ columns: { flexDirection: 'row' } });

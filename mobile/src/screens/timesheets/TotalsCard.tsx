@@ -4,6 +4,7 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { Section } from '../../components/Section';
 import { HoursChart } from './HoursChart';
 import { TotalsGrid } from './TotalsGrid';
 
@@ -13,16 +14,23 @@ interface TotalsCardProps {
   period: DateRange;
 }
 
-export const TotalsCard = memo(function TotalsCard({ totals, days, period }: TotalsCardProps): ReactNode {
+export const TotalsCard = memo(function TotalsCard({
+  totals,
+  days,
+  period,
+}: TotalsCardProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <Card>
-      <AppText role="heading" variant="cardTitle">{t('timesheets.totals')}</AppText>
-      <HoursChart days={days} period={period} />
-      <TotalsGrid totals={totals} />
-      {totals.leaveSeconds + totals.upcomingSeconds > 0 && (
-        <AppText variant="hint" color="muted">{t('timesheets.differenceNote')}</AppText>
-      )}
-    </Card>
+    <Section title={t('timesheets.totals')}>
+      <Card>
+        <HoursChart days={days} period={period} />
+        <TotalsGrid totals={totals} />
+        {totals.leaveSeconds + totals.upcomingSeconds > 0 && (
+          <AppText variant="hint" color="muted">
+            {t('timesheets.differenceNote')}
+          </AppText>
+        )}
+      </Card>
+    </Section>
   );
 });

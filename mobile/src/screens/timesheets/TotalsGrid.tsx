@@ -7,20 +7,28 @@ import { spacing } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
 import { useFigures } from './useFigures';
 
-const MIN_CELL_WIDTH = 104;
+const MIN_CELL_WIDTH = 96;
 
 /** The figures of `totals` that have a value, up to three across, below a card's heading. */
 export function TotalsGrid({ totals }: { totals: TimesheetTotals }): ReactNode {
   const styles = useStyles();
   const minWidth = MIN_CELL_WIDTH * useWindowDimensions().fontScale;
-  const { hours, others } = useFigures(totals);
-  const figures = [...hours, ...others].filter(({ value }) => value !== '');
+  const figures = useFigures(totals).filter(({ value }) => value !== '');
   return (
     <View style={styles.grid}>
-      {figures.map(({ label, value, color }) => (
-        <Column key={label} style={styles.cell}>
-          <AppText variant="hint" color="muted" style={{ minWidth }}>{label}</AppText>
-          <AppText variant="row" color={color} isTabular style={styles.value}>{value}</AppText>
+      {figures.map(({ key, label, value, note, color }) => (
+        <Column key={key} style={styles.cell}>
+          <AppText variant="hint" color="muted" style={{ minWidth }}>
+            {label}
+          </AppText>
+          <AppText variant="row" color={color} isTabular style={styles.value}>
+            {value}
+          </AppText>
+          {note ? (
+            <AppText variant="hint" color="muted" style={styles.value}>
+              {note}
+            </AppText>
+          ) : null}
         </Column>
       ))}
     </View>
@@ -28,7 +36,14 @@ export function TotalsGrid({ totals }: { totals: TimesheetTotals }): ReactNode {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md, paddingTop: spacing.md, borderTopWidth: 1, borderTopColor: colors.border },
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: spacing.md,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
   cell: { minWidth: '33.3%', maxWidth: '100%' },
   value: { paddingRight: spacing.sm },
 }));

@@ -34,12 +34,15 @@ async function loadTimesheets<Clock extends MemberClock>(
 
   return members.map((member) => ({
     member,
-    days: listTimesheetDays({
-      workDays: listWorkDays(getTimeline(member.id), range),
-      leaveDays: leaveDaysByMemberId.get(member.id) ?? [],
-      inconsistencies: inconsistenciesByMemberId.get(member.id) ?? [],
-      payments: paymentsByMemberId.get(member.id) ?? [],
-    }, context.clock.getTime()),
+    days: listTimesheetDays(
+      {
+        workDays: listWorkDays(getTimeline(member.id), range),
+        leaveDays: leaveDaysByMemberId.get(member.id) ?? [],
+        inconsistencies: inconsistenciesByMemberId.get(member.id) ?? [],
+        payments: paymentsByMemberId.get(member.id) ?? [],
+      },
+      context.clock.getTime(),
+    ),
   }));
 }
 

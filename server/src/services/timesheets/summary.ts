@@ -15,7 +15,6 @@ import type { Actor, Context } from '../../core/context';
 import { loadSelection } from './selection';
 import { generateTimesheetsWithWarnings } from './warnings';
 
-
 export async function getTimesheetSummary(
   context: Context,
   actor: Actor,
@@ -33,7 +32,9 @@ export async function getTimesheetSummary(
     for (const day of days) {
       hoursByDate.set(day.date, sumHours([getHours(day.date), getDayHours(day)]));
     }
-    for (const { kind } of warnings) { warningCountByKind.set(kind, (warningCountByKind.get(kind) ?? 0) + 1); }
+    for (const { kind } of warnings) {
+      warningCountByKind.set(kind, (warningCountByKind.get(kind) ?? 0) + 1);
+    }
     oldestWarnings = [...oldestWarnings, ...warnings]
       .sort(compareByDate)
       .slice(0, MAX_SUMMARY_WARNING_COUNT);
