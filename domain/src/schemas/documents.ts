@@ -51,8 +51,5 @@ export const documentSummarySchema = z.object({
   documentCount: z.number(),
   expiringCount: z.number(),
   expiredCount: z.number(),
-  /** The earliest expiry date, which may be past. */
-  nearestExpiresOn: z.string().nullable(),
-  nearestExpiry: expirySchema.nullable(),
 });
 export type DocumentSummary = z.infer<typeof documentSummarySchema>;

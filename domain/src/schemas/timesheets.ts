@@ -114,8 +114,6 @@ export const timesheetSummarySchema = z.object({
   /** Every date of the period, in order. */
   days: z.array(dayHoursSchema),
   warningCount: z.number(),
-  /** The kinds that occur, in the order of `WARNING_KINDS`. */
-  warningCounts: z.array(z.object({ kind: z.enum(WARNING_KINDS), count: z.number() })),
   /** The oldest `MAX_SUMMARY_WARNING_COUNT`. A member's detail has all of theirs. */
   warnings: z.array(warningSchema),
 });

@@ -31,7 +31,7 @@ export const documentRoutes: Route[] = [
   defineRoute({
     method: 'GET',
     url: '/documents/summaries',
-    summary: 'List members by name, with their document counts and nearest expiry',
+    summary: 'List members by name, with their counts of all, expiring and expired documents',
     access: 'manager',
     module: 'documents',
     query: memberQuerySchema,

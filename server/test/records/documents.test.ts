@@ -167,10 +167,8 @@ describe('lists', () => {
         documentCount: 4,
         expiringCount: 1,
         expiredCount: 1,
-        nearestExpiresOn: '2026-10-01',
-        nearestExpiry: { status: 'expired', daysLeft: -5 },
       },
-      { memberName: 'Marta Lopes', documentCount: 0, nearestExpiresOn: null },
+      { memberName: 'Marta Lopes', documentCount: 0 },
     ]);
   });
 });

@@ -45,6 +45,11 @@ describe('policies', () => {
     expect(await listInsurers(admin, '/policies?search=brandao')).toEqual(['Team']);
   });
 
+  test('of one member are listed with the expired ones last', async () => {
+    await postPolicy({ insurer: 'Expired', expiresOn: '2026-01-31' });
+    expect(await listInsurers(employee, `/policies?memberId=${employee.id}`)).toEqual(['Own', 'Expired']);
+  });
+
   test('can be searched by insurer, within scope', async () => {
     expect(await listInsurers(manager, '/policies?search=TEAM')).toEqual(['Team']);
   });

@@ -10,12 +10,6 @@ import { buildScopeCondition } from './scope';
 
 export type StoredPolicy = PolicyRow & { memberName: string };
 
-const loadPageByExpiry = definePagination<PolicyRow>({
-  columns: [policies.expiresOn, policies.id],
-  direction: 'asc',
-  sortValueSchema: dateSchema,
-  getSortValue: (policy) => policy.expiresOn,
-});
 
 async function selectPolicies(
   db: Database,
@@ -41,6 +35,13 @@ export async function selectPolicyPage(
     policies.insurer,
     policies.policyNumber,
   ]);
+  const loadPageByExpiry = definePagination<PolicyRow>({
+  columns: [policies.expiresOn, policies.id],
+  // A member needs their valid policies first, and the company those to renew.
+  direction: query.memberId ? 'desc' : 'asc',
+  sortValueSchema: dateSchema,
+  getSortValue: (policy) => policy.expiresOn,
+});
   return loadPageByExpiry(query, ({ cursorCondition, orderBy, limit }) =>
     selectPolicies(db, and(condition, cursorCondition), orderBy, limit),
   );

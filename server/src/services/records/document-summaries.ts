@@ -21,7 +21,7 @@ export async function listDocumentSummaries(
 
   const items = page.items.map((member) => {
     const documents = documentsByMemberId.get(member.id) ?? [];
-    const expiryDates = documents.flatMap((document) => document.expiresOn ?? []).sort();
+    const expiryDates = documents.flatMap((document) => document.expiresOn ?? []);
     const expiries = expiryDates.map((date) => getExpiry(date, today, company.alertLeadDays));
     return {
       memberId: member.id,
@@ -30,8 +30,6 @@ export async function listDocumentSummaries(
       documentCount: documents.length,
       expiringCount: expiries.filter(({ status }) => status === 'expiring').length,
       expiredCount: expiries.filter(({ status }) => status === 'expired').length,
-      nearestExpiresOn: expiryDates[0] ?? null,
-      nearestExpiry: expiries[0] ?? null,
     };
   });
   return { ...page, items };

@@ -1,4 +1,3 @@
-import { sumBy } from '@shiftlark/domain/collections';
 import type {
   Hours,
   TimesheetFilter,
@@ -10,7 +9,6 @@ import type { LocalDate } from '@shiftlark/domain/time/units';
 import { MAX_MEMBER_DAYS, MAX_SUMMARY_WARNING_COUNT } from '@shiftlark/domain/timesheets/limits';
 import { compareByDate } from '@shiftlark/domain/timesheets/timesheet-days';
 import { getDayHours, sumDays, sumHours, sumTotals } from '@shiftlark/domain/timesheets/totals';
-import { WARNING_KINDS } from '@shiftlark/domain/timesheets/warnings';
 import type { Actor, Context } from '../../core/context';
 import { loadSelection } from './selection';
 import { generateTimesheetsWithWarnings } from './warnings';
@@ -23,7 +21,7 @@ export async function getTimesheetSummary(
   const selection = await loadSelection(context, actor, filter, MAX_MEMBER_DAYS.summary);
   const hoursByDate = new Map<LocalDate, Hours>();
   const getHours = (date: LocalDate): Hours => hoursByDate.get(date) ?? sumHours([]);
-  const warningCountByKind = new Map<TimesheetWarning['kind'], number>();
+  let warningCount = 0;
   let totals = sumTotals([]);
   let oldestWarnings: TimesheetWarning[] = [];
 
@@ -32,24 +30,17 @@ export async function getTimesheetSummary(
     for (const day of days) {
       hoursByDate.set(day.date, sumHours([getHours(day.date), getDayHours(day)]));
     }
-    for (const { kind } of warnings) {
-      warningCountByKind.set(kind, (warningCountByKind.get(kind) ?? 0) + 1);
-    }
+    warningCount += warnings.length;
     oldestWarnings = [...oldestWarnings, ...warnings]
       .sort(compareByDate)
       .slice(0, MAX_SUMMARY_WARNING_COUNT);
   }
 
-  const warningCounts = WARNING_KINDS.flatMap((kind) => {
-    const count = warningCountByKind.get(kind);
-    return count ? { kind, count } : [];
-  });
   return {
     memberCount: selection.members.length,
     totals,
     days: listDates(filter).map((date) => ({ date, ...getHours(date) })),
-    warningCount: sumBy(warningCounts, ({ count }) => count),
-    warningCounts,
+    warningCount,
     warnings: oldestWarnings,
   };
 }
