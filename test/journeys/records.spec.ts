@@ -67,6 +67,22 @@ test('a manager renews an expired document with a new file, a new title and no e
   await expect(getText(page, 'Nothing to renew')).toBeVisible();
 });
 
+test('an edit keeps what someone else changed while the form was open', async ({
+  openApp,
+  organization: { admin, manager, employee },
+}) => {
+  const { id } = (await postRecord('documents', manager, employee)).body;
+  const page = await openApp(manager, { path: `documents/${id}` });
+  await getButton(page, 'Edit or replace').click();
+  await fillField(page, 'Title', 'Residence card');
+  await admin.api.patch(`/documents/${id}`, { expiresOn: '2030-05-01' });
+
+  await getButton(page, 'Save').click();
+
+  await expect(getHeading(page, 'Residence card')).toBeVisible();
+  await expect(getText(page, '1 May 2030')).toBeVisible();
+});
+
 test("a deleted document leaves the employee's open list", async ({
   openApp,
   organization: { manager, employee },

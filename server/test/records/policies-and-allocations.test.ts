@@ -47,7 +47,10 @@ describe('policies', () => {
 
   test('of one member are listed with the expired ones last', async () => {
     await postPolicy({ insurer: 'Expired', expiresOn: '2026-01-31' });
-    expect(await listInsurers(employee, `/policies?memberId=${employee.id}`)).toEqual(['Own', 'Expired']);
+    expect(await listInsurers(employee, `/policies?memberId=${employee.id}`)).toEqual([
+      'Own',
+      'Expired',
+    ]);
   });
 
   test('can be searched by insurer, within scope', async () => {

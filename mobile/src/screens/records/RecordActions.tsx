@@ -1,10 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import type { MemberRecord } from '@shiftlark/domain/schemas/records';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDeleteRecordMutation, type RecordResource } from '../../api/records';
 import { Button } from '../../components/Button';
 import { RemoveButton } from '../../components/RemoveButton';
-import { goBack, openScreen } from '../../navigation/navigate';
+import { openScreen } from '../../navigation/navigate';
 import { showToast } from '../../services/feedback';
 import { RECORD_KINDS } from './record-kinds';
 
@@ -16,13 +17,14 @@ interface RecordActionsProps {
 
 export function RecordActions({ resource, record, title }: RecordActionsProps): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const [deleteRecord] = useDeleteRecordMutation();
   const { id, memberName } = record;
 
   async function confirmDeletion(): Promise<void> {
     await deleteRecord({ resource, id }).unwrap();
     showToast(t(`records.${resource}.deleted`));
-    goBack();
+    if (navigation.isFocused()) navigation.goBack();
   }
 
   return (

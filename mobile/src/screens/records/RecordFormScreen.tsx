@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { MemberRecord } from '@shiftlark/domain/schemas/records';
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactNode } from 'react';
@@ -14,7 +15,6 @@ import { useSchemaForm, type SchemaForm } from '../../components/forms/useSchema
 import { Screen } from '../../components/layout/Screen';
 import { QueryBody, type QueryState } from '../../components/layout/ScrollBody';
 import { MemberField } from '../../components/people/MemberField';
-import { goBack } from '../../navigation/navigate';
 import { showToast } from '../../services/feedback';
 
 interface RecordValues {
@@ -31,6 +31,14 @@ interface RecordFormScreenProps<Values extends RecordValues> {
   children: (form: SchemaForm<Values, object>) => ReactNode;
 }
 
+/** Sending only the edited fields keeps what someone else changed while the form was open. */
+function pickChanges(initialValues: object, values: object): object {
+  const initialValueByName = new Map(Object.entries(initialValues));
+  return Object.fromEntries(
+    Object.entries(values).filter(([name, value]) => value !== initialValueByName.get(name)),
+  );
+}
+
 function RecordForm<Values extends RecordValues>({
   resource,
   schema,
@@ -39,17 +47,26 @@ function RecordForm<Values extends RecordValues>({
   children,
 }: RecordFormScreenProps<Values>): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const [createRecord] = useCreateRecordMutation();
   const [changeRecord] = useChangeRecordMutation();
   // Every attempt sends the same id, so a retry after a lost answer adds no second record.
   const [newId] = useState(() => randomUUID());
-  const form = useSchemaForm<Values, object>(schema, record ?? newValues);
+  const [initialValues] = useState(record ?? newValues);
+  const form = useSchemaForm<Values, object>(schema, initialValues);
 
   async function saveRecord(body: object): Promise<void> {
-    if (record) await changeRecord({ resource, id: record.id, body }).unwrap();
-    else await createRecord({ resource, body: { ...body, id: newId } }).unwrap();
+    if (record) {
+      await changeRecord({
+        resource,
+        id: record.id,
+        body: pickChanges(initialValues, body),
+      }).unwrap();
+    } else {
+      await createRecord({ resource, body: { ...body, id: newId } }).unwrap();
+    }
     showToast(t(`records.${resource}.saved`));
-    goBack();
+    if (navigation.isFocused()) navigation.goBack();
   }
 
   return (

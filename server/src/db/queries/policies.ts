@@ -10,7 +10,6 @@ import { buildScopeCondition } from './scope';
 
 export type StoredPolicy = PolicyRow & { memberName: string };
 
-
 async function selectPolicies(
   db: Database,
   condition: SQL | undefined,
@@ -36,12 +35,12 @@ export async function selectPolicyPage(
     policies.policyNumber,
   ]);
   const loadPageByExpiry = definePagination<PolicyRow>({
-  columns: [policies.expiresOn, policies.id],
-  // A member needs their valid policies first, and the company those to renew.
-  direction: query.memberId ? 'desc' : 'asc',
-  sortValueSchema: dateSchema,
-  getSortValue: (policy) => policy.expiresOn,
-});
+    columns: [policies.expiresOn, policies.id],
+    // A member needs their valid policies first, and the company those to renew.
+    direction: query.memberId ? 'desc' : 'asc',
+    sortValueSchema: dateSchema,
+    getSortValue: (policy) => policy.expiresOn,
+  });
   return loadPageByExpiry(query, ({ cursorCondition, orderBy, limit }) =>
     selectPolicies(db, and(condition, cursorCondition), orderBy, limit),
   );
