@@ -147,3 +147,22 @@ test('a refused clock needs attention, with its reason, until a retry succeeds',
   await getButton(page, 'Retry').click();
   await expect.poll(() => listClocks(employee)).toMatchObject([{ type: 'in', at: START_TIME }]);
 });
+
+test('a refused clock can be discarded for good', async ({
+  openApp,
+  server,
+  organization: { employee, company },
+}) => {
+  const page = await openApp(employee);
+  const unblockApi = await queueClockIn(page);
+  await overwriteCompany(server, company, { modules: [] });
+  await unblockApi();
+  await getButton(page, 'Discard').click();
+  await getButton(getDialog(page), 'Discard').click();
+  await expect(getText(page, 'needs attention')).toHaveCount(0);
+
+  await page.reload();
+  await expect(getHeading(page, 'Hello, Eva')).toBeVisible();
+  await expect(getButton(page, 'Clock In')).toHaveCount(0);
+  await expect(getText(page, 'needs attention')).toHaveCount(0);
+});

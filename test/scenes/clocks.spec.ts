@@ -68,6 +68,11 @@ defineScenes([
     persona: 'manager',
     path: ({ employee }) => `members/${employee.id}/clocks?date=2026-09-29`,
   },
+  {
+    name: 'clock-photo',
+    persona: 'employee',
+    path: async ({ employee }) => `clocks/${(await listClocks(employee))[0].id}`,
+  },
   { name: 'clock-detail', persona: 'manager', path: getMarkedClockPath },
   {
     name: 'clock-void',

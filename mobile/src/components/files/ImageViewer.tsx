@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../theme/metrics';
 import { fixedColors } from '../../theme/palettes';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { layoutStyles, Row } from '../layout/Stack';
+import { MediaModal } from '../overlays/MediaModal';
 import { StoredImage } from './StoredImage';
 import { useOpenInBrowser } from './useOpenInBrowser';
 
@@ -24,13 +25,7 @@ export function ImageViewer({
   const { top, bottom } = useSafeAreaInsets();
   const openInBrowser = useOpenInBrowser();
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <MediaModal title={title} onClose={onClose}>
       <View style={[styles.surface, { paddingTop: top, paddingBottom: bottom }]}>
         <Row gap="sm" style={styles.bar}>
           <AppText
@@ -56,7 +51,7 @@ export function ImageViewer({
         </Row>
         <StoredImage path={path} label={title} contentFit="contain" style={styles.surface} />
       </View>
-    </Modal>
+    </MediaModal>
   );
 }
 

@@ -1,6 +1,6 @@
 export const clocks = {
   myTitle: 'My Clocks',
-  memberSubtitle: 'Clocks and hours',
+  subtitle: 'Clocks and hours',
   timesheet: 'Timesheet',
   thisWeek: 'This week',
   thisMonth: 'This month',
@@ -86,4 +86,5 @@ export const clocks = {
     voided: 'Clock voided',
   },
   emptyHint: 'Each day appears here with its hours after a clock-in on Home.',
+  addMissingDay: 'Add a missing day',
 };

@@ -35,7 +35,7 @@ export const home = {
   },
   counts: {
     pendingApprovals: 'To approve',
-    pendingRequests: 'Pending',
+    pendingRequests: 'Open requests',
     unreadAlerts: 'Unread alerts',
   },
 };

@@ -3,7 +3,7 @@ import type { clocks as source } from '../en/clocks';
 
 export const clocks: Translation<typeof source> = {
   myTitle: 'Mis fichajes',
-  memberSubtitle: 'Fichajes y horas',
+  subtitle: 'Fichajes y horas',
   timesheet: 'Parte de horas',
   thisWeek: 'Esta semana',
   thisMonth: 'Este mes',
@@ -92,4 +92,5 @@ export const clocks: Translation<typeof source> = {
     voided: 'Fichaje anulado',
   },
   emptyHint: 'Cada día aparece aquí con sus horas tras fichar la entrada en Inicio.',
+  addMissingDay: 'Añadir un día que falta',
 };

@@ -3,7 +3,7 @@ import type { clocks as source } from '../en/clocks';
 
 export const clocks: Translation<typeof source> = {
   myTitle: 'O meu ponto',
-  memberSubtitle: 'Registos e horas',
+  subtitle: 'Registos e horas',
   timesheet: 'Folha de horas',
   thisWeek: 'Esta semana',
   thisMonth: 'Este mês',
@@ -92,4 +92,5 @@ export const clocks: Translation<typeof source> = {
     voided: 'Registo anulado',
   },
   emptyHint: 'Cada dia aparece aqui com as suas horas depois de uma entrada registada no Início.',
+  addMissingDay: 'Adicionar um dia em falta',
 };

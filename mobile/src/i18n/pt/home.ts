@@ -38,7 +38,7 @@ export const home: Translation<typeof source> = {
   },
   counts: {
     pendingApprovals: 'Por aprovar',
-    pendingRequests: 'Pendentes',
+    pendingRequests: 'Pedidos',
     unreadAlerts: 'Alertas por ler',
   },
 };

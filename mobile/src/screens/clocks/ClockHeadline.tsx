@@ -58,7 +58,8 @@ export function ClockHeadline({ clock }: { clock: ClockEntry }): ReactNode {
           </AppText>
         </Column>
       </Row>
-      <ClockPills clocks={[clock]} />
+      {/* `ClockFacts` lists the marks, with their explanations. */}
+      <ClockPills clocks={[{ ...clock, marks: [] }]} />
       {hasPhoto(clock) && <LargePhoto clock={clock} />}
     </Card>
   );

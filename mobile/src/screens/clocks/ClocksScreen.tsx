@@ -1,5 +1,10 @@
 import { sumBy } from '@shiftlark/domain/collections';
-import { formatDate, formatDateRange, formatDuration } from '@shiftlark/domain/format';
+import {
+  formatDate,
+  formatDateRange,
+  formatDuration,
+  formatShortDuration,
+} from '@shiftlark/domain/format';
 import { getMonthRange } from '@shiftlark/domain/time/dates';
 import type { LocalDate } from '@shiftlark/domain/time/units';
 import { dateSchema } from '@shiftlark/domain/schemas/common';
@@ -23,16 +28,16 @@ import { openScreen } from '../../navigation/navigate';
 import type { ScreenComponentProps } from '../../navigation/screen-definition';
 import { listClockWeeks, type ClockDay, type ClockWeek } from './clock-days';
 import { DayCard } from './DayCard';
+import { FixClocksButton } from './FixClocksButton';
 
 interface ClocksScreenProps {
   memberId: string;
   title: string;
-  subtitle?: string;
   /** A day to show first, above its month. */
   linkedDate?: LocalDate;
 }
 
-function ClocksScreen({ memberId, linkedDate, ...headerProps }: ClocksScreenProps): ReactNode {
+function ClocksScreen({ memberId, title, linkedDate }: ClocksScreenProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const canOpenScreen = useCanOpenScreen();
@@ -71,7 +76,7 @@ function ClocksScreen({ memberId, linkedDate, ...headerProps }: ClocksScreenProp
             {formatDateRange(range, language)}
           </AppText>
           <AppText variant="row" color="label" isTabular>
-            {formatDuration(workedSeconds)}
+            {formatShortDuration(workedSeconds)}
           </AppText>
         </Row>
         {days.map((day) => renderDay(day, day === latestDay && !linkedDay))}
@@ -81,7 +86,8 @@ function ClocksScreen({ memberId, linkedDate, ...headerProps }: ClocksScreenProp
 
   return (
     <Screen
-      {...headerProps}
+      title={title}
+      subtitle={t('clocks.subtitle')}
       stats={[hourStats.day, hourStats.week, hourStats.month]}
       actions={canOpenScreen('MemberTimesheet') ? [timesheetAction] : undefined}
     >
@@ -92,6 +98,9 @@ function ClocksScreen({ memberId, linkedDate, ...headerProps }: ClocksScreenProp
         getKey={(week) => week.range.from}
         renderItem={renderWeek}
         empty={{ icon: 'time', title: t('clocks.emptyTitle'), hint: t('clocks.emptyHint') }}
+        ListFooterComponent={
+          attendance.days && <FixClocksButton memberId={memberId} clocks={attendance.clocks} />
+        }
         header={
           <>
             {linkedDay && renderDay(linkedDay, true)}
@@ -120,7 +129,6 @@ export function MemberClocksScreen({ route }: ScreenComponentProps<'MemberClocks
     <ClocksScreen
       memberId={memberId}
       title={useMemberName(memberId) ?? ''}
-      subtitle={t('clocks.memberSubtitle')}
       linkedDate={dateSchema.safeParse(date).data}
     />
   );

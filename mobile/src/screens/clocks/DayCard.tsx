@@ -1,14 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
 import { ClockRow } from '../../components/clocks/ClockRow';
 import { ListRow } from '../../components/ListRow';
 import { Touchable } from '../../components/Touchable';
-import { useMembership } from '../../hooks/useMembership';
 import { openScreen } from '../../navigation/navigate';
 import type { ClockDay } from './clock-days';
 import { DaySummary } from './DaySummary';
+import { FixClocksButton } from './FixClocksButton';
 
 interface DayCardProps {
   memberId: string;
@@ -16,23 +15,6 @@ interface DayCardProps {
   isToday: boolean;
   /** Applies until the person toggles the card. */
   isExpandedByDefault: boolean;
-}
-
-function FixDayButton({
-  memberId,
-  day: { date, events },
-}: Pick<DayCardProps, 'memberId' | 'day'>): ReactNode {
-  const { t } = useTranslation();
-  const isOwn = useMembership().member.id === memberId;
-  // A sole admin supervises their own clocks.
-  const canSupervise = !isOwn || events.some((clock) => clock.canVoid);
-  const action = canSupervise
-    ? {
-        label: t('navigation.destinations.AddClock'),
-        onPress: () => openScreen('AddClock', { memberId, date }),
-      }
-    : { label: t('clocks.askCorrection'), onPress: () => openScreen('NewCorrection', { date }) };
-  return <Button {...action} variant="text" size="small" icon="create-outline" />;
 }
 
 /** A day's times and hours. It expands to the day's clocks and inconsistencies. */
@@ -56,7 +38,7 @@ export function DayCard({ memberId, day, isToday, isExpandedByDefault }: DayCard
             onPress={() => openScreen('InconsistencyDetail', { id })}
           />
         ))}
-      {isExpanded && <FixDayButton memberId={memberId} day={day} />}
+      {isExpanded && <FixClocksButton memberId={memberId} clocks={day.events} date={day.date} />}
     </RowGroup>
   );
 }

@@ -45,15 +45,18 @@ export function DaySummary({ day, isToday, isExpanded }: DaySummaryProps): React
     <Row style={styles.summary}>
       <DateBlock date={day.date} isToday={isToday} />
       <Column gap="xs" isFlexible>
-        <Row gap="xs" isWrapping style={styles.times}>
-          <AppText variant="row" isTabular>
-            {day.periods.map(formatPeriod).join('\n') || t('clocks.noClocks')}
-          </AppText>
-          {day.periods.length > 0 && (
-            <AppText variant="cardTitle" isTabular>
-              {formatShortDuration(day.workedSeconds)}
+        <Row gap="sm">
+          <Row gap="xs" isWrapping isFlexible style={styles.times}>
+            <AppText variant="row" isTabular>
+              {day.periods.map(formatPeriod).join('\n') || t('clocks.noClocks')}
             </AppText>
-          )}
+            {day.periods.length > 0 && (
+              <AppText variant="cardTitle" isTabular>
+                {formatShortDuration(day.workedSeconds)}
+              </AppText>
+            )}
+          </Row>
+          <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} color={colors.muted} />
         </Row>
         {shiftTimes ? (
           <AppText variant="hint" color="muted">
@@ -62,7 +65,6 @@ export function DaySummary({ day, isToday, isExpanded }: DaySummaryProps): React
         ) : null}
         <ClockPills clocks={isExpanded ? [] : day.events} otherStatuses={statuses} />
       </Column>
-      <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} color={colors.muted} />
     </Row>
   );
 }

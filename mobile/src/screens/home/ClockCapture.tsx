@@ -1,10 +1,11 @@
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText';
 import { IconWell } from '../../components/IconWell';
 import { Column, layoutStyles, Row } from '../../components/layout/Stack';
+import { MediaModal } from '../../components/overlays/MediaModal';
 import { Touchable } from '../../components/Touchable';
 import { hasCameraPermission, requestCameraPermission } from '../../services/camera';
 import { radii, sizes, spacing } from '../../theme/metrics';
@@ -42,47 +43,38 @@ export function ClockCapture({
   const title = t(`home.clockButton.${cameraProps.type}`);
 
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <MediaModal title={title} onClose={onClose}>
       <ThemeContext value={THEMES.dark}>
-        <View style={styles.surface}>
-          {isGranted && <SelfieCamera {...cameraProps} />}
-          {isGranted === false && (
-            <CameraDenied onRetry={() => updatePermission(requestCameraPermission)} />
-          )}
-          <Row
-            style={[
-              styles.bar,
-              { paddingTop: top + spacing.sm, paddingLeft: left + spacing.lg, paddingRight: right },
-            ]}
+        {isGranted && <SelfieCamera {...cameraProps} />}
+        {isGranted === false && (
+          <CameraDenied onRetry={() => updatePermission(requestCameraPermission)} />
+        )}
+        <Row
+          style={[
+            styles.bar,
+            { paddingTop: top + spacing.sm, paddingLeft: left + spacing.lg, paddingRight: right },
+          ]}
+        >
+          <AppText
+            role="heading"
+            variant="section"
+            color="onGradient"
+            style={layoutStyles.flexible}
           >
-            <AppText
-              role="heading"
-              variant="section"
-              color="onGradient"
-              style={layoutStyles.flexible}
-            >
-              {title}
+            {title}
+          </AppText>
+          <Touchable onPress={onClose} style={styles.cancel}>
+            <AppText variant="cardTitle" color="onGradient">
+              {t('common.cancel')}
             </AppText>
-            <Touchable onPress={onClose} style={styles.cancel}>
-              <AppText variant="cardTitle" color="onGradient">
-                {t('common.cancel')}
-              </AppText>
-            </Touchable>
-          </Row>
-        </View>
+          </Touchable>
+        </Row>
       </ThemeContext>
-    </Modal>
+    </MediaModal>
   );
 }
 
 const styles = StyleSheet.create({
-  surface: { flex: 1, backgroundColor: fixedColors.media },
   bar: {
     position: 'absolute',
     top: 0,

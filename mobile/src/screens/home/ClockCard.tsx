@@ -18,6 +18,7 @@ import { ClockCapture } from './ClockCapture';
 import { ClockFailure } from './ClockFailure';
 import { ClockStatus } from './ClockStatus';
 import { LocationOffer } from './LocationOffer';
+import { SyncNotices } from './SyncNotices';
 import { useClockAction } from './useClockAction';
 
 function MissingOutNotice({ clock, workDate }: { clock: ClockEntry; workDate: string }): ReactNode {
@@ -70,6 +71,7 @@ export function ClockCard({ attendance }: { attendance: Attendance }): ReactNode
         )}
         <TimezoneNote />
       </Card>
+      <SyncNotices workDayQuery={query} />
       {state.expiredClock && (
         <MissingOutNotice
           clock={state.expiredClock}

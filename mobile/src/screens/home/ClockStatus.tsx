@@ -14,7 +14,7 @@ import { Column, Row } from '../../components/layout/Stack';
 import { useMembership } from '../../hooks/useMembership';
 import type { ClockEntry } from '../../services/clocks/clock-entry';
 import { radii, spacing } from '../../theme/metrics';
-import { useHue } from '../../theme/theme';
+import { useTint } from '../../theme/theme';
 import { ShiftLine } from './ShiftLine';
 
 const SECONDS_PER_MINUTE = 60;
@@ -22,13 +22,13 @@ const SECONDS_PER_MINUTE = 60;
 function ClockBox({ type, clock }: { type: ClockType; clock: ClockEntry | undefined }): ReactNode {
   const { t } = useTranslation();
   const appearance = APPEARANCE_BY_CLOCK_TYPE[type];
-  const hue = useHue(appearance.hue);
+  const tint = useTint(clock ? appearance : { tone: 'neutral' });
   return (
-    <Row accessible isFlexible style={[styles.box, { backgroundColor: hue.fill }]}>
+    <Row accessible isFlexible style={[styles.box, { backgroundColor: tint.fill }]}>
       <Icon
         name={clock?.syncState ? 'cloud-upload-outline' : appearance.icon}
         size={22}
-        color={hue.text}
+        color={tint.text}
       />
       <Column isFlexible>
         <AppText variant="hint" color="mutedOnFill">
@@ -41,7 +41,7 @@ function ClockBox({ type, clock }: { type: ClockType; clock: ClockEntry | undefi
           numberOfLines={1}
           adjustsFontSizeToFit
         >
-          {clock ? formatTime(clock.at, clock.timezone) : '––:––'}
+          {clock ? formatTime(clock.at, clock.timezone) : '--:--'}
         </AppText>
       </Column>
     </Row>

@@ -75,7 +75,6 @@ function HomeWithClock(): ReactNode {
   return (
     <HomeLayout hourStats={hourStats}>
       <ClockCard attendance={attendance} />
-      <SyncNotices workDayQuery={attendance.query} />
     </HomeLayout>
   );
 }

@@ -12,7 +12,7 @@ import { takeSelfie } from '../../services/camera';
 import { toFailure, type Failure } from '../../services/failure';
 import { readPosition, type PositionResult } from '../../services/location';
 import type { ClockInput } from '../../store/clock-queue/record';
-import { spacing } from '../../theme/metrics';
+import { sizes, spacing } from '../../theme/metrics';
 import { fixedColors } from '../../theme/palettes';
 import { FaceGuide, LocationLine, Shutter } from './CameraControls';
 import { ClockFailure } from './ClockFailure';
@@ -71,7 +71,9 @@ function CaptureAttempt({
       <FaceGuide />
       <View style={[styles.panel, { paddingBottom: bottom + spacing.xl }]}>
         {failure ? (
-          <ClockFailure failure={failure} onRetry={onRetry} />
+          <View style={styles.failure}>
+            <ClockFailure failure={failure} onRetry={onRetry} />
+          </View>
         ) : (
           <Column gap="md" style={styles.controls}>
             <AppText variant="row" color="onGradient" isCentered>
@@ -100,5 +102,6 @@ export function SelfieCamera(props: SelfieCameraProps): ReactNode {
 
 const styles = StyleSheet.create({
   panel: { padding: spacing.lg, backgroundColor: fixedColors.scrim },
+  failure: { alignSelf: 'center', width: '100%', maxWidth: sizes.dialog },
   controls: { alignItems: 'center' },
 });
