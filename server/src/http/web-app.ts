@@ -21,6 +21,8 @@ function sendAppFile(
   reply: FastifyReply,
 ): FastifyReply {
   const path = request.params['*'] ?? '';
+  // @fastify/static picks a precompressed file by this header without declaring it to caches.
+  reply.header('vary', 'Origin, Accept-Encoding');
   // Assets have a hash in their names. Any other path is the address of a screen.
   const isAsset = !['', '.html', '.ico'].includes(extname(path));
   if (isAsset) return reply.sendFile(path, { maxAge: '1y', immutable: true });
