@@ -8,15 +8,9 @@ import {
   selectRadio,
   toOctoberInstant,
 } from '../support/attendance-actions';
+import { listClocks } from '../support/clock-actions';
 import { expect, test } from '../support/fixtures';
-
-async function listRequests(member) {
-  return (await member.api.get('/requests')).body.items;
-}
-
-async function listClocks(member) {
-  return (await member.api.get('/clock-events')).body.items;
-}
+import { listRequests } from '../support/request-actions';
 
 test('Add Clock suggests the missing out, and asks before a pair of over 16 h', async ({
   openApp,

@@ -15,6 +15,17 @@ const waitForSuggestion = (page) => getText(page, /^Counts/).waitFor();
 
 defineScenes([
   { name: 'team-dashboard', persona: 'admin', path: 'team', hasStates: true },
+  {
+    name: 'team-dashboard-polling',
+    persona: 'manager',
+    path: 'team',
+    async prepareScreen(page) {
+      await page.routeWebSocket(/socket\.io/, (socket) => socket.close());
+      await page.reload();
+      await getButton(page, 'Retry').waitFor();
+      await page.getByRole('checkbox', { name: /Not yet clocked/ }).click();
+    },
+  },
   { name: 'inconsistencies', persona: 'manager', path: 'inconsistencies', hasStates: true },
   {
     name: 'inconsistencies-archived',

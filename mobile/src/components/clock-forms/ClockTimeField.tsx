@@ -8,9 +8,8 @@ import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useMembership } from '../../hooks/useMembership';
-import { AppText } from '../AppText';
 import { DateTimeInput } from '../forms/DateTimeInput';
-import { FieldError, FieldFrame } from '../forms/FieldFrame';
+import { FieldFrame, FieldMessage } from '../forms/FieldFrame';
 import { FieldRow } from '../forms/FieldRow';
 import { useField, type FieldBinding } from '../forms/useField';
 import { Column } from '../layout/Stack';
@@ -44,12 +43,7 @@ export function ClockTimeField<Values extends FieldValues, Output>({
           </FieldFrame>
         ))}
       </FieldRow>
-      <FieldError error={error} />
-      {hint && !error ? (
-        <AppText variant="hint" color="muted">
-          {hint}
-        </AppText>
-      ) : null}
+      <FieldMessage error={error} hint={hint} />
       {occurrences.length > 1 && (
         <FieldFrame label={question}>
           <Column gap="sm" role="radiogroup" aria-label={question}>

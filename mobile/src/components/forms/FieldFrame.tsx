@@ -15,6 +15,16 @@ export function FieldError({ error }: { error: string | undefined }): ReactNode 
   );
 }
 
+/** The error, or else the hint. */
+export function FieldMessage({ error, hint }: { error?: string; hint?: string }): ReactNode {
+  if (error || !hint) return <FieldError error={error} />;
+  return (
+    <AppText variant="hint" color="muted">
+      {hint}
+    </AppText>
+  );
+}
+
 /** The label above a control, and the error or hint below it. */
 export function FieldFrame({
   label,
@@ -30,12 +40,7 @@ export function FieldFrame({
         {isOptional ? t('common.optionalLabel', { label }) : label}
       </AppText>
       {children}
-      <FieldError error={error} />
-      {hint && !error ? (
-        <AppText variant="hint" color="muted">
-          {hint}
-        </AppText>
-      ) : null}
+      <FieldMessage error={error} hint={hint} />
     </View>
   );
 }

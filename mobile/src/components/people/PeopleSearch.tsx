@@ -28,4 +28,4 @@ export function PeopleSearch({
   );
 }
 
-const styles = StyleSheet.create({ search: { flexGrow: 1, flexBasis: 160 } });
+const styles = StyleSheet.create({ search: { flexGrow: 1, flexBasis: 128 } });

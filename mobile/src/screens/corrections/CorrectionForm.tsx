@@ -27,6 +27,7 @@ import { WrongClockCard } from './WrongClockCard';
 export interface CorrectionDefaults extends Pick<ClockFormParams, 'type' | 'date' | 'at'> {
   /** The `in` that was just proposed, when the form goes on to its `out`. */
   addedClock?: ClockTimes;
+  reason?: string;
 }
 
 interface CorrectionFormProps {
@@ -58,7 +59,7 @@ export function CorrectionForm({
     clockAt: defaults.at
       ? toClockTimeInput(defaults.at, company.timezone)
       : createBlankClockTime(defaults.date ?? today),
-    reason: '',
+    reason: defaults.reason ?? '',
   });
   const [action, type, at] = useWatch({
     control: form.control,
@@ -92,6 +93,7 @@ export function CorrectionForm({
       onContinue({
         type: 'out',
         date,
+        reason: values.reason,
         addedClock: { type: 'in', at: values.clockAt, timezone: company.timezone },
       });
     } else {

@@ -25,7 +25,7 @@ export function NewCorrectionScreen({ route }: ScreenComponentProps<'NewCorrecti
       <CorrectionForm defaults={params} onContinue={params.at ? undefined : setNextDefaults} />
     );
   if (clock?.memberId === member.id && !clock.voidedAt)
-    return <CorrectionForm defaults={clock} wrongClock={clock} />;
+    return <CorrectionForm defaults={{ type: clock.type, at: clock.at }} wrongClock={clock} />;
   return (
     <Screen title={t('terms.requestTypes.correction')}>
       <QueryBody query={query}>

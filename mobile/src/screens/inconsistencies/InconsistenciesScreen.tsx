@@ -10,12 +10,12 @@ import { useTranslation } from 'react-i18next';
 import { useGetBadgeCountsQuery } from '../../api/account';
 import { useListInconsistenciesInfiniteQuery } from '../../api/inconsistencies';
 import { FilterChip } from '../../components/FilterChip';
-import type { IconAction } from '../../components/IconButton';
 import { Screen } from '../../components/layout/Screen';
 import { Row } from '../../components/layout/Stack';
 import { PagedList, usePagedItems } from '../../components/lists/PagedList';
 import { MemberFilter } from '../../components/people/MemberFilter';
 import { SegmentedControl } from '../../components/SegmentedControl';
+import { listSelectionActions } from '../../components/selection/header-actions';
 import { SelectionBar } from '../../components/selection/SelectionBar';
 import { useSelection } from '../../components/selection/useSelection';
 import { TimezoneNote } from '../../components/TimezoneNote';
@@ -43,21 +43,6 @@ export function InconsistenciesScreen({
   const archivableItems = usePagedItems(query)?.filter((item) => item.canArchive) ?? [];
   const selection = useSelection(archivableItems);
 
-  function listHeaderActions(): IconAction[] {
-    if (selection.isActive)
-      return [
-        { icon: 'close', label: t('common.cancelSelection'), onPress: selection.endSelection },
-      ];
-    if (archivableItems.length < 2) return [];
-    return [
-      {
-        icon: 'checkmark-done',
-        label: t('inconsistencies.archive.several'),
-        onPress: selection.startSelection,
-      },
-    ];
-  }
-
   function renderItem(item: ListedInconsistency): ReactElement {
     if (!selection.isActive || !item.canArchive)
       return <InconsistencyCard item={item} onArchive={setItemsToArchive} />;
@@ -74,7 +59,11 @@ export function InconsistenciesScreen({
     <Screen
       title={t('navigation.destinations.Inconsistencies')}
       subtitle={openCount ? t('inconsistencies.openCount', { count: openCount }) : undefined}
-      actions={listHeaderActions()}
+      actions={listSelectionActions(
+        selection,
+        archivableItems.length,
+        t('inconsistencies.archive.several'),
+      )}
       footer={
         selection.isActive && (
           <SelectionBar

@@ -4,13 +4,10 @@ import { memoize } from '@shiftlark/domain/memoize';
 import { normalizeSearchText } from '@shiftlark/domain/search';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Banner } from '../../components/Banner';
-import { SearchBox } from '../../components/forms/SearchBox';
 import { Screen } from '../../components/layout/Screen';
-import { Column, Row } from '../../components/layout/Stack';
 import { QueryList } from '../../components/lists/QueryList';
-import { TeamFilter } from '../../components/people/TeamFilter';
+import { PeopleSearch } from '../../components/people/PeopleSearch';
 import { TimezoneNote } from '../../components/TimezoneNote';
 import { EmptyState, type EmptyStateProps } from '../../components/EmptyState';
 import { useCanOpenScreen } from '../../navigation/available-screens';
@@ -101,12 +98,12 @@ export function TeamDashboardScreen(): ReactNode {
                 action={{ label: t('common.retry'), onPress: retryConnection }}
               />
             )}
-            <Row gap="sm" isWrapping>
-              <Column style={styles.search}>
-                <SearchBox value={search} onChange={setSearch} />
-              </Column>
-              <TeamFilter teamId={teamId} onChange={setTeamId} />
-            </Row>
+            <PeopleSearch
+              search={search}
+              teamId={teamId}
+              onSearchChange={setSearch}
+              onTeamChange={setTeamId}
+            />
             <TimezoneNote />
           </>
         }
@@ -118,5 +115,3 @@ export function TeamDashboardScreen(): ReactNode {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ search: { flexGrow: 1, flexBasis: 128 } });
