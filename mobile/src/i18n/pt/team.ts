@@ -18,7 +18,7 @@ export const team: Translation<typeof source> = {
     managerHint: 'As pessoas aparecem aqui quando um administrador as colocar na sua equipa.',
     invite: 'Convidar pessoas',
   },
-  workDay: 'Dia de trabalho · {{date}}',
+  workDay: 'Jornada · {{date}}',
   form: {
     type: 'Tipo',
     date: 'Data',

@@ -7,7 +7,7 @@ import type { TeamStatusItem } from '@shiftlark/domain/schemas/team-status';
 import type { EpochMs } from '@shiftlark/domain/time/units';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
@@ -67,7 +67,7 @@ export const MemberStatusRow = memo(function MemberStatusRow({
           </Row>
         </Row>
         <Row gap="xs">
-          <Row isFlexible isWrapping style={styles.details}>
+          <View style={styles.details}>
             {stateDetail ? (
               <AppText variant="caption" color={isOverdue(item) ? 'error' : 'label'}>
                 {stateDetail}
@@ -78,7 +78,7 @@ export const MemberStatusRow = memo(function MemberStatusRow({
                 {lastClockText}
               </AppText>
             ) : null}
-          </Row>
+          </View>
           {count > 0 && (
             <>
               <Icon name="warning" size={14} color={warningColor} />
@@ -102,6 +102,12 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   lines: { gap: 2 },
-  details: { columnGap: spacing.sm, rowGap: 0 },
+  details: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+  },
   state: { maxWidth: '55%' },
 });
