@@ -123,7 +123,6 @@ export function MyClocksScreen(): ReactNode {
 }
 
 export function MemberClocksScreen({ route }: ScreenComponentProps<'MemberClocks'>): ReactNode {
-  const { t } = useTranslation();
   const { memberId, date } = route.params;
   return (
     <ClocksScreen
