@@ -1,12 +1,16 @@
 import { getButton } from '../support/actions';
 import { expect } from '../support/fixtures';
-import { getNotification, waitForPushRegistration } from '../support/notifications';
+import { getNotification } from '../support/notifications';
 import { defineScenes } from '../support/scenes';
 
 /** Makes a refresh return a copy of one of the demo's alerts, since a scene must not add records. */
 async function showRequestNotification(page, { demo: { manager } }) {
-  await waitForPushRegistration(manager);
-  await page.waitForLoadState('networkidle');
+  const appUrl = page.url();
+  await page.waitForFunction(
+    (id) => `shiftlark/localPush/tokens/${id}` in localStorage,
+    manager.id,
+  );
+  await page.goto('about:blank');
   const { items } = (await manager.api.get('/alerts?unread=true')).body;
   const alert = { ...items.find(({ kind }) => kind === 'request_new'), id: 'copy' };
   await page.route('**/alerts?unread=true&limit=500', (route) =>
@@ -16,7 +20,7 @@ async function showRequestNotification(page, { demo: { manager } }) {
   await page.addInitScript(() =>
     Object.defineProperty(document, 'visibilityState', { value: 'hidden' }),
   );
-  await page.reload();
+  await page.goto(appUrl);
   await expect(getButton(getNotification(page), /^Approve/)).toBeVisible();
 }
 

@@ -57,7 +57,7 @@ export const audit: Translation<typeof source> = {
     date: 'Fecha',
     days: 'Ajuste',
     displayName: 'Nombre',
-    email: 'Correo electrónico',
+    email: 'Correo',
     employeeNumber: 'Número de empleado',
     end: 'Fin',
     expiresAt: 'Válida hasta',

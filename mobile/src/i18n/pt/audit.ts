@@ -57,7 +57,7 @@ export const audit: Translation<typeof source> = {
     date: 'Data',
     days: 'Ajuste',
     displayName: 'Nome',
-    email: 'Endereço de e-mail',
+    email: 'E-mail',
     employeeNumber: 'Número de colaborador',
     end: 'Fim',
     expiresAt: 'Válido até',

@@ -46,7 +46,7 @@ export const AlertRow = memo(function AlertRow({ alert, hint, actions }: AlertRo
       </Touchable>
       {isUnread && (
         <IconButton
-          icon="checkmark"
+          icon="mail-open-outline"
           label={t('alerts.markRead', { title })}
           onPress={() => actions.markRead(alert.id)}
         />

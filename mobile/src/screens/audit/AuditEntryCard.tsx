@@ -3,6 +3,7 @@ import { formatDateTime } from '@shiftlark/domain/format';
 import type { AuditEntry } from '@shiftlark/domain/schemas/audit-entries';
 import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -53,13 +54,13 @@ function ChangeLine({ label, from, to, isUpdate }: AuditLine & { isUpdate: boole
 
   return (
     <Column>
-      <Row isWrapping style={styles.line}>
+      <View style={styles.line}>
         <AppText color="muted">{label}</AppText>
         <AppText variant="row" style={styles.value}>
           {isUpdate && from ? <AppText color="label">{`${from} → `}</AppText> : null}
           {valueLines.slice(0, valueLines.length - hiddenLineCount).join('\n')}
         </AppText>
-      </Row>
+      </View>
       {hiddenLineCount > 0 && (
         <Button
           variant="text"
@@ -88,12 +89,12 @@ export const AuditEntryCard = memo(function AuditEntryCard({
       <Row>
         <IconWell {...APPEARANCE_BY_ENTITY_TYPE[entityType]} />
         <Column isFlexible>
-          <Row isWrapping style={styles.line}>
+          <View style={styles.line}>
             <AppText variant="cardTitle" style={styles.value}>
               {t(`audit.entityTypes.${entityType}`)}
             </AppText>
             <Pill tone={TONE_BY_ACTION[action]} label={t(`audit.actions.${action}`)} />
-          </Row>
+          </View>
           <AppText color="label">{formatAuditSubject(entry, { language, timezone })}</AppText>
         </Column>
       </Row>
@@ -111,6 +112,12 @@ export const AuditEntryCard = memo(function AuditEntryCard({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   changes: { padding: spacing.md, borderRadius: radii.input, backgroundColor: colors.page },
-  line: { alignItems: 'flex-start', justifyContent: 'space-between', rowGap: 0 },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
   value: { flexShrink: 1, maxWidth: '100%' },
 }));

@@ -2,13 +2,14 @@ import { AUDIT_ENTITY_TYPES, type AuditEntityType } from '@shiftlark/domain/audi
 import type { DateRange } from '@shiftlark/domain/time/units';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useListAuditEntriesInfiniteQuery } from '../../api/audit-entries';
 import { FilterChip } from '../../components/FilterChip';
 import { Screen } from '../../components/layout/Screen';
-import { Row } from '../../components/layout/Stack';
 import { PagedList } from '../../components/lists/PagedList';
 import { MemberFilter } from '../../components/people/MemberFilter';
 import { TimezoneNote } from '../../components/TimezoneNote';
+import { spacing } from '../../theme/metrics';
 import { APPEARANCE_BY_ENTITY_TYPE, AuditEntryCard } from './AuditEntryCard';
 import { DateRangeFilter } from './DateRangeFilter';
 
@@ -26,7 +27,12 @@ export function AuditTrailScreen(): ReactNode {
         isFiltered={Boolean(entityType ?? memberId ?? range)}
         header={
           <>
-            <Row gap="sm" isWrapping>
+            <ScrollView
+              horizontal
+              showsHorizontalScrollIndicator={false}
+              style={styles.filterBar}
+              contentContainerStyle={styles.filters}
+            >
               <FilterChip
                 title={t('audit.filters.kind')}
                 allLabel={t('audit.filters.allKinds')}
@@ -40,7 +46,7 @@ export function AuditTrailScreen(): ReactNode {
               />
               <MemberFilter memberId={memberId} onChange={setMemberId} />
               <DateRangeFilter range={range} onChange={setRange} />
-            </Row>
+            </ScrollView>
             <TimezoneNote />
           </>
         }
@@ -50,3 +56,9 @@ export function AuditTrailScreen(): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // The chips scroll under the gutters.
+  filterBar: { marginHorizontal: -spacing.lg },
+  filters: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+});

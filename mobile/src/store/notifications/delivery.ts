@@ -45,7 +45,8 @@ export function deliverAlerts(alerts: AlertRecord[], surface: 'system' | 'banner
     );
     for (const notification of buildNotifications(includeRecentGroupAlerts(enabledAlerts))) {
       if (selectMemberId(getState()) !== memberId) return;
-      const isShown = surface === 'system' && (await showSystemNotification(notification));
+      const isShown =
+        surface === 'system' && (await showSystemNotification(notification).catch(() => false));
       if (!isShown) dispatch(bannerQueued(notification));
     }
   };

@@ -86,7 +86,10 @@ async function saveDecision(
         entityLabel: request.type,
         memberId: owner.id,
         before: { status: 'pending' },
-        after: decision,
+        after: {
+          status: decision.status,
+          rejectReason: decision.status === 'rejected' ? decision.rejectReason : null,
+        },
       },
     ]);
   });
