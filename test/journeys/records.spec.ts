@@ -38,7 +38,7 @@ test('acceptance check 10: a document that expires in 30 days alerts the manager
   for (const member of [manager, employee]) {
     const page = await openApp(member);
     await openTab(page, 'Alerts');
-    const alerts = getButton(page, /document “Work permit” expires on 5 Nov 2026/);
+    const alerts = getText(page, 'document “Work permit” expires on 5 Nov 2026');
     await expect(alerts).toHaveCount(1);
     await alerts.click();
     await expect(getHeading(page, 'Work permit')).toBeVisible();

@@ -1,10 +1,4 @@
-import {
-  formatDate,
-  formatDateRange,
-  formatDuration,
-  formatNumber,
-  type DateStyle,
-} from '@shiftlark/domain/format';
+import { formatDateRange, formatDuration, type DateStyle } from '@shiftlark/domain/format';
 import type { DayHours } from '@shiftlark/domain/schemas/timesheets';
 import type { DateRange } from '@shiftlark/domain/time/units';
 import {
@@ -12,8 +6,8 @@ import {
   listHoursBuckets,
   type BucketUnit,
 } from '@shiftlark/domain/timesheets/periods';
-import { sumHours, toDecimalHours } from '@shiftlark/domain/timesheets/totals';
-import { lazy, Suspense, useState, type ReactNode } from 'react';
+import { sumHours } from '@shiftlark/domain/timesheets/totals';
+import { lazy, Suspense, useState, type ComponentType, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -21,12 +15,16 @@ import { Row } from '../../components/layout/Stack';
 import { useLanguage } from '../../hooks/useLanguage';
 import { radii, spacing } from '../../theme/metrics';
 import { useHue, useTheme } from '../../theme/theme';
-import { typography } from '../../theme/typography';
+import type { StackedBarsProps } from './StackedBars';
 
 // Loaded on first use, which keeps it out of the browser's first download.
-const BarChart = lazy(async () => ({
-  default: (await import('react-native-chart-kit/v2')).BarChart,
-}));
+const StackedBars = lazy<ComponentType<StackedBarsProps>>(() =>
+  import('./StackedBars').then(
+    (module) => ({ default: module.StackedBars }),
+    // The figures beside the chart stay usable if that download fails.
+    () => ({ default: () => null }),
+  ),
+);
 
 const CHART_HEIGHT = 180;
 const DATE_STYLE_BY_UNIT: Record<BucketUnit, DateStyle> = {
@@ -52,10 +50,6 @@ export function HoursChart({ days, period }: { days: DayHours[]; period: DateRan
   const series = allSeries.filter(({ yKey }) => totals[yKey] > 0);
   if (series.length === 0) return null;
 
-  const data = buckets.map((bucket) => ({
-    from: bucket.from,
-    ...Object.fromEntries(series.map(({ yKey }) => [yKey, toDecimalHours(bucket[yKey])])),
-  }));
   const workedTexts = buckets
     .filter(({ workedSeconds }) => workedSeconds > 0)
     .map(
@@ -70,30 +64,13 @@ export function HoursChart({ days, period }: { days: DayHours[]; period: DateRan
           {width === 0 ? (
             spinner
           ) : (
-            <BarChart
-              accessibilityLabel={[t(`timesheets.chartLabels.${unit}`), ...workedTexts].join('. ')}
-              mode="stacked"
-              data={data}
-              xKey="from"
+            <StackedBars
+              buckets={buckets}
               series={series}
+              dateStyle={DATE_STYLE_BY_UNIT[unit]}
               width={width}
               height={CHART_HEIGHT}
-              barRadius={2}
-              yTickCount={4}
-              legend={false}
-              formatXLabel={(date) => formatDate(String(date), language, DATE_STYLE_BY_UNIT[unit])}
-              formatYLabel={(hours) => `${formatNumber(hours, language)} h`}
-              theme={{
-                background: colors.card,
-                plotBackground: colors.card,
-                grid: colors.border,
-                axis: colors.border,
-                mutedText: colors.muted,
-                typography: {
-                  fontFamily: typography.hint.fontFamily,
-                  axisLabelSize: typography.tiny.fontSize,
-                },
-              }}
+              accessibilityLabel={[t(`timesheets.chartLabels.${unit}`), ...workedTexts].join('. ')}
             />
           )}
         </Suspense>

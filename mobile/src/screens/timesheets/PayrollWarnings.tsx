@@ -9,11 +9,12 @@ import { RowGroup } from '../../components/Card';
 import type { IconName } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
+import { useIsWideWindow } from '../../hooks/useIsWideWindow';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useCanOpenScreen } from '../../navigation/available-screens';
 import { openScreen } from '../../navigation/navigate';
 
-const INITIAL_ROW_COUNT = 3;
+const INITIAL_ROW_COUNTS = { narrow: 3, wide: 6 };
 const ROW_COUNT_STEP = 20;
 
 const SCREEN_BY_TARGET_TYPE = {
@@ -79,7 +80,9 @@ export function PayrollWarnings({
   hasMemberNames,
 }: PayrollWarningsProps): ReactNode {
   const { t } = useTranslation();
-  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
+  const [rowCount, setRowCount] = useState(
+    INITIAL_ROW_COUNTS[useIsWideWindow() ? 'wide' : 'narrow'],
+  );
   const hasHiddenRows = warnings.length > rowCount;
   if (warningCount === 0) return null;
   return (
