@@ -1,5 +1,7 @@
+import { MAX_IMPORT_FILE_BYTES } from '@shiftlark/domain/imports/limits';
 import { listDates } from '@shiftlark/domain/time/dates';
 import { getButton, getText } from '../support/actions';
+import { attachFile } from '../support/attachments';
 import { expect, test } from '../support/fixtures';
 import { pickCsvFile } from '../support/import-actions';
 
@@ -93,10 +95,55 @@ test('the downloaded XLSX template is accepted and changes nothing', async ({
     page.waitForEvent('download'),
     getButton(page, 'Template: Excel').click(),
   ]);
-  const [fileChooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    getButton(page, 'Choose a file').click(),
-  ]);
-  await fileChooser.setFiles(await download.path());
+  await attachFile(page, 'Choose a file', await download.path());
   await expect(getText(page, 'Everything in this file is already in Shiftlark.')).toBeVisible();
+});
+
+test('a manager with a namesake is asked about', async ({
+  openApp,
+  organization: { admin, manager },
+}) => {
+  const page = await openApp(admin, { path: 'import/people' });
+  await pickCsvFile(page, [
+    'Name,E-mail,Role,Manager',
+    'Marta Lopes,namesake@example.test,Manager,',
+    'Nuno Dias,nuno@example.test,Employee,Marta Lopes',
+  ]);
+  await page.getByRole('radio', { name: manager.email }).click();
+  await getButton(page, 'Import 2 people').click();
+  await expect(getText(page, '2 people imported')).toBeVisible();
+  expect((await admin.api.get('/members?search=nuno')).body.items).toMatchObject([
+    { managerId: manager.id },
+  ]);
+});
+
+test('a missing required column is asked about', async ({ openApp, organization: { admin } }) => {
+  const page = await openApp(admin, { path: 'import/people' });
+  await pickCsvFile(page, ['Name,Reach at,Role', 'Nuno Dias,nuno@example.test,Employee']);
+  await page.getByRole('radio', { name: 'Reach at' }).click();
+  await expect(getButton(page, 'Import 1 person')).toBeVisible();
+});
+
+test('a failed save keeps the preview and can be repeated', async ({
+  openApp,
+  organization: { admin },
+}) => {
+  const page = await openApp(admin, { path: 'import/people' });
+  await pickCsvFile(page, ['Name,E-mail', 'Nuno Dias,nuno@example.test']);
+  await page.route('**/imports/people', (route) => route.abort(), { times: 1 });
+  await getButton(page, 'Import 1 person').click();
+  await expect(getText(page, 'Shiftlark cannot reach the server.')).toBeVisible();
+
+  await getButton(page, 'Import 1 person').click();
+  await expect(getText(page, '1 person imported')).toBeVisible();
+});
+
+test('an oversize file is refused without being uploaded', async ({
+  openApp,
+  organization: { admin },
+}) => {
+  const page = await openApp(admin, { path: 'import/people' });
+  await page.route('**/imports/people/preview', (route) => route.abort());
+  await pickCsvFile(page, ['x'.repeat(MAX_IMPORT_FILE_BYTES + 1)]);
+  await expect(getText(page, 'This file is larger than 15 MB.')).toBeVisible();
 });

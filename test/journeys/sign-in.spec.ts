@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import {
   fillField,
   getButton,
@@ -10,8 +9,7 @@ import {
   signOut,
 } from '../support/actions';
 import { expect, test } from '../support/fixtures';
-
-const createEmailAddress = () => `${randomUUID()}@example.test`;
+import { createEmailAddress } from '../support/people-actions';
 
 test('a member signs in with a mailed code and stays signed in after a reload', async ({
   openApp,

@@ -1,5 +1,5 @@
 import { getButton, getDialog, getText } from '../support/actions';
-import { createTeam, inviteToTeam, signInToNewCompany } from '../support/people-actions';
+import { signInToNewCompany } from '../support/people-actions';
 import { defineScenes } from '../support/scenes';
 
 const getManagerPath = ({ manager }) => `people/${manager.id}`;
@@ -24,6 +24,12 @@ defineScenes([
     persona: 'admin',
     path: 'company',
     prepareScreen: (page) => getButton(page, /^Erase selfies/).click(),
+  },
+  {
+    name: 'company-setup',
+    persona: 'admin',
+    path: 'company',
+    prepareScreen: (page) => getButton(page, /^Audit trail/).scrollIntoViewIfNeeded(),
   },
   { name: 'company-details', persona: 'admin', path: 'company/details' },
   { name: 'company-setup-guide', prepareScreen: signInToNewCompany },
@@ -52,12 +58,8 @@ defineScenes([
   { name: 'company-new-invite', persona: 'admin', path: 'invites/new' },
   {
     name: 'company-invite-code',
-    async prepareScreen(page, fixtures) {
-      await signInToNewCompany(page, fixtures);
-      await getButton(page, /^Make a team/).click();
-      await createTeam(page, 'Kitchen');
-      await inviteToTeam(page, 'Nuno Dias', 'Employee');
-      await getButton(page, /^Nuno Dias/).click();
-    },
+    persona: 'admin',
+    path: 'invites',
+    prepareScreen: (page) => getButton(page, /^Beatriz Leão/).click(),
   },
 ]);

@@ -16,7 +16,7 @@ function definePreviewScene(name, kind, listLines) {
     path: `import/${kind}`,
     async prepareScreen(page, { demo }) {
       await pickCsvFile(page, listLines(demo));
-      await getButton(page, /^(Import \d|Choose another)/).waitFor();
+      await getText(page, /^(How the file is read|This file has no rows)/).waitFor();
     },
   };
 }

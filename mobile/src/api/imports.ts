@@ -1,7 +1,12 @@
 import type { ColumnOverride, DateOrder, ImportKind } from '@shiftlark/domain/imports/fields';
+import { MAX_IMPORT_FILE_BYTES } from '@shiftlark/domain/imports/limits';
+import { BYTES_PER_MB } from '@shiftlark/domain/limits';
 import type { PeopleImportReport, ShiftImportReport } from '@shiftlark/domain/schemas/imports';
+import { i18n } from '../i18n/i18n';
 import type { FileUpload } from '../services/files/local-file';
-import { baseApi } from './base';
+import { getFileSize } from '../services/files/transfer';
+import { sendRequest, type ApiResult } from '../services/http';
+import { baseApi, sendAuthenticated } from './base';
 import { ORGANIZATION_TAGS } from './company';
 
 export type FullImportReport = PeopleImportReport | ShiftImportReport;
@@ -25,11 +30,17 @@ export const { usePreviewImportQuery, useSaveImportMutation } = baseApi.injectEn
   endpoints: (build) => ({
     // It provides no tags, because each refetch uploads the file again.
     previewImport: build.query<FullImportReport, ImportInput>({
-      query: ({ kind, upload, options }) => ({
-        path: `/imports/${kind}/preview`,
-        query: options,
-        upload,
-      }),
+      async queryFn({ kind, upload, options }, api) {
+        if ((await getFileSize(upload.file.uri)) > MAX_IMPORT_FILE_BYTES) {
+          const message = i18n.t('errors.file_too_large', {
+            maximum: MAX_IMPORT_FILE_BYTES / BYTES_PER_MB,
+          });
+          return { error: { code: 'file_too_large', status: 413, message } };
+        }
+        const request = { path: `/imports/${kind}/preview`, query: options, upload };
+        const result = await sendAuthenticated(api, (token) => sendRequest(request, token));
+        return result as ApiResult<FullImportReport>;
+      },
       keepUnusedDataFor: 0,
     }),
     saveImport: build.mutation<FullImportReport, ImportInput>({

@@ -73,7 +73,7 @@ export const company = {
     disableTitle: 'Turn off {{module}}?',
     dataKept: 'Nothing is deleted. It all returns when you turn this on again.',
     hints: {
-      clock: 'Clocks, team status and inconsistencies',
+      clock: 'Clocks and attendance',
       requests: 'Absences, vacation and justifications',
       expenses: 'Expenses and allowances',
       schedule: 'Shifts and rosters',
@@ -110,7 +110,8 @@ export const company = {
   retentionDays: {
     title: 'Erase selfies and locations',
     message: 'Clock times and hours are always kept.',
-    warning: 'Erasing cannot be undone, and includes existing clocks that are older than this.',
+    warning:
+      'Erasing cannot be undone. It also applies to the selfies and locations already stored.',
     label: 'Days to keep them',
     hint: 'Leave empty to never erase them.',
     summary_one: 'After {{count}} day',
@@ -138,7 +139,7 @@ export const company = {
   member: {
     edit: 'Edit person',
     name: 'Name',
-    emailHint: 'The invitation is sent here, and works only for this address.',
+    emailHint: 'The invitation works only for this address.',
     role: 'Role',
     roleHints: {
       employee: 'Sees only their own records.',

@@ -76,7 +76,7 @@ export const company: Translation<typeof source> = {
     disableTitle: '¿Desactivar {{module}}?',
     dataKept: 'No se borra nada. Todo vuelve cuando lo actives de nuevo.',
     hints: {
-      clock: 'Fichajes, estado del equipo e incidencias',
+      clock: 'Fichajes y asistencia',
       requests: 'Ausencias, vacaciones y justificaciones',
       expenses: 'Gastos y dietas',
       schedule: 'Turnos y cuadrantes',
@@ -113,7 +113,7 @@ export const company: Translation<typeof source> = {
   retentionDays: {
     title: 'Borrar selfis y ubicaciones',
     message: 'Las horas fichadas se conservan siempre.',
-    warning: 'El borrado es irreversible e incluye los fichajes existentes que superen este plazo.',
+    warning: 'El borrado es irreversible. También afecta a los selfis y ubicaciones ya guardados.',
     label: 'Días de conservación',
     hint: 'Déjalo vacío para no borrar nunca.',
     summary_one: 'Tras {{count}} día',
@@ -141,7 +141,7 @@ export const company: Translation<typeof source> = {
   member: {
     edit: 'Editar persona',
     name: 'Nombre',
-    emailHint: 'La invitación se envía aquí y solo sirve para esta dirección.',
+    emailHint: 'La invitación solo sirve para esta dirección.',
     role: 'Rol',
     roleHints: {
       employee: 'Solo ve sus propios registros.',

@@ -77,7 +77,7 @@ export const company: Translation<typeof source> = {
     disableTitle: 'Desativar {{module}}?',
     dataKept: 'Nada é apagado. Tudo regressa quando voltar a ativar.',
     hints: {
-      clock: 'Registos, estado da equipa e anomalias',
+      clock: 'Registos e assiduidade',
       requests: 'Ausências, férias e justificações',
       expenses: 'Despesas e ajudas de custo',
       schedule: 'Turnos e escalas',
@@ -114,7 +114,7 @@ export const company: Translation<typeof source> = {
   retentionDays: {
     title: 'Apagar selfies e localizações',
     message: 'As horas registadas são sempre mantidas.',
-    warning: 'Apagar é irreversível e inclui os registos existentes com mais do que este prazo.',
+    warning: 'Apagar é irreversível. Aplica-se também às selfies e localizações já guardadas.',
     label: 'Dias de conservação',
     hint: 'Deixe em branco para nunca apagar.',
     summary_one: 'Após {{count}} dia',
@@ -142,7 +142,7 @@ export const company: Translation<typeof source> = {
   member: {
     edit: 'Editar pessoa',
     name: 'Nome',
-    emailHint: 'O convite é enviado para aqui e só funciona com este endereço.',
+    emailHint: 'O convite só funciona com este endereço.',
     role: 'Perfil',
     roleHints: {
       employee: 'Vê apenas os seus próprios registos.',

@@ -5,7 +5,7 @@ export const profile: Translation<typeof source> = {
   title: 'Perfil',
   email: 'Endereço de e-mail',
   manager: 'Chefia',
-  employeeNumber: 'Número de funcionário',
+  employeeNumber: 'Número de colaborador',
   preferences: 'Preferências',
   appearance: 'Aspeto',
   appearances: {

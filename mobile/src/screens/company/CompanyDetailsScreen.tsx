@@ -44,6 +44,7 @@ export function CompanyDetailsScreen(): ReactNode {
           hint={t('company.details.currencyHint')}
           autoCapitalize="characters"
           autoCorrect={false}
+          selectTextOnFocus
         />
       </FormCard>
     </FormScreen>

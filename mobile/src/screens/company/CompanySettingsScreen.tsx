@@ -9,7 +9,6 @@ import { ScrollBody } from '../../components/layout/ScrollBody';
 import { ListRow, SwitchRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { formatTimezoneName } from '../../components/TimezoneNote';
-import { useCanOpenScreen } from '../../navigation/available-screens';
 import { openScreen } from '../../navigation/navigate';
 import { LeadDaysRow, RetentionRow } from './DayCountSettings';
 import { ModuleSwitches } from './ModuleSwitches';
@@ -19,7 +18,6 @@ import { useOptimisticCompany } from './useOptimisticCompany';
 export function CompanySettingsScreen(): ReactNode {
   const { t } = useTranslation();
   const { company, changeSettings } = useOptimisticCompany();
-  const canOpenScreen = useCanOpenScreen();
   const { data: counts, error, refetch } = useGetCompanyCountsQuery();
 
   return (
@@ -81,14 +79,12 @@ export function CompanySettingsScreen(): ReactNode {
           <RowGroup>
             <LeadDaysRow />
             <RetentionRow />
-            {canOpenScreen('AuditTrail') && (
-              <ListRow
-                icon="receipt"
-                title={t('company.links.audit.title')}
-                hint={t('company.links.audit.hint')}
-                onPress={() => openScreen('AuditTrail')}
-              />
-            )}
+            <ListRow
+              icon="receipt"
+              title={t('company.links.audit.title')}
+              hint={t('company.links.audit.hint')}
+              onPress={() => openScreen('AuditTrail')}
+            />
           </RowGroup>
         </Section>
       </ScrollBody>

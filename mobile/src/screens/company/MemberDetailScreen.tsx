@@ -2,14 +2,11 @@ import type { Member } from '@shiftlark/domain/schemas/members';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGetMemberQuery } from '../../api/members';
-import { AppText } from '../../components/AppText';
-import { Avatar } from '../../components/Avatar';
-import { Card, RowGroup } from '../../components/Card';
+import { RowGroup } from '../../components/Card';
 import { Screen } from '../../components/layout/Screen';
 import { QueryBody } from '../../components/layout/ScrollBody';
-import { Column, Row } from '../../components/layout/Stack';
 import { DetailRow } from '../../components/ListRow';
-import { Pill } from '../../components/Pill';
+import { MemberSummary } from '../../components/people/MemberSummary';
 import { openScreen } from '../../navigation/navigate';
 import type { ScreenComponentProps } from '../../navigation/screen-definition';
 import { DeactivateButton } from './DeactivateButton';
@@ -19,24 +16,6 @@ import { MemberStatusPill } from './MemberCard';
 import { APPEARANCE_BY_MODULE } from './module-appearance';
 import { ReactivateButton } from './ReactivateButton';
 import { useInstantDateFormatter } from './useInstantDateFormatter';
-
-function MemberSummary({ member }: { member: Member }): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <Card>
-      <Row gap="lg">
-        <Avatar name={member.displayName} size={60} />
-        <Column gap="xs" isFlexible>
-          <AppText variant="section">{member.displayName}</AppText>
-          <Row gap="sm" isWrapping>
-            <Pill icon="person" label={t(`terms.roles.${member.role}`)} />
-            <MemberStatusPill member={member} />
-          </Row>
-        </Column>
-      </Row>
-    </Card>
-  );
-}
 
 function MemberDetails({ member }: { member: Member }): ReactNode {
   const { t } = useTranslation();
@@ -110,8 +89,7 @@ export function MemberDetailScreen({ route }: ScreenComponentProps<'MemberDetail
   const query = useGetMemberQuery(id);
   return (
     <Screen
-      title={t('common.person')}
-      subtitle={query.currentData?.displayName}
+      title={query.currentData?.displayName ?? t('common.person')}
       actions={
         query.currentData && [
           {
@@ -125,7 +103,9 @@ export function MemberDetailScreen({ route }: ScreenComponentProps<'MemberDetail
       <QueryBody query={query}>
         {(member) => (
           <>
-            <MemberSummary member={member} />
+            <MemberSummary member={member}>
+              <MemberStatusPill member={member} />
+            </MemberSummary>
             {member.active && !member.authUserId && <InviteCard member={member} />}
             <MemberDetails member={member} />
             <MemberLinks memberId={id} />

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useListMembersInfiniteQuery } from '../../api/members';
 import { FilterChip } from '../../components/FilterChip';
 import { SearchBox } from '../../components/forms/SearchBox';
+import { FilterBar } from '../../components/layout/FilterBar';
 import { Screen } from '../../components/layout/Screen';
-import { Row } from '../../components/layout/Stack';
 import { PagedList } from '../../components/lists/PagedList';
 import { TeamFilter } from '../../components/people/TeamFilter';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
@@ -48,7 +48,7 @@ export function PeopleScreen(): ReactNode {
         header={
           <>
             <SearchBox value={search} onChange={setSearch} />
-            <Row gap="sm" isWrapping>
+            <FilterBar>
               <FilterChip
                 title={t('company.people.status')}
                 allLabel={t('company.people.filters.active')}
@@ -68,7 +68,7 @@ export function PeopleScreen(): ReactNode {
                 value={role}
                 onChange={setRole}
               />
-            </Row>
+            </FilterBar>
           </>
         }
         renderItem={(member) => <MemberCard member={member} />}

@@ -1,5 +1,5 @@
 import { ROLES } from '@shiftlark/domain/enums';
-import { formatDate } from '@shiftlark/domain/format';
+import { formatDate, formatShiftTimes } from '@shiftlark/domain/format';
 import type { ImportField } from '@shiftlark/domain/imports/fields';
 import type { PeopleImportReport, ShiftImportReport } from '@shiftlark/domain/schemas/imports';
 import type { ReactNode } from 'react';
@@ -32,7 +32,7 @@ export function ChangeRow({ change }: { change: PersonChange | ShiftChange }): R
   }
 
   function formatTimes({ start, end, breakMinutes }: NonNullable<ShiftChange['previous']>): string {
-    const times = `${start}–${end}`;
+    const times = formatShiftTimes({ start, end });
     return breakMinutes > 0 ? t('imports.timesWithBreak', { times, breakMinutes }) : times;
   }
 

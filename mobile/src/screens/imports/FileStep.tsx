@@ -47,19 +47,21 @@ function TemplateButton({ kind, format }: { kind: ImportKind; format: TableForma
   );
 }
 
-export function FileStep({
-  kind,
-  onPickFile,
-}: {
+interface FileStepProps {
   kind: ImportKind;
   onPickFile: () => void;
-}): ReactNode {
+  /** Says why the previous file was refused. */
+  banner?: ReactNode;
+}
+
+export function FileStep({ kind, onPickFile, banner }: FileStepProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const styles = useStyles();
   return (
     <Screen title={t(`imports.${kind}.title`)}>
       <ScrollBody>
+        {banner}
         <Card accessibleName={t('imports.chooseFile')} onPress={onPickFile} style={styles.picker}>
           <IconWell icon="cloud-upload" size={64} radius={radii.tile} />
           <Column gap="xs">

@@ -11,6 +11,7 @@ import { ResultStep } from './ResultStep';
 /** Android and Windows label a CSV file in several ways. The server reads the type from the bytes. */
 const SPREADSHEET_MIME_TYPES = [
   'text/csv',
+  'text/x-csv',
   'text/comma-separated-values',
   'text/tab-separated-values',
   'text/plain',

@@ -8,12 +8,12 @@ import {
 } from '../../api/imports';
 import { ErrorBanner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Skeleton } from '../../components/Skeleton';
 import type { LocalFile } from '../../services/files/local-file';
+import { FileStep } from './FileStep';
 import { PreviewReport } from './PreviewReport';
 import { useCountStats } from './useCountStats';
 import { useSaveImport } from './useSaveImport';
@@ -84,6 +84,9 @@ export function PreviewStep({ kind, file, onPickFile, onSaved }: PreviewStepProp
     );
   }
 
+  const errorBanner = <ErrorBanner error={preview.error} onRetry={preview.refetch} />;
+  if (!report && preview.isError)
+    return <FileStep kind={kind} onPickFile={onPickFile} banner={errorBanner} />;
   return (
     <Screen
       title={t(`imports.${kind}.title`)}
@@ -99,26 +102,16 @@ export function PreviewStep({ kind, file, onPickFile, onSaved }: PreviewStepProp
       ]}
       footer={
         <>
-          {preview.error ? (
-            <ErrorBanner error={preview.error} onRetry={preview.refetch} />
-          ) : (
-            <ErrorBanner error={saveError} />
-          )}
+          {preview.error ? errorBanner : <ErrorBanner error={saveError} />}
           {renderAction()}
         </>
       }
     >
       <ScrollBody>
-        {report && (
+        {report ? (
           <PreviewReport kind={kind} report={report} options={options} onChange={changeOptions} />
-        )}
-        {!report && preview.isFetching && <Skeleton />}
-        {!report && preview.isError && (
-          <EmptyState
-            icon="document-outline"
-            title={t('imports.uncheckedTitle')}
-            hint={t('imports.uncheckedHint')}
-          />
+        ) : (
+          <Skeleton />
         )}
       </ScrollBody>
     </Screen>

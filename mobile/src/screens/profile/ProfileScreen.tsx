@@ -1,14 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGetProfileQuery } from '../../api/account';
-import { AppText } from '../../components/AppText';
-import { Avatar } from '../../components/Avatar';
-import { Card, RowGroup } from '../../components/Card';
+import { RowGroup } from '../../components/Card';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
-import { Column, Row } from '../../components/layout/Stack';
 import { DetailRow, ListRow } from '../../components/ListRow';
-import { Pill } from '../../components/Pill';
+import { MemberSummary } from '../../components/people/MemberSummary';
 import { Section } from '../../components/Section';
 import { useMembership } from '../../hooks/useMembership';
 import { openScreen } from '../../navigation/navigate';
@@ -23,17 +20,7 @@ export function ProfileScreen(): ReactNode {
   return (
     <Screen title={t('profile.title')} subtitle={company.name}>
       <ScrollBody onRefresh={refetch}>
-        <Card>
-          <Row gap="lg">
-            <Avatar name={member.displayName} size={60} />
-            <Column gap="xs" isFlexible>
-              <AppText variant="section">{member.displayName}</AppText>
-              <Row>
-                <Pill icon="person" label={t(`terms.roles.${member.role}`)} />
-              </Row>
-            </Column>
-          </Row>
-        </Card>
+        <MemberSummary member={member} />
         <RowGroup>
           <DetailRow icon="mail" label={t('profile.email')} value={member.email} />
           {member.teamName ? (
