@@ -1,12 +1,4 @@
-import {
-  chooseOption,
-  fillField,
-  getButton,
-  getDialog,
-  getText,
-  openTab,
-  signIn,
-} from '../support/actions';
+import { chooseOption, getButton, getDialog, getText, openTab, signIn } from '../support/actions';
 import { expect, test } from '../support/fixtures';
 import {
   createEmailAddress,

@@ -47,8 +47,6 @@ export const imports = {
     checking: 'Checking the rows',
     saving: 'Saving',
   },
-  uncheckedTitle: 'This file was not checked',
-  uncheckedHint: 'Nothing was saved. The reason is below.',
   columns: 'How the file is read',
   unnamedColumn: 'Column {{number}}',
   ignored: 'Ignored',
@@ -78,4 +76,5 @@ export const imports = {
   repeated_other: '{{count, number}} repeated rows are skipped.',
   invitedHint: 'The invitations are on their way. You can roster people before they join.',
   savedHint: 'Everyone concerned can see the changes now.',
+  fileChanged: 'This file was changed or moved. Choose it again.',
 };

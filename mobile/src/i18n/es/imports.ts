@@ -50,8 +50,6 @@ export const imports: Translation<typeof source> = {
     checking: 'Revisando las filas',
     saving: 'Guardando',
   },
-  uncheckedTitle: 'No se ha revisado este archivo',
-  uncheckedHint: 'No se ha guardado nada. El motivo está abajo.',
   columns: 'Cómo se lee el archivo',
   unnamedColumn: 'Columna {{number}}',
   ignored: 'Ignorada',
@@ -81,4 +79,5 @@ export const imports: Translation<typeof source> = {
   repeated_other: 'Se omiten {{count, number}} filas repetidas.',
   invitedHint: 'Las invitaciones están en camino. Puedes asignarles turnos antes de que se unan.',
   savedHint: 'Las personas afectadas ya pueden ver los cambios.',
+  fileChanged: 'Este archivo se ha modificado o movido. Elígelo de nuevo.',
 };

@@ -50,8 +50,6 @@ export const imports: Translation<typeof source> = {
     checking: 'A verificar as linhas',
     saving: 'A guardar',
   },
-  uncheckedTitle: 'Este ficheiro não foi verificado',
-  uncheckedHint: 'Nada foi guardado. O motivo está abaixo.',
   columns: 'Como o ficheiro é lido',
   unnamedColumn: 'Coluna {{number}}',
   ignored: 'Ignorada',
@@ -81,4 +79,5 @@ export const imports: Translation<typeof source> = {
   repeated_other: '{{count, number}} linhas repetidas são ignoradas.',
   invitedHint: 'Os convites estão a caminho. Pode escalar as pessoas antes de aderirem.',
   savedHint: 'As pessoas envolvidas já podem ver as alterações.',
+  fileChanged: 'Este ficheiro foi alterado ou movido. Escolha-o de novo.',
 };
