@@ -4,10 +4,10 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGetBadgeCountsQuery } from '../../api/account';
 import { useListRequestsInfiniteQuery } from '../../api/requests';
-import type { IconAction } from '../../components/IconButton';
 import { Screen } from '../../components/layout/Screen';
 import { PagedList, usePagedItems } from '../../components/lists/PagedList';
 import { SegmentedControl } from '../../components/SegmentedControl';
+import { listSelectionActions } from '../../components/selection/header-actions';
 import { SelectionBar } from '../../components/selection/SelectionBar';
 import { useSelection } from '../../components/selection/useSelection';
 import { TimezoneNote } from '../../components/TimezoneNote';
@@ -36,22 +36,8 @@ export function ApprovalsScreen(): ReactNode {
   });
   const requests = usePagedItems(query) ?? [];
   const selection = useSelection(requests);
+  const selectableCount = tab === 'pending' ? requests.length : 0;
   const bulkApproval = useBulkApproval(selection);
-
-  function listHeaderActions(): IconAction[] {
-    if (selection.isActive)
-      return [
-        { icon: 'close', label: t('common.cancelSelection'), onPress: selection.endSelection },
-      ];
-    if (tab === 'decided' || requests.length < 2) return [];
-    return [
-      {
-        icon: 'checkmark-done',
-        label: t('requests.bulk.start'),
-        onPress: selection.startSelection,
-      },
-    ];
-  }
 
   function renderRequest(request: RequestRecord): ReactElement {
     if (tab === 'decided') return <RequestRow request={request} hasMemberName />;
@@ -70,7 +56,7 @@ export function ApprovalsScreen(): ReactNode {
     <Screen
       title={t('navigation.destinations.Approvals')}
       subtitle={pendingCount ? t('requests.approvals.waiting', { count: pendingCount }) : undefined}
-      actions={listHeaderActions()}
+      actions={listSelectionActions(selection, selectableCount, t('requests.bulk.start'))}
       footer={
         selection.isActive && (
           <SelectionBar
