@@ -1,7 +1,6 @@
 import { sumBy } from '../collections';
 import type { ClockType } from '../enums';
-import { isDateInRange } from '../time/dates';
-import { SECOND_MS, toInstant, type DateRange, type EpochMs, type LocalDate } from '../time/units';
+import { SECOND_MS, toInstant, type EpochMs, type LocalDate } from '../time/units';
 import {
   createPeriod,
   findOpenPeriod,
@@ -42,15 +41,6 @@ function getCurrentWorkDate(timeline: Timeline, now: EpochMs, timezone: string):
   return createPeriod({ type: 'in', at: toInstant(now), timezone }, timeline.shifts).date;
 }
 
-/** The pairs of the work days in `range`, plus the time since an `in` that is open at `now`. */
-export function sumWorkedSeconds(timeline: Timeline, range: DateRange, now: EpochMs): number {
-  const open = findOpenPeriod(timeline, now);
-  const periods = timeline.periods.filter((period) => isDateInRange(period.date, range));
-  return sumBy(periods, (period) =>
-    period === open ? Math.max(0, now - period.startTime) / SECOND_MS : getDurationSeconds(period),
-  );
-}
-
 /** What the clock card shows at `now`. `timezone` is the company's. */
 export function getClockState<Clock extends ClockTimes>(
   timeline: Timeline<Clock>,
@@ -62,13 +52,14 @@ export function getClockState<Clock extends ClockTimes>(
   const isExpired = !open && last && !last.clockOut && now - last.startTime <= PAIRING_WINDOW_MS;
   const date = open?.date ?? getCurrentWorkDate(timeline, now, timezone);
   const periods = timeline.periods.filter((period) => period.date === date);
+  const runningSeconds = open ? Math.max(0, now - open.startTime) / SECOND_MS : 0;
 
   return {
     nextType: open ? 'out' : 'in',
     openClock: open?.clockIn,
     expiredClock: isExpired ? last.clockIn : undefined,
     date,
-    workedSeconds: sumWorkedSeconds(timeline, { from: date, to: date }, now),
+    workedSeconds: sumBy(periods, getDurationSeconds) + runningSeconds,
     firstIn: periods.find((period) => period.clockIn)?.clockIn,
     lastOut: periods.at(-1)?.clockOut,
     shift: timeline.shifts.find((shift) => shift.endTime > now),

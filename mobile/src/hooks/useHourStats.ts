@@ -1,4 +1,6 @@
-import { getClockState, sumWorkedSeconds } from '@shiftlark/domain/attendance/clock-state';
+import { getClockState } from '@shiftlark/domain/attendance/clock-state';
+import { listWorkDays } from '@shiftlark/domain/attendance/work-days';
+import { sumBy } from '@shiftlark/domain/collections';
 import { formatShortDuration } from '@shiftlark/domain/format';
 import { getMonthRange, getWeekRange } from '@shiftlark/domain/time/dates';
 import type { DateRange } from '@shiftlark/domain/time/units';
@@ -8,7 +10,10 @@ import type { Attendance } from './useAttendance';
 import { useMembership } from './useMembership';
 import { useNow, useToday } from './useNow';
 
-/** Header figures for the time worked in the current work day, week and month. */
+/**
+ * Header figures for the time worked. `day` is the clock card's running total. `week` and `month`
+ * count pairs only, as payroll does.
+ */
 export function useHourStats({
   days,
   timeline,
@@ -16,12 +21,19 @@ export function useHourStats({
   const { t } = useTranslation();
   const now = useNow();
   const today = useToday();
-  const workDate = getClockState(timeline, now, useMembership().company.timezone).date;
+  const { openClock, workedSeconds } = getClockState(
+    timeline,
+    now,
+    useMembership().company.timezone,
+  );
   const formatTotal = (range: DateRange): string | undefined =>
-    days && formatShortDuration(sumWorkedSeconds(timeline, range, now));
+    days && formatShortDuration(sumBy(listWorkDays(timeline, range), (day) => day.workedSeconds));
 
   return {
-    day: { label: t('common.today'), value: formatTotal({ from: workDate, to: workDate }) },
+    day: {
+      label: t(openClock ? 'clocks.todaySoFar' : 'common.today'),
+      value: days && formatShortDuration(workedSeconds),
+    },
     week: { label: t('clocks.thisWeek'), value: formatTotal(getWeekRange(today)) },
     month: { label: t('clocks.thisMonth'), value: formatTotal(getMonthRange(today)) },
   };

@@ -87,4 +87,5 @@ export const clocks = {
   },
   emptyHint: 'Each day appears here with its hours after a clock-in on Home.',
   addMissingDay: 'Add a missing day',
+  todaySoFar: 'Today so far',
 };

@@ -93,4 +93,5 @@ export const clocks: Translation<typeof source> = {
   },
   emptyHint: 'Cada día aparece aquí con sus horas tras fichar la entrada en Inicio.',
   addMissingDay: 'Añadir un día que falta',
+  todaySoFar: 'Hoy hasta ahora',
 };

@@ -93,4 +93,5 @@ export const clocks: Translation<typeof source> = {
   },
   emptyHint: 'Cada dia aparece aqui com as suas horas depois de uma entrada registada no Início.',
   addMissingDay: 'Adicionar um dia em falta',
+  todaySoFar: 'Hoje até agora',
 };

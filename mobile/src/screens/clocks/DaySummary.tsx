@@ -50,7 +50,7 @@ export function DaySummary({ day, isToday, isExpanded }: DaySummaryProps): React
             <AppText variant="row" isTabular>
               {day.periods.map(formatPeriod).join('\n') || t('clocks.noClocks')}
             </AppText>
-            {day.periods.length > 0 && (
+            {day.periods.some((period) => period !== day.openPeriod) && (
               <AppText variant="cardTitle" isTabular>
                 {formatShortDuration(day.workedSeconds)}
               </AppText>

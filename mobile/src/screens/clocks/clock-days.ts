@@ -1,4 +1,3 @@
-import { sumWorkedSeconds } from '@shiftlark/domain/attendance/clock-state';
 import {
   compareClocks,
   createPeriod,
@@ -18,7 +17,7 @@ import type { DateRange, EpochMs } from '@shiftlark/domain/time/units';
 import type { Attendance } from '../../hooks/useAttendance';
 import type { ClockEntry } from '../../services/clocks/clock-entry';
 
-/** A work day whose `events` include parked clocks and whose `workedSeconds` include running time. */
+/** A work day whose `events` include parked clocks. */
 export interface ClockDay
   extends WorkDay<ClockEntry>, Pick<WorkDayRecord, 'leaveType' | 'inconsistencies'> {
   /** The member's open period, whichever day it is on. */
@@ -57,7 +56,6 @@ function listClockDays(
     return {
       ...workDay,
       events: [...workDay.events, ...(parkedByDate.get(date) ?? [])].sort(compareClocks),
-      workedSeconds: sumWorkedSeconds(timeline, { from: date, to: date }, now),
       leaveType,
       inconsistencies,
       openPeriod,
