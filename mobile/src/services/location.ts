@@ -7,12 +7,14 @@ import {
   requestForegroundPermissionsAsync,
   type LocationObject,
 } from 'expo-location';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { i18n } from '../i18n/i18n';
 import type { Failure } from './failure';
 
 export const LOCATION_TIMEOUT_MS = 15 * SECOND_MS;
 const MAX_POSITION_AGE_MS = MINUTE_MS;
+/** Android's balanced mode avoids GPS, so a phone without a network would get no position. */
+const ACCURACY = Platform.OS === 'android' ? Accuracy.High : Accuracy.Balanced;
 
 export interface Position {
   lat: number;
@@ -41,7 +43,7 @@ export async function requestLocationPermission(): Promise<boolean> {
 
 async function fetchLocation(canPrompt: boolean): Promise<LocationObject> {
   const options = {
-    accuracy: Accuracy.Balanced,
+    accuracy: ACCURACY,
     mayShowUserSettingsDialog: canPrompt,
     // Read in a browser only, where the default accepts a position of any age.
     maximumAge: 0,
