@@ -42,6 +42,8 @@ function settleRefusedClock(clock: QueuedClock, failure: Failure): AppThunk {
       await dispatch(updateQueuedClock(clock, { syncState: 'parked', refusalMessage }));
       showToast(i18n.t('clocks.queue.refused', { time }), 'error');
     }
+    // A refusal means that the server has a clock or a setting that this device has not seen.
+    dispatch(baseApi.util.invalidateTags(['clocks', 'company']));
   };
 }
 
