@@ -16,7 +16,7 @@ export interface Action {
   onPress: () => void;
 }
 
-interface ButtonProps extends Action {
+export interface ButtonProps extends Action {
   variant?: 'filled' | 'tinted' | 'neutral' | 'text';
   size?: keyof typeof MIN_HEIGHTS;
   hue?: HueName;

@@ -78,7 +78,8 @@ export function SwitchRow({
       {...contentProps}
       trailing={
         <Switch
-          aria-label={accessibleName ?? contentProps.title}
+          // React Native's Switch does not translate `aria-label`.
+          accessibilityLabel={accessibleName ?? contentProps.title}
           color={hue.text}
           value={value}
           disabled={isDisabled}

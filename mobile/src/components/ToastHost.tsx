@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import { useKeyboardHeight } from '../hooks/useKeyboardHeight';
 import type { ToastType } from '../services/feedback';
 import { radii, sizes, spacing } from '../theme/metrics';
 import { shadows, TONES, type ToneName } from '../theme/palettes';
@@ -34,11 +35,14 @@ const config: Record<ToastType, ToastConfig[string]> = {
 
 export function ToastHost(): ReactNode {
   const { bottom } = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
   return (
     <Toast
       config={config}
       position="bottom"
-      bottomOffset={bottom + sizes.tabBar + spacing.xxl}
+      // The library avoids the keyboard on iOS only, and an edge-to-edge Android window never resizes.
+      avoidKeyboard={false}
+      bottomOffset={bottom + Math.max(keyboardHeight, sizes.tabBar) + spacing.xxl}
       visibilityTime={VISIBLE_DURATION_MS}
     />
   );

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import {
+  Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
@@ -12,10 +13,15 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
 }
 
 /** The base of every tappable element: it has a role and shows that it is pressed or disabled. */
-export function Touchable({ style, ...pressableProps }: TouchableProps): ReactNode {
+export function Touchable({
+  role = 'button',
+  style,
+  ...pressableProps
+}: TouchableProps): ReactNode {
   return (
     <Pressable
-      role="button"
+      // iOS has no trait for a tab, so VoiceOver would read one as plain text.
+      role={Platform.OS === 'ios' && role === 'tab' ? 'button' : role}
       style={({ pressed }) => [
         style,
         pressed && styles.pressed,

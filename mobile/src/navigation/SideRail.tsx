@@ -56,12 +56,13 @@ export function SideRail({ openRouteNames }: { openRouteNames: string[] }): Reac
     .at(-1);
 
   return (
-    <View
-      role="navigation"
-      aria-label={t('navigation.menu')}
-      style={[styles.rail, { paddingTop: insets.top, paddingLeft: insets.left }]}
-    >
-      <ScrollView contentContainerStyle={styles.content}>
+    <View role="navigation" aria-label={t('navigation.menu')} style={styles.rail}>
+      {/* The status bar's text is light, as it is over every header. */}
+      <View style={{ height: insets.top, backgroundColor: brandColor }} />
+      <ScrollView
+        style={{ marginLeft: insets.left }}
+        contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.md }]}
+      >
         <Row style={styles.brand}>
           <BrandMark size={36} color={brandColor} />
           <AppText variant="stat">{t('common.appName')}</AppText>

@@ -1,5 +1,5 @@
 import { formatDateTime } from '@shiftlark/domain/format';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useCanOpenScreen } from '../../navigation/available-screens';
@@ -12,9 +12,15 @@ import { useAppDispatch } from '../../store/hooks';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Card } from '../Card';
+import { ConfirmButton } from '../ConfirmButton';
 import { IconWell } from '../IconWell';
 import { Column, layoutStyles, Row } from '../layout/Stack';
-import { ConfirmDialog } from '../overlays/ConfirmDialog';
+
+const SECONDARY_BUTTON_PROPS = {
+  variant: 'neutral',
+  size: 'small',
+  style: layoutStyles.flexible,
+} as const;
 
 interface ParkedClockCardProps {
   clock: ClockEntry;
@@ -28,7 +34,6 @@ export function ParkedClockCard({ clock, title, onDiscarded }: ParkedClockCardPr
   const language = useLanguage();
   const dispatch = useAppDispatch();
   const canOpenScreen = useCanOpenScreen();
-  const [isDiscarding, setIsDiscarding] = useState(false);
   const { type, at, timezone, refusalMessage } = clock;
 
   async function discardClock(): Promise<void> {
@@ -36,13 +41,6 @@ export function ParkedClockCard({ clock, title, onDiscarded }: ParkedClockCardPr
     onDiscarded?.();
   }
 
-  const actions = [
-    {
-      label: t('common.retry'),
-      onPress: () => dispatch(retryParkedClock(clock)).catch(showErrorToast),
-    },
-    { label: t('clocks.queue.discard'), onPress: () => setIsDiscarding(true) },
-  ];
   return (
     <Card>
       <Row>
@@ -63,27 +61,23 @@ export function ParkedClockCard({ clock, title, onDiscarded }: ParkedClockCardPr
         />
       )}
       <Row>
-        {actions.map((action) => (
-          <Button
-            key={action.label}
-            {...action}
-            variant="neutral"
-            size="small"
-            style={layoutStyles.flexible}
-          />
-        ))}
-      </Row>
-      {isDiscarding && (
-        <ConfirmDialog
-          isDestructive
-          icon="trash"
-          title={t('clocks.queue.discardTitle')}
-          message={t('clocks.queue.discardMessage')}
-          confirmLabel={t('clocks.queue.discard')}
-          onConfirm={discardClock}
-          onClose={() => setIsDiscarding(false)}
+        <Button
+          {...SECONDARY_BUTTON_PROPS}
+          label={t('common.retry')}
+          onPress={() => dispatch(retryParkedClock(clock)).catch(showErrorToast)}
         />
-      )}
+        <ConfirmButton
+          {...SECONDARY_BUTTON_PROPS}
+          label={t('clocks.queue.discard')}
+          dialog={{
+            isDestructive: true,
+            icon: 'trash',
+            title: t('clocks.queue.discardTitle'),
+            message: t('clocks.queue.discardMessage'),
+          }}
+          onConfirm={discardClock}
+        />
+      </Row>
     </Card>
   );
 }

@@ -7,7 +7,7 @@ import { fixedColors } from '../../theme/palettes';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { layoutStyles, Row } from '../layout/Stack';
-import { MediaModal } from '../overlays/MediaModal';
+import { AppModal } from '../overlays/AppModal';
 import { StoredImage } from './StoredImage';
 import { useOpenInBrowser } from './useOpenInBrowser';
 
@@ -25,7 +25,7 @@ export function ImageViewer({
   const { top, bottom } = useSafeAreaInsets();
   const openInBrowser = useOpenInBrowser();
   return (
-    <MediaModal title={title} onClose={onClose}>
+    <AppModal title={title} backgroundColor={fixedColors.media} onClose={onClose}>
       <View style={[styles.surface, { paddingTop: top, paddingBottom: bottom }]}>
         <Row gap="sm" style={styles.bar}>
           <AppText
@@ -51,7 +51,7 @@ export function ImageViewer({
         </Row>
         <StoredImage path={path} label={title} contentFit="contain" style={styles.surface} />
       </View>
-    </MediaModal>
+    </AppModal>
   );
 }
 

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
 import { radii, sizes, spacing } from '../../theme/metrics';
 import { useHue } from '../../theme/theme';
 import { AppText } from '../AppText';
@@ -14,6 +15,8 @@ import { StatStrip, type Stat } from './StatStrip';
 
 /** The header does not scroll, so large text must leave room for the page. */
 const MAX_FONT_SCALE = 1.3;
+/** With less height above the keyboard, as on a phone in landscape, the header would hide the field. */
+const MIN_VISIBLE_HEIGHT = 280;
 
 export interface HeaderProps {
   title: string;
@@ -33,6 +36,11 @@ export function Header({ title, subtitle, leading, actions, stats }: HeaderProps
   const { top } = useSafeAreaInsets();
   const widthStyle = useContentWidthStyle();
   const hasBackButton = navigation.getState()?.type === 'stack';
+  const keyboardHeight = useKeyboardHeight();
+  const visibleHeight = useWindowDimensions().height - keyboardHeight;
+
+  if (keyboardHeight > 0 && visibleHeight < MIN_VISIBLE_HEIGHT)
+    return <Gradient colors={gradient} style={{ height: top }} />;
 
   return (
     <Gradient

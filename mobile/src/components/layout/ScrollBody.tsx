@@ -4,6 +4,7 @@ import { toFailure } from '../../services/failure';
 import { ErrorBanner } from '../Banner';
 import { Skeleton } from '../Skeleton';
 import { useScrollContentStyle } from './content-width';
+import { FormScrollView } from './FormScrollView';
 import { useRefreshControl } from './useRefreshControl';
 
 export function ScrollBody({
@@ -18,15 +19,15 @@ export function ScrollBody({
   const contentStyle = useScrollContentStyle();
   const refreshControl = useRefreshControl(onRefresh);
   return (
-    <ScrollView
+    <FormScrollView
       ref={ref}
       tabIndex={0}
-      keyboardShouldPersistTaps="handled"
+
       contentContainerStyle={contentStyle}
       refreshControl={refreshControl}
     >
       {children}
-    </ScrollView>
+    </FormScrollView>
   );
 }
 

@@ -1,31 +1,26 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { ErrorBanner } from '../Banner';
 import { Dialog, type DialogProps } from './Dialog';
+
+export interface ConfirmDialogProps extends DialogProps {
+  onConfirm: () => unknown;
+}
 
 /** Closes when `onConfirm` resolves, and shows the error if it rejects. */
 export function ConfirmDialog({
   onConfirm,
   children,
   ...dialogProps
-}: DialogProps & { onConfirm: () => unknown }): ReactNode {
-  const [isBusy, setIsBusy] = useState(false);
-  const [error, setError] = useState<unknown>();
-
-  async function handleConfirm(): Promise<void> {
-    setIsBusy(true);
-    setError(undefined);
-    try {
-      await onConfirm();
-      dialogProps.onClose();
-    } catch (cause) {
-      setError(cause);
-      setIsBusy(false);
-    }
-  }
+}: ConfirmDialogProps): ReactNode {
+  const { runAction, isBusy, error } = useAsyncAction(async () => {
+    await onConfirm();
+    dialogProps.onClose();
+  });
 
   return (
-    <Dialog {...dialogProps} isBusy={isBusy} onConfirm={handleConfirm}>
-      {error ? <ErrorBanner error={error} onRetry={handleConfirm} /> : children}
+    <Dialog {...dialogProps} isBusy={isBusy} onConfirm={runAction}>
+      {error ? <ErrorBanner error={error} onRetry={runAction} /> : children}
     </Dialog>
   );
 }

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { radii, spacing } from '../../theme/metrics';
 import { useHue } from '../../theme/theme';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Gradient } from '../Gradient';
 import { Icon, type IconName } from '../Icon';
+import { FormScrollView } from '../layout/FormScrollView';
 import { Column, layoutStyles, Row } from '../layout/Stack';
 import { fixedColors } from '../../theme/palettes';
 import { Overlay } from './Overlay';
@@ -48,7 +49,7 @@ export function Dialog({
 
   return (
     <Overlay variant="dialog" title={title} onClose={onDismiss}>
-      <ScrollView keyboardShouldPersistTaps="handled" bounces={false}>
+      <FormScrollView bounces={false}>
         <Column gap="sm" style={[styles.head, { backgroundColor: hue.fill }]}>
           <Gradient colors={hue.gradient} style={styles.disc}>
             <Icon name={icon} size={26} color={fixedColors.onGradient} />
@@ -63,11 +64,11 @@ export function Dialog({
           ) : null}
         </Column>
         {children ? (
-          <Column gap="md" style={styles.body}>
+          <Column gap="md" style={[styles.body, isBusy && styles.inert]}>
             {children}
           </Column>
         ) : null}
-      </ScrollView>
+      </FormScrollView>
       <Row style={styles.buttons}>
         <Button
           variant="neutral"
@@ -97,5 +98,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.full,
   },
   body: { paddingHorizontal: spacing.lg, paddingTop: spacing.lg, paddingBottom: 2 },
+  // A picker that opened during the save would close together with the dialog.
+  inert: { pointerEvents: 'none' },
   buttons: { alignItems: 'stretch', padding: spacing.lg },
 });

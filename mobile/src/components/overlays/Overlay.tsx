@@ -3,7 +3,6 @@ import {
   Animated,
   Easing,
   KeyboardAvoidingView,
-  Modal,
   Platform,
   Pressable,
   StyleSheet,
@@ -12,7 +11,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsWideWindow } from '../../hooks/useIsWideWindow';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { ENTRANCE_DURATION_MS, radii, sizes, spacing } from '../../theme/metrics';
+import { fixedColors } from '../../theme/palettes';
 import { createThemedStyles } from '../../theme/theme';
+import { AppModal } from './AppModal';
 
 const ENTRANCE_OFFSET = 32;
 
@@ -46,18 +47,11 @@ export function Overlay({ title, onClose, variant, isTall, children }: OverlayPr
   }, [translateY]);
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <AppModal title={title} backgroundColor={fixedColors.scrim} onClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
         style={[
-          styles.scrim,
+          styles.container,
           { paddingTop: insets.top + spacing.xxl },
           isCentered && styles.centered,
         ]}
@@ -79,17 +73,12 @@ export function Overlay({ title, onClose, variant, isTall, children }: OverlayPr
           {children}
         </Animated.View>
       </KeyboardAvoidingView>
-    </Modal>
+    </AppModal>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  scrim: {
-    flex: 1,
-    justifyContent: 'flex-end',
-    alignItems: 'center',
-    backgroundColor: colors.scrim,
-  },
+  container: { flex: 1, justifyContent: 'flex-end', alignItems: 'center' },
   centered: { justifyContent: 'center', paddingHorizontal: spacing.lg },
   surface: {
     flexShrink: 1,

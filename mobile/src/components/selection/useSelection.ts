@@ -1,4 +1,6 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
 
 export interface Selection<Item> {
   /** Whether the list is in selection mode. */
@@ -25,11 +27,15 @@ export function useSelection<Item extends { id: string }>(
     });
   }, []);
 
+  const isActive = selectedIds !== undefined;
+  const endSelection = (): void => setSelectedIds(undefined);
+  useAndroidBack(useIsFocused() && isActive, endSelection);
+
   return {
-    isActive: selectedIds !== undefined,
+    isActive,
     selectedItems: listedItems.filter(({ id }) => selectedIds?.has(id)),
     startSelection: () => setSelectedIds(new Set()),
-    endSelection: () => setSelectedIds(undefined),
+    endSelection,
     selectAll: () => setSelectedIds(new Set(listedItems.map(({ id }) => id))),
     toggleItem,
   };

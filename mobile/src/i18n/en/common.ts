@@ -40,4 +40,5 @@ export const common = {
   },
   selectAll: 'Select all',
   cancelSelection: 'Cancel selection',
+  remove: 'Remove',
 };

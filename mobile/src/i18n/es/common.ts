@@ -44,4 +44,5 @@ export const common: Translation<typeof source> = {
   },
   selectAll: 'Marcar todo',
   cancelSelection: 'Cancelar selección',
+  remove: 'Quitar',
 };

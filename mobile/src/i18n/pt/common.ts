@@ -43,4 +43,5 @@ export const common: Translation<typeof source> = {
   },
   selectAll: 'Marcar tudo',
   cancelSelection: 'Cancelar seleção',
+  remove: 'Remover',
 };

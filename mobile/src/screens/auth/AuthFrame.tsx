@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText';
 import { BrandMark } from '../../components/BrandMark';
 import { Card } from '../../components/Card';
 import { Gradient } from '../../components/Gradient';
+import { FormScrollView } from '../../components/layout/FormScrollView';
 import { Column, layoutStyles } from '../../components/layout/Stack';
 import { SIGN_IN_GRADIENT } from '../../theme/hues';
 import { radii, sizes, spacing } from '../../theme/metrics';
@@ -23,8 +24,7 @@ export function AuthFrame({ children }: { children: ReactNode }): ReactNode {
       style={layoutStyles.flexible}
     >
       <KeyboardAvoidingView behavior="padding" style={layoutStyles.flexible}>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
+        <FormScrollView
           contentContainerStyle={[
             styles.content,
             { paddingTop: top + spacing.xxl, paddingBottom: bottom + spacing.xxl },
@@ -40,7 +40,7 @@ export function AuthFrame({ children }: { children: ReactNode }): ReactNode {
             </AppText>
           </Column>
           <Card style={styles.card}>{children}</Card>
-        </ScrollView>
+        </FormScrollView>
       </KeyboardAvoidingView>
     </Gradient>
   );

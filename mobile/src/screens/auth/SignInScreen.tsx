@@ -7,6 +7,7 @@ import { Button } from '../../components/Button';
 import { TextField } from '../../components/forms/TextField';
 import { useFormSubmit } from '../../components/forms/useFormSubmit';
 import { useSchemaForm } from '../../components/forms/useSchemaForm';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { AuthFrame, AuthHeading } from './AuthFrame';
 import { CodeStep } from './CodeStep';
 
@@ -20,10 +21,13 @@ export function SignInScreen(): ReactNode {
     setCodeRecipient(email);
   });
 
+  const changeEmail = (): void => setCodeRecipient(undefined);
+  useAndroidBack(codeRecipient !== undefined, changeEmail);
+
   if (codeRecipient) {
     return (
       <AuthFrame>
-        <CodeStep email={codeRecipient} onChangeEmail={() => setCodeRecipient(undefined)} />
+        <CodeStep email={codeRecipient} onChangeEmail={changeEmail} />
       </AuthFrame>
     );
   }

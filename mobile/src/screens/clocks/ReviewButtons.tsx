@@ -5,12 +5,7 @@ import { Button } from '../../components/Button';
 import { layoutStyles, Row } from '../../components/layout/Stack';
 import { ReasonDialog } from '../../components/overlays/ReasonDialog';
 import type { ClockEntry } from '../../services/clocks/clock-entry';
-import { playSuccessHaptic, showErrorToast, showToast } from '../../services/feedback';
-
-function announceDecision(message: string): void {
-  playSuccessHaptic();
-  showToast(message);
-}
+import { showErrorToast, showHapticToast } from '../../services/feedback';
 
 /** Void and Confirm, for a viewer who supervises the clock's member. */
 export function ReviewButtons({ clock: { id, canConfirm } }: { clock: ClockEntry }): ReactNode {
@@ -21,13 +16,13 @@ export function ReviewButtons({ clock: { id, canConfirm } }: { clock: ClockEntry
 
   async function handleVoid(reason: string): Promise<void> {
     await voidClock({ id, reason }).unwrap();
-    announceDecision(t('clocks.detail.voided'));
+    showHapticToast(t('clocks.detail.voided'));
   }
 
   async function handleConfirm(): Promise<void> {
     const { error } = await confirmClock(id);
     if (error) showErrorToast(error);
-    else announceDecision(t('clocks.detail.confirmed'));
+    else showHapticToast(t('clocks.detail.confirmed'));
   }
 
   return (

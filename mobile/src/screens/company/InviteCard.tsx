@@ -1,5 +1,5 @@
 import type { Member } from '@shiftlark/domain/schemas/members';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   useFindInviteQuery,
@@ -9,8 +9,8 @@ import {
 import { Banner, ErrorBanner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { ConfirmButton } from '../../components/ConfirmButton';
 import { layoutStyles, Row } from '../../components/layout/Stack';
-import { ConfirmDialog } from '../../components/overlays/ConfirmDialog';
 import { Skeleton } from '../../components/Skeleton';
 import { showErrorToast, showToast } from '../../services/feedback';
 import { InviteCode } from './InviteCode';
@@ -18,7 +18,6 @@ import { InviteCode } from './InviteCode';
 function RevokeButton({ member }: { member: Member }): ReactNode {
   const { t } = useTranslation();
   const [revokeInvite] = useRevokeInviteMutation();
-  const [isOpen, setIsOpen] = useState(false);
 
   async function handleConfirm(): Promise<void> {
     await revokeInvite(member.id).unwrap();
@@ -26,29 +25,22 @@ function RevokeButton({ member }: { member: Member }): ReactNode {
   }
 
   return (
-    <>
-      <Button
-        variant="tinted"
-        hue="negative"
-        size="small"
-        label={t('company.invites.revoke')}
-        onPress={() => setIsOpen(true)}
-        style={layoutStyles.flexible}
-      />
-      {isOpen && (
-        <ConfirmDialog
-          isDestructive
-          icon="close-circle"
-          title={t('company.invites.revokeTitle')}
-          message={t('company.invites.revokeMessage', { name: member.displayName })}
-          confirmLabel={t('company.invites.revoke')}
-          onConfirm={handleConfirm}
-          onClose={() => setIsOpen(false)}
-        >
-          <Banner tone="warning" message={t('company.deactivation.shiftWarning')} />
-        </ConfirmDialog>
-      )}
-    </>
+    <ConfirmButton
+      variant="tinted"
+      hue="negative"
+      size="small"
+      label={t('company.invites.revoke')}
+      dialog={{
+        isDestructive: true,
+        icon: 'close-circle',
+        title: t('company.invites.revokeTitle'),
+        message: t('company.invites.revokeMessage', { name: member.displayName }),
+      }}
+      onConfirm={handleConfirm}
+      style={layoutStyles.flexible}
+    >
+      <Banner tone="warning" message={t('company.deactivation.shiftWarning')} />
+    </ConfirmButton>
   );
 }
 

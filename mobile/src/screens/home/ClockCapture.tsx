@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText';
 import { IconWell } from '../../components/IconWell';
 import { Column, layoutStyles, Row } from '../../components/layout/Stack';
-import { MediaModal } from '../../components/overlays/MediaModal';
+import { AppModal } from '../../components/overlays/AppModal';
 import { Touchable } from '../../components/Touchable';
 import { hasCameraPermission, requestCameraPermission } from '../../services/camera';
 import { radii, sizes, spacing } from '../../theme/metrics';
@@ -43,7 +43,7 @@ export function ClockCapture({
   const title = t(`home.clockButton.${cameraProps.type}`);
 
   return (
-    <MediaModal title={title} onClose={onClose}>
+    <AppModal title={title} backgroundColor={fixedColors.media} onClose={onClose}>
       <ThemeContext value={THEMES.dark}>
         {isGranted && <SelfieCamera {...cameraProps} />}
         {isGranted === false && (
@@ -70,7 +70,7 @@ export function ClockCapture({
           </Touchable>
         </Row>
       </ThemeContext>
-    </MediaModal>
+    </AppModal>
   );
 }
 

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useMembership } from '../../hooks/useMembership';
 import type { ClockEntry } from '../../services/clocks/clock-entry';
 import { toFailure, type Failure } from '../../services/failure';
-import { playSuccessHaptic, showErrorToast, showToast } from '../../services/feedback';
+import { showErrorToast, showHapticToast } from '../../services/feedback';
 import { assertNotDuplicate, recordClock, type ClockInput } from '../../store/clock-queue/record';
 import { useAppDispatch } from '../../store/hooks';
 
@@ -38,8 +38,9 @@ export function useClockAction(clocks: readonly ClockEntry[]): ClockAction {
   async function saveClock(input: ClockInput): Promise<void> {
     await dispatch(recordClock(input));
     closeCapture();
-    playSuccessHaptic();
-    showToast(t(`home.clocked.${input.type}`, { time: formatTime(input.at, company.timezone) }));
+    showHapticToast(
+      t(`home.clocked.${input.type}`, { time: formatTime(input.at, company.timezone) }),
+    );
   }
 
   async function startClock(type: ClockType): Promise<void> {

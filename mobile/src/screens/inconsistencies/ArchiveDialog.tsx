@@ -7,7 +7,7 @@ import { useArchiveInconsistenciesMutation } from '../../api/inconsistencies';
 import { PresetTextField } from '../../components/forms/PresetTextField';
 import { useSchemaForm } from '../../components/forms/useSchemaForm';
 import { FormDialog } from '../../components/overlays/FormDialog';
-import { playSuccessHaptic, showToast } from '../../services/feedback';
+import { showHapticToast } from '../../services/feedback';
 import { MISSING_CLOCK_TYPE_BY_KIND } from './kinds';
 
 interface ArchiveDialogProps {
@@ -29,8 +29,7 @@ export function ArchiveDialog({ items, onArchived, onClose }: ArchiveDialogProps
       MAX_PAGE_SIZE,
     );
     await Promise.all(chunks.map((ids) => archiveInconsistencies({ ids, note }).unwrap()));
-    playSuccessHaptic();
-    showToast(t('inconsistencies.archive.done', { count }));
+    showHapticToast(t('inconsistencies.archive.done', { count }));
     onArchived?.();
   }
 

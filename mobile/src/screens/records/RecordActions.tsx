@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDeleteRecordMutation, type RecordResource } from '../../api/records';
 import { Button } from '../../components/Button';
-import { RemoveButton } from '../../components/RemoveButton';
+import { ConfirmButton } from '../../components/ConfirmButton';
 import { openScreen } from '../../navigation/navigate';
 import { showToast } from '../../services/feedback';
 import { RECORD_KINDS } from './record-kinds';
@@ -34,10 +34,18 @@ export function RecordActions({ resource, record, title }: RecordActionsProps): 
         label={t(`records.${resource}.edit`)}
         onPress={() => openScreen(RECORD_KINDS[resource].formScreen, { id })}
       />
-      <RemoveButton
+      <ConfirmButton
+        variant="tinted"
+        hue="negative"
+        size="small"
+        icon="trash-outline"
         label={t('common.delete')}
-        question={t(`records.${resource}.deleteTitle`)}
-        message={t('records.deleteMessage', { title, memberName })}
+        dialog={{
+          isDestructive: true,
+          icon: 'trash',
+          title: t(`records.${resource}.deleteTitle`),
+          message: t('records.deleteMessage', { title, memberName }),
+        }}
         onConfirm={confirmDeletion}
       />
     </>

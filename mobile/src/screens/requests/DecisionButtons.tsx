@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useApproveRequestMutation } from '../../api/requests';
 import { Button } from '../../components/Button';
-import { playSuccessHaptic, showErrorToast, showToast } from '../../services/feedback';
+import { showErrorToast, showHapticToast } from '../../services/feedback';
 
 const DOUBLE_TAP_INTERVAL_MS = 400;
 
@@ -34,8 +34,7 @@ export function DecisionButtons({ request, onReject }: DecisionButtonsProps): Re
     if (detectDoubleTap()) return;
     const { error } = await approveRequest(request.id);
     if (error) return showErrorToast(error);
-    playSuccessHaptic();
-    showToast(t('requests.decision.approved', { name: request.memberName }));
+    showHapticToast(t('requests.decision.approved', { name: request.memberName }));
   }
 
   return (

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRejectRequestMutation } from '../../api/requests';
 import { ReasonDialog } from '../../components/overlays/ReasonDialog';
-import { playSuccessHaptic, showToast } from '../../services/feedback';
+import { showHapticToast } from '../../services/feedback';
 
 interface RejectDialogProps {
   request: Pick<RequestRecord, 'id' | 'memberName'>;
@@ -18,8 +18,7 @@ export function RejectDialog({ request, onClose }: RejectDialogProps): ReactNode
 
   async function submitRejection(reason: string): Promise<void> {
     await rejectRequest({ id: request.id, reason }).unwrap();
-    playSuccessHaptic();
-    showToast(t('requests.decision.rejected', { name }));
+    showHapticToast(t('requests.decision.rejected', { name }));
   }
 
   return (

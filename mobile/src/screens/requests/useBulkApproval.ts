@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useApproveRequestsMutation } from '../../api/requests';
 import type { Selection } from '../../components/selection/useSelection';
 import { getFailureMessage } from '../../services/failure';
-import { playSuccessHaptic, showErrorToast, showToast } from '../../services/feedback';
+import { showErrorToast, showHapticToast } from '../../services/feedback';
 
 export interface FailedApproval {
   request: RequestRecord;
@@ -43,8 +43,7 @@ export function useBulkApproval(selection: Selection<RequestRecord>): BulkApprov
       selection.endSelection();
       const count = requests.length - failures.length;
       if (count > 0) {
-        playSuccessHaptic();
-        showToast(t('requests.bulk.approved', { count }));
+        showHapticToast(t('requests.bulk.approved', { count }));
       }
     } catch (error) {
       showErrorToast(error);

@@ -48,6 +48,7 @@ export function ShiftDialog({
   const [changeShift] = useChangeShiftMutation();
   const [removeShift] = useRemoveShiftMutation();
   const [shift, setShift] = useState(target.shift);
+  const [isRemoving, setIsRemoving] = useState(false);
   const form = useSchemaForm(newShiftSchema, getInitialValues(target));
   const { isDirty } = useFormState({ control: form.control });
   const { memberName } = target.week;
@@ -61,7 +62,6 @@ export function ShiftDialog({
   async function handleRemove(shiftId: string): Promise<void> {
     await removeShift(shiftId).unwrap();
     showToast(t('schedule.shift.removed'));
-    onClose();
   }
 
   function startAnotherShift(): void {
@@ -77,6 +77,16 @@ export function ShiftDialog({
       confirmLabel={t('common.save')}
       form={form}
       onSubmit={saveShift}
+      removal={
+        shift && isRemoving
+          ? {
+              title: t('schedule.shift.removeQuestion'),
+              message: `${memberName} · ${formatDate(shift.date, language)} · ${formatShiftTimes(shift)}`,
+              onConfirm: () => handleRemove(shift.id),
+              onClose: () => setIsRemoving(false),
+            }
+          : undefined
+      }
       onClose={onClose}
     >
       <ShiftTimeFields form={form} startName="start" endName="end" />
@@ -91,14 +101,7 @@ export function ShiftDialog({
       </FieldRow>
       {shift && (
         <FieldRow>
-          <RemoveButton
-            label={t('schedule.remove')}
-            question={t('schedule.shift.removeQuestion')}
-            message={[memberName, formatDate(shift.date, language), formatShiftTimes(shift)].join(
-              ' · ',
-            )}
-            onConfirm={() => handleRemove(shift.id)}
-          />
+          <RemoveButton label={t('common.remove')} onPress={() => setIsRemoving(true)} />
           <Button
             variant="tinted"
             size="small"

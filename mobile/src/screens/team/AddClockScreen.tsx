@@ -25,7 +25,7 @@ import { useMembership } from '../../hooks/useMembership';
 import { useToday } from '../../hooks/useNow';
 import { goBack } from '../../navigation/navigate';
 import type { ScreenComponentProps } from '../../navigation/screen-definition';
-import { playSuccessHaptic, showToast } from '../../services/feedback';
+import { showHapticToast } from '../../services/feedback';
 import { usePairingConfirmation } from './usePairingConfirmation';
 import { useSuggestedDate } from './useSuggestedDate';
 
@@ -82,8 +82,7 @@ function AddClockForm({ defaults, onContinue }: AddClockFormProps): ReactNode {
     const currentPreview = await fetchPreview(id);
     if (!(await confirmPairing(currentPreview))) return;
     const clock = await addManualClock({ ...values, id }).unwrap();
-    playSuccessHaptic();
-    showToast(
+    showHapticToast(
       t(`team.addClock.saved.${clock.type}`, { time: formatTime(clock.at, clock.timezone) }),
     );
     if (currentPreview?.isOutMissing) {

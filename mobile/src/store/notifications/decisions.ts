@@ -2,7 +2,7 @@ import type { RequestRecord } from '@shiftlark/domain/schemas/requests';
 import { getLocales } from 'expo-localization';
 import { i18n, resolveLanguage, setCurrentLanguage } from '../../i18n/i18n';
 import { getFailureMessage, isRetryable } from '../../services/failure';
-import { playSuccessHaptic, showToast } from '../../services/feedback';
+import { showHapticToast } from '../../services/feedback';
 import { sendRequest } from '../../services/http';
 import type { AlertNotification, Decision } from '../../services/notifications/notification';
 import {
@@ -44,7 +44,8 @@ export async function decideFromNotification(
   if (error) return showError(getFailureMessage(error), error.fields?.reason !== undefined);
 
   await cancelSystemNotifications(alert.id);
-  playSuccessHaptic();
   const outcome = action === 'approve' ? 'approved' : 'rejected';
-  showToast(i18n.t(`requests.decision.${outcome}`, { name: (data as RequestRecord).memberName }));
+  showHapticToast(
+    i18n.t(`requests.decision.${outcome}`, { name: (data as RequestRecord).memberName }),
+  );
 }

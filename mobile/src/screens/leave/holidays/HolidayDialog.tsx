@@ -3,7 +3,7 @@ import {
   type Holiday,
   type NewHoliday,
 } from '@shiftlark/domain/schemas/holidays';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   useChangeHolidayMutation,
@@ -29,6 +29,7 @@ export function HolidayDialog({ holiday, onSave, onClose }: HolidayDialogProps):
   const [createHoliday] = useCreateHolidayMutation();
   const [changeHoliday] = useChangeHolidayMutation();
   const [removeHoliday] = useRemoveHolidayMutation();
+  const [isRemoving, setIsRemoving] = useState(false);
   const form = useSchemaForm(newHolidaySchema, {
     name: holiday?.name ?? '',
     date: holiday?.date ?? null,
@@ -43,7 +44,6 @@ export function HolidayDialog({ holiday, onSave, onClose }: HolidayDialogProps):
   async function handleRemove(holidayId: string): Promise<void> {
     await removeHoliday(holidayId).unwrap();
     showToast(t('leave.holidays.removed'));
-    onClose();
   }
 
   return (
@@ -53,18 +53,21 @@ export function HolidayDialog({ holiday, onSave, onClose }: HolidayDialogProps):
       confirmLabel={t('common.save')}
       form={form}
       onSubmit={saveHoliday}
+      removal={
+        holiday && isRemoving
+          ? {
+              title: t('leave.holidays.removeQuestion'),
+              message: holiday.name,
+              onConfirm: () => handleRemove(holiday.id),
+              onClose: () => setIsRemoving(false),
+            }
+          : undefined
+      }
       onClose={onClose}
     >
       <TextField form={form} name="name" label={t('leave.holidays.name')} />
       <DateTimeField form={form} name="date" mode="date" label={t('leave.holidays.date')} />
-      {holiday && (
-        <RemoveButton
-          label={t('leave.remove')}
-          question={t('leave.holidays.removeQuestion')}
-          message={holiday.name}
-          onConfirm={() => handleRemove(holiday.id)}
-        />
-      )}
+      {holiday && <RemoveButton label={t('common.remove')} onPress={() => setIsRemoving(true)} />}
     </FormDialog>
   );
 }

@@ -1,7 +1,7 @@
 import { formatDateRange } from '@shiftlark/domain/format';
 import type { RemovalSummary, RosterSummary } from '@shiftlark/domain/schemas/roster';
 import type { DateRange } from '@shiftlark/domain/time/units';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/AppText';
 import { ErrorBanner } from '../../../components/Banner';
@@ -10,6 +10,7 @@ import { IconWell } from '../../../components/IconWell';
 import { ScrollBody } from '../../../components/layout/ScrollBody';
 import { Column, Row } from '../../../components/layout/Stack';
 import { Sheet } from '../../../components/overlays/Sheet';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useLanguage } from '../../../hooks/useLanguage';
 import { showToast } from '../../../services/feedback';
 import { AdditionDetails, RemovalDetails } from './PreviewDetails';
@@ -40,8 +41,6 @@ export function PreviewSheet({
 }: PreviewSheetProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
-  const [isSaving, setIsSaving] = useState(false);
-  const [error, setError] = useState<unknown>();
   const isRemoval = 'removedCount' in summary;
   const kind = isRemoval ? 'removal' : 'addition';
   const hue = isRemoval ? 'negative' : 'schedule';
@@ -51,28 +50,25 @@ export function PreviewSheet({
     formatDateRange(range, language),
   ].filter(Boolean);
 
-  async function handleSave(): Promise<void> {
-    setIsSaving(true);
-    setError(undefined);
-    try {
-      showToast(t(`schedule.preview.${kind}.done`, { count: countWrites(await onSave()) }));
-    } catch (cause) {
-      setError(cause);
-      setIsSaving(false);
-    }
-  }
+  const {
+    runAction: saveChange,
+    isBusy,
+    error,
+  } = useAsyncAction(async () => {
+    showToast(t(`schedule.preview.${kind}.done`, { count: countWrites(await onSave()) }));
+  });
 
   const footer =
     writeCount === 0 ? (
       <Button variant="neutral" label={t('common.discard.cancel')} onPress={onClose} />
     ) : (
       <>
-        <ErrorBanner error={error} onRetry={handleSave} />
+        <ErrorBanner error={error} onRetry={saveChange} />
         <Button
           hue={hue}
           label={t(`schedule.preview.${kind}.confirm`, { count: writeCount })}
-          isBusy={isSaving}
-          onPress={handleSave}
+          isBusy={isBusy}
+          onPress={saveChange}
         />
       </>
     );

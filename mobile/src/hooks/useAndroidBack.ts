@@ -1,0 +1,16 @@
+import { useEffect, useEffectEvent } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+/** While `isEnabled`, Android's Back calls `onBack` instead of leaving the screen. */
+export function useAndroidBack(isEnabled: boolean, onBack: () => void): void {
+  const handleBack = useEffectEvent(onBack);
+
+  useEffect(() => {
+    if (Platform.OS !== 'android' || !isEnabled) return undefined;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      handleBack();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isEnabled]);
+}
