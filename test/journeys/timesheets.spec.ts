@@ -61,7 +61,7 @@ test("a manager's timesheets, CSV and XLSX agree to the minute, including a leav
   await page.getByRole('radio', { name: 'Last month' }).click();
 
   await expect(getButton(page, /^Inês.* Worked 49 h 38 /)).toBeVisible();
-  await expect(getButton(page, /^João Leão.* Left on 10 Oct 2026 Worked 6 h 10 /)).toBeVisible();
+  await expect(getButton(page, /^João Leão.* Left 10 Oct Worked 6 h 10 /)).toBeVisible();
   for (const [format, rowChoice] of [
     ['csv', 'Row per day'],
     ['xlsx', 'Row per person'],

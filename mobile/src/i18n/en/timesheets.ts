@@ -11,7 +11,7 @@ export const timesheets = {
   totals: 'Totals',
   people: 'People',
   days: 'Days',
-  leftOn: 'Left on {{date}}',
+  leftOn: 'Left {{date}}',
   emptyTitle: 'Nobody in this period',
   emptyHint: 'Choose another period or team.',
   memberEmptyTitle: 'Nothing in this period',

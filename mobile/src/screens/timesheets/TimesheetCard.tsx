@@ -22,7 +22,7 @@ export interface TimesheetItemProps {
 export function LeaverPill({ leftAt }: { leftAt: Instant }): ReactNode {
   const { t } = useTranslation();
   const leftOn = toLocalDate(Date.parse(leftAt), useMembership().company.timezone);
-  const date = formatDate(leftOn, useLanguage());
+  const date = formatDate(leftOn, useLanguage(), 'dayMonth');
   return <Pill tone="neutral" label={t('timesheets.leftOn', { date })} />;
 }
 
