@@ -37,6 +37,11 @@ export function formatDate(
   return format(parseISO(date), DATE_PATTERNS[style], { locale: DATE_LOCALES[language] });
 }
 
+/** For a date that begins a line: Portuguese and Spanish write months and weekdays in lower case. */
+export function capitalize(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
 export function formatDateRange({ from, to }: DateRange, language: Language): string {
   const end = formatDate(to, language);
   if (from === to) return end;

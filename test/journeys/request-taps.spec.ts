@@ -82,7 +82,7 @@ test('approving takes 2 taps', async ({ openApp, organization: { employee, manag
   await seedRequest(employee, EXPENSE);
   const page = await openApp(manager);
   const tapCount = await countTaps(page, async () => {
-    await getButton(page, /^1 request to decide/).click();
+    await getButton(page, 'Approvals, 1 waiting').click();
     await getButton(page, 'Approve: Expense, Eva Pinto').click();
     await expect(getText(page, 'Nothing to decide')).toBeVisible();
   });

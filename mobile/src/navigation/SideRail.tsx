@@ -11,7 +11,7 @@ import { layoutStyles, Row } from '../components/layout/Stack';
 import { Touchable } from '../components/Touchable';
 import { radii, sizes, spacing } from '../theme/metrics';
 import { createThemedStyles, useHue } from '../theme/theme';
-import { useDestinations, type Destination } from './destinations';
+import { DESTINATION_SECTIONS, useDestinations, type Destination } from './destinations';
 import { switchToScreen } from './navigate';
 
 function RailItem({
@@ -51,6 +51,8 @@ export function SideRail({ openRouteNames }: { openRouteNames: string[] }): Reac
   const insets = useSafeAreaInsets();
   const [brandColor] = useHue('brand').gradient;
   const destinations = useDestinations();
+  const destinationsBySection = groupBy(destinations, (destination) => destination.section);
+  const sections = DESTINATION_SECTIONS.filter((section) => destinationsBySection.has(section));
   const activeName = openRouteNames
     .filter((routeName) => destinations.some(({ name }) => name === routeName))
     .at(-1);
@@ -67,14 +69,14 @@ export function SideRail({ openRouteNames }: { openRouteNames: string[] }): Reac
           <BrandMark size={36} color={brandColor} />
           <AppText variant="stat">{t('common.appName')}</AppText>
         </Row>
-        {[...groupBy(destinations, (destination) => destination.section)].map(
-          ([section, items]) => (
+        {sections.map(
+(section) => (
             <View key={section}>
-              <AppText variant="caption" color="muted" style={styles.sectionTitle}>
+              {section !== 'general' && (<AppText variant="caption" color="muted" style={styles.sectionTitle}>
                 {t(`navigation.sections.${section}`)}
-              </AppText>
+              </AppText>)}
               <View role="tablist">
-                {items.map((destination) => (
+                {destinationsBySection.get(section)?.map((destination) => (
                   <RailItem
                     key={destination.name}
                     destination={destination}
@@ -93,7 +95,7 @@ export function SideRail({ openRouteNames }: { openRouteNames: string[] }): Reac
 const useStyles = createThemedStyles(({ colors }) => ({
   rail: { borderRightWidth: 1, borderRightColor: colors.border, backgroundColor: colors.card },
   content: { width: sizes.sideRail, padding: spacing.md },
-  brand: { padding: spacing.xs },
+  brand: { padding: spacing.xs, paddingBottom: spacing.lg },
   sectionTitle: {
     paddingHorizontal: spacing.md,
     paddingTop: spacing.lg,

@@ -7,15 +7,21 @@ import type { en } from '../i18n/en';
 import type { HueName } from '../theme/hues';
 import { AvailableScreensContext } from './available-screens';
 
+/** In the side rail's order. A `general` destination has no tile. */
+export const DESTINATION_SECTIONS = ['general', 'management', 'personal'] as const;
+export type DestinationSection = (typeof DESTINATION_SECTIONS)[number];
+
 interface DestinationEntry {
   name: keyof typeof en.navigation.destinations;
   icon: IconName;
   badge?: keyof BadgeCounts;
+  /** Defaults to `management` for a screen that needs a role, else to `personal`. */
+  section?: DestinationSection;
 }
 
 /** Every tab, tile and side rail item, in order. Hue, role and module come from the screen. */
 const DESTINATIONS: DestinationEntry[] = [
-  { name: 'Home', icon: 'home' },
+  { name: 'Home', icon: 'home', section: 'general' },
   { name: 'MyClocks', icon: 'time' },
   { name: 'TeamDashboard', icon: 'people' },
   { name: 'MyRequests', icon: 'paper-plane' },
@@ -23,8 +29,8 @@ const DESTINATIONS: DestinationEntry[] = [
   { name: 'Documents', icon: 'document-text' },
   { name: 'Insurance', icon: 'shield-checkmark' },
   { name: 'Projects', icon: 'briefcase' },
-  { name: 'Alerts', icon: 'notifications', badge: 'unreadAlerts' },
-  { name: 'Profile', icon: 'person-circle' },
+  { name: 'Alerts', icon: 'notifications', badge: 'unreadAlerts', section: 'general' },
+  { name: 'Profile', icon: 'person-circle', section: 'general' },
   { name: 'Approvals', icon: 'checkmark-done-circle', badge: 'pendingApprovals' },
   { name: 'Inconsistencies', icon: 'warning', badge: 'openInconsistencies' },
   { name: 'AddClock', icon: 'add-circle' },
@@ -40,7 +46,7 @@ export interface Destination extends DestinationEntry {
   accessibleName: string;
   hue: HueName;
   count: number;
-  section: 'personal' | 'management';
+  section: DestinationSection;
   isTab: boolean;
 }
 
@@ -61,7 +67,7 @@ export function useDestinations(): Destination[] {
       accessibleName: count > 0 ? t('navigation.badgeLabel', { label, count }) : label,
       hue: screen.hue,
       count,
-      section: screen.role ? 'management' : 'personal',
+      section: entry.section ?? (screen.role ? 'management' : 'personal'),
       isTab: tabs.includes(screen),
     };
   });

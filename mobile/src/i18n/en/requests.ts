@@ -122,7 +122,6 @@ export const requests = {
   },
   home: {
     pending: 'Pending requests',
-    approvalsHint: 'Approve, reject or reply',
     sickReason: 'Sick',
     quickActions: {
       absence: 'Report\nsick',

@@ -125,7 +125,6 @@ export const requests: Translation<typeof source> = {
   },
   home: {
     pending: 'Solicitudes pendientes',
-    approvalsHint: 'Aprobar, rechazar o responder',
     sickReason: 'Enfermedad',
     quickActions: {
       absence: 'Avisar de\nbaja',

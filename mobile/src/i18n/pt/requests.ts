@@ -125,7 +125,6 @@ export const requests: Translation<typeof source> = {
   },
   home: {
     pending: 'Pedidos pendentes',
-    approvalsHint: 'Aprovar, rejeitar ou responder',
     sickReason: 'Doença',
     quickActions: {
       absence: 'Estou\ndoente',

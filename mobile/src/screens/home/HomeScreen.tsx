@@ -1,12 +1,14 @@
 import { isModuleEnabled } from '@shiftlark/domain/access';
-import { formatDate } from '@shiftlark/domain/format';
+import { capitalize, formatDate } from '@shiftlark/domain/format';
 import { RESOURCES } from '@shiftlark/domain/realtime';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { baseApi } from '../../api/base';
 import { BrandMark } from '../../components/BrandMark';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
+import { Column } from '../../components/layout/Stack';
 import type { Stat } from '../../components/layout/StatStrip';
 import { useAttendance } from '../../hooks/useAttendance';
 import { useHourStats } from '../../hooks/useHourStats';
@@ -16,9 +18,11 @@ import { useToday } from '../../hooks/useNow';
 import { switchToScreen } from '../../navigation/navigate';
 import { syncClockQueue } from '../../store/clock-queue/sync';
 import { useAppDispatch } from '../../store/hooks';
+import { spacing } from '../../theme/metrics';
 import { HomeAlerts } from '../alerts/HomeAlerts';
 import { SetupGuide } from '../company/SetupGuide';
 import { HomeRequests } from '../requests/HomeRequests';
+import { QuickRequests } from '../requests/QuickRequests';
 import { ClockCard } from './ClockCard';
 import { NextShiftCard } from './NextShiftCard';
 import { SyncNotices } from './SyncNotices';
@@ -26,6 +30,7 @@ import { TileLauncher } from './TileLauncher';
 import { useCountStats } from './useCountStats';
 
 const MAX_STAT_COUNT = 3;
+const MIN_TWO_COLUMN_WIDTH = 1100;
 
 function HomeLayout({
   hourStats = [],
@@ -39,6 +44,7 @@ function HomeLayout({
   const dispatch = useAppDispatch();
   const { member, company } = useMembership();
   const today = useToday();
+  const hasTwoColumns = useWindowDimensions().width >= MIN_TWO_COLUMN_WIDTH;
   const stats = [...hourStats, ...useCountStats()].slice(0, MAX_STAT_COUNT);
 
   async function refreshHome(): Promise<void> {
@@ -50,16 +56,25 @@ function HomeLayout({
   return (
     <Screen
       title={t('home.greeting', { name: member.displayName.split(' ')[0] })}
-      subtitle={`${formatDate(today, language, 'weekdayDayMonth')} · ${company.name}`}
+      subtitle={`${capitalize(formatDate(today, language, 'weekdayDayMonth'))} · ${company.name}`}
+      isWide={hasTwoColumns}
       leading={<BrandMark size={44} />}
       stats={stats.length > 0 ? stats : undefined}
     >
       <ScrollBody onRefresh={refreshHome}>
-        {children}
-        <SetupGuide />
-        <HomeRequests />
-        <HomeAlerts />
-        <TileLauncher />
+        <Column gap="md" style={hasTwoColumns && styles.columns}>
+<Column gap="md" isFlexible={hasTwoColumns}>
+{children}
+<SetupGuide />
+<TileLauncher section="management" />
+<QuickRequests />
+</Column>
+<Column gap="md" isFlexible={hasTwoColumns}>
+<HomeRequests />
+<HomeAlerts />
+<TileLauncher section="personal" />
+</Column>
+</Column>
       </ScrollBody>
     </Screen>
   );
@@ -89,3 +104,5 @@ export function HomeScreen(): ReactNode {
     </HomeLayout>
   );
 }
+
+const styles = StyleSheet.create({ columns: { flexDirection: 'row', gap: spacing.xxl } });

@@ -1,4 +1,3 @@
-import { groupBy } from '@shiftlark/domain/collections';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -9,9 +8,10 @@ import { IconWell } from '../../components/IconWell';
 import { Section } from '../../components/Section';
 import { useDestinations, type Destination } from '../../navigation/destinations';
 import { switchToScreen } from '../../navigation/navigate';
-import { radii, sizes, spacing } from '../../theme/metrics';
+import { radii, spacing } from '../../theme/metrics';
 
-const MIN_TILE_WIDTH = 118;
+/** At the default text size. */
+const MIN_THREE_COLUMN_WIDTH = 354;
 const HALF_GAP = spacing.md / 2;
 
 function Tile({ destination }: { destination: Destination }): ReactNode {
@@ -19,7 +19,7 @@ function Tile({ destination }: { destination: Destination }): ReactNode {
   return (
     <Card accessibleName={accessibleName} onPress={() => switchToScreen(name)} style={styles.tile}>
       <View>
-        <IconWell icon={icon} hue={hue} size={64} radius={radii.tile} />
+        <IconWell icon={icon} hue={hue} size={52} radius={radii.card} />
         <CountBadge count={count} style={styles.badge} />
       </View>
       <AppText variant="caption" color="label" isCentered>
@@ -29,34 +29,27 @@ function Tile({ destination }: { destination: Destination }): ReactNode {
   );
 }
 
-export function TileLauncher(): ReactNode {
+/** Renders nothing if the member can open no screen of `section`. */
+export function TileLauncher({ section }: { section: 'management' | 'personal' }): ReactNode {
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
-  const columnCount = Math.max(
-    2,
-    Math.floor(Math.min(width, sizes.content) / (MIN_TILE_WIDTH * fontScale)),
-  );
+  const cellWidth = width / fontScale < MIN_THREE_COLUMN_WIDTH ? '50%' : '33.33%';
+  // Team is always a tab, and without it a manager's tiles fit in two rows.
   const destinations = useDestinations().filter(
-    ({ name }) => name !== 'Home' && name !== 'Alerts' && name !== 'Profile',
+    (destination) => destination.section === section && destination.name !== 'TeamDashboard',
   );
-  const destinationsBySection = groupBy(destinations, (destination) => destination.section);
+  if (destinations.length === 0) return null;
 
-  return (['management', 'personal'] as const).map(
-    (section) =>
-      destinationsBySection.has(section) && (
-        <Section key={section} title={t(`navigation.sections.${section}`)}>
-          <View style={styles.grid}>
-            {destinationsBySection.get(section)?.map((destination) => (
-              <View
-                key={destination.name}
-                style={[styles.cell, { width: `${Math.floor(10_000 / columnCount) / 100}%` }]}
-              >
-                <Tile destination={destination} />
-              </View>
-            ))}
+  return (
+    <Section title={t(`navigation.sections.${section}`)}>
+      <View style={styles.grid}>
+        {destinations.map((destination) => (
+          <View key={destination.name} style={[styles.cell, { width: cellWidth }]}>
+            <Tile destination={destination} />
           </View>
-        </Section>
-      ),
+        ))}
+      </View>
+    </Section>
   );
 }
 
@@ -68,6 +61,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: 2,
+    paddingVertical: spacing.md,
     borderRadius: radii.tile,
   },
   badge: { position: 'absolute', top: -4, right: -6 },
