@@ -20,7 +20,7 @@ test("one tap shows the month's hours, and a night counts in the month it began"
   });
   expect(tapCount).toBe(1);
   await getButton(page, 'Previous').click();
-  await expect(getButton(page, /30 September 2026 22:00 – 06:00 8 h/)).toBeVisible();
+  await expect(getButton(page, /30 September 2026 22:00–06:00 8 h/)).toBeVisible();
 });
 
 test('a manager voids a clock, and its owner sees who did it and why', async ({

@@ -37,7 +37,7 @@ test('My Clocks, the timesheet and the PDF agree to the minute for a night worke
   await expect(getText(page, /49 h 38 min/)).toBeVisible();
 
   await getButton(page, /^Timesheet/).click();
-  await expect(getButton(page, /24 October 2026 22:00 – 08:00 11 h /)).toBeVisible();
+  await expect(getButton(page, /24 October 2026 22:00–08:00 11 h /)).toBeVisible();
   await expect(getText(page, 'Worked 49 h 38 min')).toBeVisible();
   await expect(page.getByRole('img', { name: '31 Oct 2026: 8 h 07 min' })).toBeVisible();
   const [recordPage] = await parseRecordPages(await downloadExport(page, 'PDF'));

@@ -42,6 +42,7 @@ export function Banner({
   return (
     <Row gap="sm" style={[styles.banner, { backgroundColor: fill }]}>
       <Icon name={icon} color={text} />
+<Row isWrapping isFlexible style={styles.content}>
       <AppText role={isAlert ? 'alert' : undefined} style={[styles.message, { color: text }]}>
         {message}
       </AppText>
@@ -52,6 +53,7 @@ export function Banner({
           </AppText>
         </Touchable>
       )}
+</Row>
     </Row>
   );
 }
@@ -88,11 +90,13 @@ export function PermissionBanner({ message }: { message: string }): ReactNode {
 
 const styles = StyleSheet.create({
   banner: { paddingHorizontal: spacing.md, borderRadius: radii.input },
-  message: { flex: 1, paddingVertical: spacing.md },
+  content: { justifyContent: 'flex-end', rowGap: 0, paddingVertical: spacing.md },
+  // An action that would leave the message less than its basis wraps below it.
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: 180 },
   action: {
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
-    maxWidth: '35%',
+    marginVertical: -spacing.sm,
     justifyContent: 'center',
   },
   actionLabel: { textDecorationLine: 'underline' },

@@ -40,6 +40,7 @@ export function Chip({ label, icon, isSelected, role, onPress }: ChipProps): Rea
 
 const styles = StyleSheet.create({
   chip: {
+    alignSelf: 'flex-start',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,3 +1,4 @@
+import { capitalize } from '@shiftlark/domain/format';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from './AppText';
@@ -23,7 +24,7 @@ export function PeriodStepper({ title, hint, onStep }: PeriodStepperProps): Reac
       />
       <Column isFlexible aria-live="polite">
         <AppText variant="cardTitle" isCentered>
-          {title}
+          {capitalize(title)}
         </AppText>
         {hint ? (
           <AppText variant="hint" color="muted" isCentered>

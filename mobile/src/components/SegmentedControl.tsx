@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { radii, sizes, spacing } from '../theme/metrics';
 import { createThemedStyles, useHue } from '../theme/theme';
 import { AppText } from './AppText';
@@ -12,7 +12,7 @@ interface SegmentedControlProps<Value extends string> {
   onChange: (value: Value) => void;
 }
 
-/** Switches between two to four views of a screen. */
+/** Switches between two to four views of a screen. It scrolls if large text makes it too wide. */
 export function SegmentedControl<Value extends string>({
   options,
   value,
@@ -21,7 +21,7 @@ export function SegmentedControl<Value extends string>({
   const styles = useStyles();
   const [selectedColor] = useHue().gradient;
   return (
-    <View role="tablist" style={styles.track}>
+    <ScrollView horizontal bounces={false} showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" style={styles.frame} contentContainerStyle={styles.content}><View role="tablist" style={styles.track}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -42,25 +42,25 @@ export function SegmentedControl<Value extends string>({
           </Touchable>
         );
       })}
-    </View>
+    </View></ScrollView>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  track: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    padding: 3,
+  frame: {
+    flexGrow: 0,
     borderRadius: radii.card,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  content: { flexGrow: 1 },
+  track: { flexGrow: 1, flexDirection: 'row', padding: 3 },
   segment: {
     flexGrow: 1,
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: spacing.sm,
     borderRadius: radii.input,
   },
 }));

@@ -40,7 +40,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
               color={colors[color]}
             />
             <CountBadge count={count} style={styles.badge} />
-            <AppText variant="tiny" color={color} numberOfLines={1} maxFontSizeMultiplier={1.15}>
+            <AppText variant="tiny" color={color} numberOfLines={1} maxFontSizeMultiplier={1.15} isCentered style={styles.label}>
               {label}
             </AppText>
             <View style={[styles.underline, isActive && { backgroundColor: colors.link }]} />
@@ -59,13 +59,16 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.card,
   },
   tab: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     height: sizes.tabBar,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 3,
     paddingTop: 4,
   },
+  // The tabs are equal unless a label is wider than this, as in Spanish with large text.
+  label: { minWidth: 56 },
   badge: { position: 'absolute', top: 6, left: '50%', marginLeft: 4 },
   underline: { width: 24, height: 3, borderRadius: radii.full },
 }));

@@ -15,6 +15,7 @@ export function SearchBox({
   const label = t('common.search');
   return (
     <TextBox
+      isCompact
       role="searchbox"
       aria-label={label}
       placeholder={label}

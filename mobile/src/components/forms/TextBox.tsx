@@ -1,5 +1,6 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { radii, sizes, spacing } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
 import { typography } from '../../theme/typography';
 import { Icon, type IconName } from '../Icon';
@@ -9,6 +10,8 @@ export interface TextBoxProps extends TextInputProps {
   ref?: Ref<TextInput>;
   icon?: IconName;
   isInvalid?: boolean;
+  /** Gives the box a chip's height and shape, for use among filters. */
+  isCompact?: boolean;
   trailing?: ReactNode;
 }
 
@@ -16,6 +19,7 @@ export interface TextBoxProps extends TextInputProps {
 export function TextBox({
   icon,
   isInvalid,
+  isCompact,
   trailing,
   onFocus,
   onBlur,
@@ -28,7 +32,7 @@ export function TextBox({
 
   return (
     <View
-      style={[inputStyles.box, isFocused && inputStyles.focused, isInvalid && inputStyles.invalid]}
+      style={[inputStyles.box, isCompact && styles.compactBox, isFocused && inputStyles.focused, isInvalid && inputStyles.invalid]}
     >
       {icon && <Icon name={icon} color={colors.muted} />}
       <TextInput
@@ -41,7 +45,7 @@ export function TextBox({
           setIsFocused(false);
           onBlur?.(event);
         }}
-        style={[typography.input, styles.input, { color: colors.strong }, style]}
+        style={[typography.input, styles.input, isCompact && styles.compactInput, { color: colors.strong }, style]}
         {...inputProps}
       />
       {trailing}
@@ -59,4 +63,6 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  compactBox: { minHeight: sizes.touchTarget, paddingRight: spacing.xs, borderRadius: radii.full },
+  compactInput: { minHeight: sizes.touchTarget, paddingVertical: spacing.sm },
 });

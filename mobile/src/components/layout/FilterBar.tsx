@@ -18,6 +18,7 @@ export function FilterBar({ children }: { children: ReactNode }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexGrow: 0, marginHorizontal: -spacing.lg },
-  content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  // The vertical padding keeps a chip's focus ring from being clipped.
+  bar: { flexGrow: 0, marginHorizontal: -spacing.lg, marginVertical: -spacing.xs },
+  content: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
 });

@@ -8,7 +8,7 @@ import { Button } from '../Button';
 import { Gradient } from '../Gradient';
 import { Icon, type IconName } from '../Icon';
 import { FormScrollView } from '../layout/FormScrollView';
-import { Column, layoutStyles, Row } from '../layout/Stack';
+import { Column, Row } from '../layout/Stack';
 import { fixedColors } from '../../theme/palettes';
 import { Overlay } from './Overlay';
 
@@ -74,14 +74,14 @@ export function Dialog({
           variant="neutral"
           label={cancelLabel ?? t('common.cancel')}
           onPress={onClose}
-          style={layoutStyles.flexible}
+          style={styles.button}
         />
         <Button
           hue={hueName}
           label={confirmLabel}
           isBusy={isBusy}
           onPress={onConfirm}
-          style={layoutStyles.flexible}
+          style={styles.button}
         />
       </Row>
     </Overlay>
@@ -100,5 +100,7 @@ const styles = StyleSheet.create({
   body: { paddingHorizontal: spacing.lg, paddingTop: spacing.lg, paddingBottom: 2 },
   // A picker that opened during the save would close together with the dialog.
   inert: { pointerEvents: 'none' },
-  buttons: { alignItems: 'stretch', padding: spacing.lg },
+  // Labels that do not fit side by side stack, with the confirming button on top.
+  buttons: { flexWrap: 'wrap-reverse', gap: spacing.sm, padding: spacing.lg },
+  button: { flexGrow: 1, flexShrink: 1, minWidth: '48%' },
 });

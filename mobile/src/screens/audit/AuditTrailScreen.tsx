@@ -2,14 +2,13 @@ import { AUDIT_ENTITY_TYPES, type AuditEntityType } from '@shiftlark/domain/audi
 import type { DateRange } from '@shiftlark/domain/time/units';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
 import { useListAuditEntriesInfiniteQuery } from '../../api/audit-entries';
 import { FilterChip } from '../../components/FilterChip';
+import { FilterBar } from '../../components/layout/FilterBar';
 import { Screen } from '../../components/layout/Screen';
 import { PagedList } from '../../components/lists/PagedList';
 import { MemberFilter } from '../../components/people/MemberFilter';
 import { TimezoneNote } from '../../components/TimezoneNote';
-import { spacing } from '../../theme/metrics';
 import { APPEARANCE_BY_ENTITY_TYPE, AuditEntryCard } from './AuditEntryCard';
 import { DateRangeFilter } from './DateRangeFilter';
 
@@ -27,12 +26,7 @@ export function AuditTrailScreen(): ReactNode {
         isFiltered={Boolean(entityType ?? memberId ?? range)}
         header={
           <>
-            <ScrollView
-              horizontal
-              showsHorizontalScrollIndicator={false}
-              style={styles.filterBar}
-              contentContainerStyle={styles.filters}
-            >
+            <FilterBar>
               <FilterChip
                 title={t('audit.filters.kind')}
                 allLabel={t('audit.filters.allKinds')}
@@ -46,7 +40,7 @@ export function AuditTrailScreen(): ReactNode {
               />
               <MemberFilter memberId={memberId} onChange={setMemberId} />
               <DateRangeFilter range={range} onChange={setRange} />
-            </ScrollView>
+            </FilterBar>
             <TimezoneNote />
           </>
         }
@@ -56,9 +50,3 @@ export function AuditTrailScreen(): ReactNode {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  // The chips scroll under the gutters.
-  filterBar: { marginHorizontal: -spacing.lg },
-  filters: { gap: spacing.sm, paddingHorizontal: spacing.lg },
-});

@@ -38,7 +38,7 @@ export function DaySummary({ day, isToday, isExpanded }: DaySummaryProps): React
 
   function formatPeriod(period: Period<ClockEntry>): string {
     const end = period === day.openPeriod ? t('clocks.now') : formatClock(period.clockOut);
-    return `${formatClock(period.clockIn)} – ${end}`;
+    return `${formatClock(period.clockIn)}–${end}`;
   }
 
   return (

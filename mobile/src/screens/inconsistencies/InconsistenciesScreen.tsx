@@ -10,8 +10,8 @@ import { useTranslation } from 'react-i18next';
 import { useGetBadgeCountsQuery } from '../../api/account';
 import { useListInconsistenciesInfiniteQuery } from '../../api/inconsistencies';
 import { FilterChip } from '../../components/FilterChip';
+import { FilterBar } from '../../components/layout/FilterBar';
 import { Screen } from '../../components/layout/Screen';
-import { Row } from '../../components/layout/Stack';
 import { PagedList, usePagedItems } from '../../components/lists/PagedList';
 import { MemberFilter } from '../../components/people/MemberFilter';
 import { SegmentedControl } from '../../components/SegmentedControl';
@@ -89,8 +89,7 @@ export function InconsistenciesScreen({
                 setStatus(newStatus);
               }}
             />
-            <Row gap="sm" isWrapping>
-              <MemberFilter memberId={memberId} onChange={setMemberId} />
+            <FilterBar>
               <FilterChip
                 title={t('inconsistencies.kind')}
                 allLabel={t('inconsistencies.allKinds')}
@@ -102,7 +101,8 @@ export function InconsistenciesScreen({
                 value={kind}
                 onChange={setKind}
               />
-            </Row>
+                          <MemberFilter memberId={memberId} onChange={setMemberId} />
+</FilterBar>
             <TimezoneNote />
           </>
         }

@@ -2,7 +2,7 @@ import { listEnabledRequestTypes } from '@shiftlark/domain/access';
 import type { RequestType } from '@shiftlark/domain/enums';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FilterBar } from '../../components/FilterBar';
+import { FilterBar } from '../../components/layout/FilterBar';
 import { FilterChip } from '../../components/FilterChip';
 import { MemberFilter } from '../../components/people/MemberFilter';
 import { TeamFilter } from '../../components/people/TeamFilter';

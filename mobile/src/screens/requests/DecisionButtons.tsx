@@ -22,7 +22,7 @@ interface DecisionButtonsProps {
   onReject: () => void;
 }
 
-/** Approve and Reject, for a wrapping `Row`. */
+/** Reject and Approve, for a wrapping `Row`. */
 export function DecisionButtons({ request, onReject }: DecisionButtonsProps): ReactNode {
   const { t } = useTranslation();
   const [approveRequest, { isLoading, isSuccess }] = useApproveRequestMutation();
@@ -40,16 +40,7 @@ export function DecisionButtons({ request, onReject }: DecisionButtonsProps): Re
   return (
     <>
       <Button
-        size="small"
-        hue="schedule"
-        icon="checkmark-circle"
-        label={t('requests.decision.approve')}
-        accessibleName={`${t('requests.decision.approve')}: ${subject}`}
-        isBusy={isBusy}
-        onPress={handleApprove}
-        style={styles.button}
-      />
-      <Button
+        variant="tinted"
         size="small"
         hue="negative"
         icon="close-circle"
@@ -57,6 +48,16 @@ export function DecisionButtons({ request, onReject }: DecisionButtonsProps): Re
         accessibleName={`${t('requests.decision.reject')}: ${subject}`}
         isDisabled={isBusy}
         onPress={onReject}
+        style={styles.button}
+      />
+      <Button
+        size="small"
+        hue="schedule"
+        icon="checkmark-circle"
+        label={t('requests.decision.approve')}
+        accessibleName={`${t('requests.decision.approve')}: ${subject}`}
+        isBusy={isBusy}
+        onPress={handleApprove}
         style={styles.button}
       />
     </>

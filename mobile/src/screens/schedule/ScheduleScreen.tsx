@@ -1,5 +1,5 @@
 import { sumBy } from '@shiftlark/domain/collections';
-import { formatDuration } from '@shiftlark/domain/format';
+import { formatShortDuration } from '@shiftlark/domain/format';
 import type { MemberWeek } from '@shiftlark/domain/schemas/roster-week';
 import type { TFunction } from 'i18next';
 import { useState, type ReactNode } from 'react';
@@ -25,7 +25,7 @@ function buildWeekStats(week: MemberWeek | undefined, t: TFunction): Stat[] {
   const stats = [
     {
       label: t('schedule.stats.scheduled'),
-      value: week && formatDuration(week.scheduledMinutes * 60),
+      value: week && formatShortDuration(week.scheduledMinutes * 60),
     },
     {
       label: t('schedule.stats.shifts'),

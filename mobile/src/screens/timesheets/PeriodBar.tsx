@@ -10,6 +10,7 @@ import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
 import { DateRangeField } from '../../components/forms/DateRangeField';
 import { useSchemaForm } from '../../components/forms/useSchemaForm';
+import { FilterBar } from '../../components/layout/FilterBar';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { Row } from '../../components/layout/Stack';
 import { Sheet } from '../../components/overlays/Sheet';
@@ -108,7 +109,7 @@ export function PeriodBar({
         title={formatPeriod(period, language)}
         onStep={(direction) => onChange(getAdjacentPeriod(period, direction))}
       />
-      <Row gap="sm" isWrapping>
+      <FilterBar>
         <Chip
           role="button"
           icon="calendar-outline"
@@ -117,7 +118,7 @@ export function PeriodBar({
           onPress={() => setIsSheetOpen(true)}
         />
         {children}
-      </Row>
+      </FilterBar>
       {isSheetOpen && (
         <PeriodSheet period={period} onChange={onChange} onClose={() => setIsSheetOpen(false)} />
       )}

@@ -29,7 +29,7 @@ interface TimesheetDayCardProps {
 function formatSpan({ firstIn, lastOut }: TimesheetDayRecord): string {
   return [firstIn, lastOut]
     .map((clock) => (clock ? formatTime(clock.at, clock.timezone) : '…'))
-    .join(' – ');
+    .join('–');
 }
 
 function DayPills({ day }: { day: TimesheetDayRecord }): ReactNode {

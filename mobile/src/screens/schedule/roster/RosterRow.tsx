@@ -1,4 +1,4 @@
-import { formatDate, formatDuration } from '@shiftlark/domain/format';
+import { formatDate, formatShortDuration } from '@shiftlark/domain/format';
 import type { MemberWeek, RosterDay, RosterShift } from '@shiftlark/domain/schemas/roster-week';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -30,7 +30,7 @@ export const RosterRow = memo(function RosterRow({
   const { t } = useTranslation();
   const language = useLanguage();
   const { memberId, memberName, days } = week;
-  const total = formatDuration(week.scheduledMinutes * 60);
+  const total = formatShortDuration(week.scheduledMinutes * 60);
 
   function renderCell(day: RosterDay, shift?: RosterShift): ReactNode {
     return (
