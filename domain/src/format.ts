@@ -37,7 +37,7 @@ export function formatDate(
   return format(parseISO(date), DATE_PATTERNS[style], { locale: DATE_LOCALES[language] });
 }
 
-/** For a date that begins a line: Portuguese and Spanish write months and weekdays in lower case. */
+/** For the start of a line: Portuguese and Spanish write names such as months in lower case. */
 export function capitalize(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }

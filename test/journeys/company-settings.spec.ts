@@ -67,7 +67,9 @@ test("an admin changes the company's name, time zone and currency", async ({
   await getButton(page, /^Time zone:/).click();
   await page.getByRole('searchbox').fill('Europe/London');
   await page.getByRole('radio', { name: 'Europe/London' }).click();
-  await fillField(page, 'Currency', 'gbp');
+  await getButton(page, /^Currency:/).click();
+  await page.getByRole('searchbox').fill('british');
+  await page.getByRole('radio', { name: 'GBP' }).click();
   await getButton(page, 'Save').click();
   await expect(getButton(page, /^Aurora Lodge/)).toContainText('Europe/London · GBP');
 });

@@ -72,3 +72,6 @@ export const companyChangeSchema = z
   })
   .partial();
 export type CompanyChange = z.infer<typeof companyChangeSchema>;
+
+export const namedCurrencySchema = z.object({ code: z.string(), name: z.string() });
+export type NamedCurrency = z.infer<typeof namedCurrencySchema>;

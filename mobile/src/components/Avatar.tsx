@@ -27,11 +27,7 @@ export function Avatar({
       aria-hidden
       style={[styles.avatar, { width: size, height: size, backgroundColor: tint.fill }]}
     >
-      <AppText
-        variant={getTextVariant(size)}
-        allowFontScaling={false}
-        style={{ color: tint.text }}
-      >
+      <AppText variant={getTextVariant(size)} allowFontScaling={false} style={{ color: tint.text }}>
         {getInitials(name)}
       </AppText>
     </View>

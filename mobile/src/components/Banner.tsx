@@ -42,18 +42,18 @@ export function Banner({
   return (
     <Row gap="sm" style={[styles.banner, { backgroundColor: fill }]}>
       <Icon name={icon} color={text} />
-<Row isWrapping isFlexible style={styles.content}>
-      <AppText role={isAlert ? 'alert' : undefined} style={[styles.message, { color: text }]}>
-        {message}
-      </AppText>
-      {action && (
-        <Touchable onPress={() => action.onPress()} style={styles.action}>
-          <AppText variant="row" isCentered style={[styles.actionLabel, { color: text }]}>
-            {action.label}
-          </AppText>
-        </Touchable>
-      )}
-</Row>
+      <Row isWrapping isFlexible style={styles.content}>
+        <AppText role={isAlert ? 'alert' : undefined} style={[styles.message, { color: text }]}>
+          {message}
+        </AppText>
+        {action && (
+          <Touchable onPress={() => action.onPress()} style={styles.action}>
+            <AppText variant="row" isCentered style={[styles.actionLabel, { color: text }]}>
+              {action.label}
+            </AppText>
+          </Touchable>
+        )}
+      </Row>
     </Row>
   );
 }

@@ -21,28 +21,37 @@ export function SegmentedControl<Value extends string>({
   const styles = useStyles();
   const [selectedColor] = useHue().gradient;
   return (
-    <ScrollView horizontal bounces={false} showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" style={styles.frame} contentContainerStyle={styles.content}><View role="tablist" style={styles.track}>
-      {options.map((option) => {
-        const isSelected = option.value === value;
-        return (
-          <Touchable
-            key={option.value}
-            role="tab"
-            aria-selected={isSelected}
-            onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && { backgroundColor: selectedColor }]}
-          >
-            <AppText
-              variant={options.length > 3 ? 'caption' : 'row'}
-              color={isSelected ? 'onGradient' : 'muted'}
-              isCentered
+    <ScrollView
+      horizontal
+      bounces={false}
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.frame}
+      contentContainerStyle={styles.content}
+    >
+      <View role="tablist" style={styles.track}>
+        {options.map((option) => {
+          const isSelected = option.value === value;
+          return (
+            <Touchable
+              key={option.value}
+              role="tab"
+              aria-selected={isSelected}
+              onPress={() => onChange(option.value)}
+              style={[styles.segment, isSelected && { backgroundColor: selectedColor }]}
             >
-              {option.label}
-            </AppText>
-          </Touchable>
-        );
-      })}
-    </View></ScrollView>
+              <AppText
+                variant={options.length > 3 ? 'caption' : 'row'}
+                color={isSelected ? 'onGradient' : 'muted'}
+                isCentered
+              >
+                {option.label}
+              </AppText>
+            </Touchable>
+          );
+        })}
+      </View>
+    </ScrollView>
   );
 }
 

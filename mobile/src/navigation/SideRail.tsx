@@ -69,24 +69,24 @@ export function SideRail({ openRouteNames }: { openRouteNames: string[] }): Reac
           <BrandMark size={36} color={brandColor} />
           <AppText variant="stat">{t('common.appName')}</AppText>
         </Row>
-        {sections.map(
-(section) => (
-            <View key={section}>
-              {section !== 'general' && (<AppText variant="caption" color="muted" style={styles.sectionTitle}>
+        {sections.map((section) => (
+          <View key={section}>
+            {section !== 'general' && (
+              <AppText variant="caption" color="muted" style={styles.sectionTitle}>
                 {t(`navigation.sections.${section}`)}
-              </AppText>)}
-              <View role="tablist">
-                {destinationsBySection.get(section)?.map((destination) => (
-                  <RailItem
-                    key={destination.name}
-                    destination={destination}
-                    isActive={destination.name === activeName}
-                  />
-                ))}
-              </View>
+              </AppText>
+            )}
+            <View role="tablist">
+              {destinationsBySection.get(section)?.map((destination) => (
+                <RailItem
+                  key={destination.name}
+                  destination={destination}
+                  isActive={destination.name === activeName}
+                />
+              ))}
             </View>
-          ),
-        )}
+          </View>
+        ))}
       </ScrollView>
     </View>
   );

@@ -40,7 +40,14 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
               color={colors[color]}
             />
             <CountBadge count={count} style={styles.badge} />
-            <AppText variant="tiny" color={color} numberOfLines={1} maxFontSizeMultiplier={1.15} isCentered style={styles.label}>
+            <AppText
+              variant="tiny"
+              color={color}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.15}
+              isCentered
+              style={styles.label}
+            >
               {label}
             </AppText>
             <View style={[styles.underline, isActive && { backgroundColor: colors.link }]} />

@@ -1,12 +1,15 @@
 import { profileSchema } from '@shiftlark/domain/schemas/account';
+import { createPageSchema } from '@shiftlark/domain/schemas/common';
 import {
   companyChangeSchema,
   companyCountsSchema,
   companySchema,
+  namedCurrencySchema,
   newCompanySchema,
 } from '@shiftlark/domain/schemas/company';
 import { defineRoute, type Route } from '../http/route';
 import { changeCompany, getCompanyCounts } from '../services/company';
+import { listCurrencies } from '../services/currencies';
 import { createCompany } from '../services/onboarding';
 
 export const companyRoutes: Route[] = [
@@ -39,5 +42,14 @@ export const companyRoutes: Route[] = [
     module: 'none',
     response: companyCountsSchema,
     handler: ({ context, actor }) => getCompanyCounts(context, actor),
+  }),
+  defineRoute({
+    method: 'GET',
+    url: '/currencies',
+    summary: 'List the currencies with their names',
+    access: 'employee',
+    module: 'none',
+    response: createPageSchema(namedCurrencySchema),
+    handler: async ({ language }) => listCurrencies(language),
   }),
 ];

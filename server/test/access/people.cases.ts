@@ -28,6 +28,7 @@ export const cases = [
     expected: allowEveryAdmin(200),
   },
   { route: 'GET /company/counts', expected: allowEveryAdmin(200) },
+  { route: 'GET /currencies', expected: allowEveryMember(200) },
   { route: 'GET /teams', expected: allowEveryManager(200) },
   {
     route: 'GET /teams/:id',

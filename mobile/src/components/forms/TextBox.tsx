@@ -32,7 +32,12 @@ export function TextBox({
 
   return (
     <View
-      style={[inputStyles.box, isCompact && styles.compactBox, isFocused && inputStyles.focused, isInvalid && inputStyles.invalid]}
+      style={[
+        inputStyles.box,
+        isCompact && styles.compactBox,
+        isFocused && inputStyles.focused,
+        isInvalid && inputStyles.invalid,
+      ]}
     >
       {icon && <Icon name={icon} color={colors.muted} />}
       <TextInput
@@ -45,7 +50,13 @@ export function TextBox({
           setIsFocused(false);
           onBlur?.(event);
         }}
-        style={[typography.input, styles.input, isCompact && styles.compactInput, { color: colors.strong }, style]}
+        style={[
+          typography.input,
+          styles.input,
+          isCompact && styles.compactInput,
+          { color: colors.strong },
+          style,
+        ]}
         {...inputProps}
       />
       {trailing}

@@ -66,5 +66,11 @@ export function ClockHeadline({ clock }: { clock: ClockEntry }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  photo: { alignSelf: 'center', width: '100%', maxWidth: 360, aspectRatio: 1, borderRadius: radii.input },
+  photo: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 360,
+    aspectRatio: 1,
+    borderRadius: radii.input,
+  },
 });

@@ -2,6 +2,7 @@ import { companyChangeSchema, type CompanyChange } from '@shiftlark/domain/schem
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useChangeCompanyMutation } from '../../api/company';
+import { CurrencyField } from '../../components/forms/CurrencyField';
 import { FormCard, FormScreen } from '../../components/forms/FormScreen';
 import { TextField } from '../../components/forms/TextField';
 import { TimezoneField } from '../../components/forms/TimezoneField';
@@ -37,14 +38,11 @@ export function CompanyDetailsScreen(): ReactNode {
           label={t('auth.timezone')}
           hint={t('company.details.timezoneHint')}
         />
-        <TextField
+        <CurrencyField
           form={form}
           name="currency"
           label={t('company.details.currency')}
           hint={t('company.details.currencyHint')}
-          autoCapitalize="characters"
-          autoCorrect={false}
-          selectTextOnFocus
         />
       </FormCard>
     </FormScreen>

@@ -63,18 +63,18 @@ function HomeLayout({
     >
       <ScrollBody onRefresh={refreshHome}>
         <Column gap="md" style={hasTwoColumns && styles.columns}>
-<Column gap="md" isFlexible={hasTwoColumns}>
-{children}
-<SetupGuide />
-<TileLauncher section="management" />
-<QuickRequests />
-</Column>
-<Column gap="md" isFlexible={hasTwoColumns}>
-<HomeRequests />
-<HomeAlerts />
-<TileLauncher section="personal" />
-</Column>
-</Column>
+          <Column gap="md" isFlexible={hasTwoColumns}>
+            {children}
+            <SetupGuide />
+            <TileLauncher section="management" />
+            <QuickRequests />
+          </Column>
+          <Column gap="md" isFlexible={hasTwoColumns}>
+            <HomeRequests />
+            <HomeAlerts />
+            <TileLauncher section="personal" />
+          </Column>
+        </Column>
       </ScrollBody>
     </Screen>
   );

@@ -101,8 +101,8 @@ export function InconsistenciesScreen({
                 value={kind}
                 onChange={setKind}
               />
-                          <MemberFilter memberId={memberId} onChange={setMemberId} />
-</FilterBar>
+              <MemberFilter memberId={memberId} onChange={setMemberId} />
+            </FilterBar>
             <TimezoneNote />
           </>
         }

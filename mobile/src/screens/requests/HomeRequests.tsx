@@ -24,9 +24,11 @@ function PendingRequests({ enabledTypes }: { enabledTypes: RequestType[] }): Rea
   const seeAllAction = { label: t('common.seeAll'), onPress: () => openScreen('MyRequests') };
   return (
     <Section title={t('requests.home.pending')} action={canOpenList ? seeAllAction : undefined}>
-      <HueContext value="requests">{requests.slice(0, MAX_ROW_COUNT).map((request) => (
-        <RequestRow key={request.id} request={request} />
-      ))}</HueContext>
+      <HueContext value="requests">
+        {requests.slice(0, MAX_ROW_COUNT).map((request) => (
+          <RequestRow key={request.id} request={request} />
+        ))}
+      </HueContext>
     </Section>
   );
 }

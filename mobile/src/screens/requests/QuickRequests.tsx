@@ -22,22 +22,27 @@ export function QuickRequests(): ReactNode {
   if (types.length === 0) return null;
   return (
     <HueContext value="requests">
-    <Card style={styles.card}>
-      {types.map((type) => (
-        <WellButton
-          key={type}
-          icon={ICON_BY_REQUEST_TYPE[type]}
-          label={t(`requests.home.quickActions.${type}`)}
-          onPress={() =>
-            openScreen('NewRequest', { type, ...(type === 'absence' && sickDayParams) })
-          }
-        />
-      ))}
-    </Card>
+      <Card style={styles.card}>
+        {types.map((type) => (
+          <WellButton
+            key={type}
+            icon={ICON_BY_REQUEST_TYPE[type]}
+            label={t(`requests.home.quickActions.${type}`)}
+            onPress={() =>
+              openScreen('NewRequest', { type, ...(type === 'absence' && sickDayParams) })
+            }
+          />
+        ))}
+      </Card>
     </HueContext>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', gap: 0, paddingHorizontal: spacing.xs, paddingVertical: spacing.sm },
+  card: {
+    flexDirection: 'row',
+    gap: 0,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.sm,
+  },
 });

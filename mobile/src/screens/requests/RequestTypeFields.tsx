@@ -1,13 +1,12 @@
 import type { RequestType } from '@shiftlark/domain/enums';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CurrencyField } from '../../components/forms/CurrencyField';
 import { DateRangeField } from '../../components/forms/DateRangeField';
 import { FieldRow } from '../../components/forms/FieldRow';
 import { TextField } from '../../components/forms/TextField';
 import { AbsenceField } from './AbsenceField';
 import type { RequestForm } from './useRequestForm';
-
-const CURRENCY_CODE_LENGTH = 3;
 
 /** The fields that only some types of request have. */
 export function RequestTypeFields({
@@ -39,15 +38,7 @@ export function RequestTypeFields({
             label={t('requests.form.amount')}
             inputMode="decimal"
           />
-          <TextField
-            form={form}
-            name="currency"
-            label={t('requests.form.currency')}
-            autoCapitalize="characters"
-            autoCorrect={false}
-            maxLength={CURRENCY_CODE_LENGTH}
-            selectTextOnFocus
-          />
+          <CurrencyField form={form} name="currency" label={t('requests.form.currency')} />
         </FieldRow>
       );
     case 'justification':
