@@ -34,7 +34,7 @@ export function useHourStats({
       label: t(openClock ? 'clocks.todaySoFar' : 'common.today'),
       value: days && formatShortDuration(workedSeconds),
     },
-    week: { label: t('clocks.thisWeek'), value: formatTotal(getWeekRange(today)) },
-    month: { label: t('clocks.thisMonth'), value: formatTotal(getMonthRange(today)) },
+    week: { label: t('common.thisWeek'), value: formatTotal(getWeekRange(today)) },
+    month: { label: t('common.thisMonth'), value: formatTotal(getMonthRange(today)) },
   };
 }

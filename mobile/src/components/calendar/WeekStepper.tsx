@@ -19,7 +19,7 @@ export function WeekStepper({ monday, onChange }: WeekStepperProps): ReactNode {
   const weekOffset = countDaysBetween(getWeekRange(useToday()).from, monday) / DAYS_PER_WEEK;
 
   function describeOffset(): string {
-    if (weekOffset === 0) return t('schedule.week.current');
+    if (weekOffset === 0) return t('common.thisWeek');
     const count = Math.abs(weekOffset);
     return t(weekOffset > 0 ? 'schedule.week.future' : 'schedule.week.past', { count });
   }

@@ -17,7 +17,7 @@ export function ClockReasonField<Values extends FieldValues, Output>({
   return (
     <PresetTextField
       {...binding}
-      label={t('team.form.reason')}
+      label={t('common.reason')}
       placeholder={t('team.form.reasonPlaceholder')}
       presets={REASONS_BY_PROBLEM[problem].map((reason) => t(`team.form.reasons.${reason}`))}
     />

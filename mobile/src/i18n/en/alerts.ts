@@ -1,5 +1,4 @@
 export const alerts = {
-  title: 'Alerts',
   unreadCount_one: '{{count}} unread alert',
   unreadCount_other: '{{count}} unread alerts',
   newCount_one: '{{count}} new alert',

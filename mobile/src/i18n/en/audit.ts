@@ -9,7 +9,6 @@ export const audit = {
   filters: {
     kind: 'Kind of change',
     allKinds: 'All kinds',
-    dates: 'Dates',
     allDates: 'Any date',
   },
   actions: {

@@ -1,9 +1,6 @@
 export const clocks = {
   myTitle: 'My Clocks',
   subtitle: 'Clocks and hours',
-  timesheet: 'Timesheet',
-  thisWeek: 'This week',
-  thisMonth: 'This month',
   worked: '{{duration}} worked',
   noClocks: 'No clocks',
   now: 'now',
@@ -82,7 +79,6 @@ export const clocks = {
     void: 'Void',
     voidTitle: 'Void this clock?',
     voidMessage: 'It stops counting, and stays in the history with your name and reason.',
-    reason: 'Reason',
     voided: 'Clock voided',
   },
   emptyHint: 'Each day appears here with its hours after a clock-in on Home.',

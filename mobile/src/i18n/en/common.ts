@@ -41,4 +41,12 @@ export const common = {
   selectAll: 'Select all',
   cancelSelection: 'Cancel selection',
   remove: 'Remove',
+  showMore: 'Show more',
+  reason: 'Reason',
+  date: 'Date',
+  dates: 'Dates',
+  thisWeek: 'This week',
+  thisMonth: 'This month',
+  peopleCount_one: '{{count}} person',
+  peopleCount_other: '{{count}} people',
 };

@@ -155,8 +155,6 @@ export const company = {
     joinedOn: 'Joined',
     leftOn: 'Left',
     records: 'Records',
-    timesheet: 'Timesheet',
-    vacationBalance: 'Vacation balance',
   },
   deactivation: {
     action: 'Deactivate',
@@ -204,8 +202,6 @@ export const company = {
     noManager: 'No manager',
     managerHint: 'With no manager, requests and alerts go to the admins.',
     noManagerHint: 'Choose one, or invite a manager into this team',
-    memberCount_one: '{{count}} person',
-    memberCount_other: '{{count}} people',
     emptyTitle: 'No teams yet',
     emptyHint: 'A team’s manager approves its requests and follows its attendance.',
     noMembersTitle: 'Nobody here yet',

@@ -59,7 +59,6 @@ export const imports = {
   },
   changes: 'What will be saved',
   line: 'Line {{line}}',
-  showMore: 'Show more',
   unlisted: 'And {{number, number}} more in the file.',
   noValue: 'none',
   timesWithBreak: '{{times}}, {{breakMinutes}} min break',

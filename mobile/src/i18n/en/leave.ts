@@ -1,5 +1,4 @@
 export const leave = {
-  remove: 'Remove',
   calendar: {
     subtitle: 'Who is away, day by day',
     away: 'Away',
@@ -15,7 +14,6 @@ export const leave = {
     add: 'Add holiday',
     change: 'Change holiday',
     name: 'Name',
-    date: 'Date',
     saved: 'Holiday saved',
     removed: 'Holiday removed',
     removeQuestion: 'Remove this holiday?',
@@ -72,7 +70,6 @@ export const leave = {
     addDays: 'Add days',
     deductDays: 'Deduct days',
     days: 'Days',
-    reason: 'Reason',
     reasonHint: 'For example: carried over from {{year}}',
     emptyHint: 'None this year. Use them for carry-over, or for someone who joined mid-year.',
     saved: 'Adjustment saved',

@@ -1,6 +1,4 @@
 export const profile = {
-  title: 'Profile',
-  email: 'E-mail address',
   manager: 'Manager',
   employeeNumber: 'Employee number',
   preferences: 'Preferences',

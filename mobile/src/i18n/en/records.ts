@@ -70,7 +70,6 @@ export const records = {
     percentValue: '{{percent}}%',
     peakTotal: '{{percent}}% in total',
     share: 'Share of working time',
-    dates: 'Dates',
     from: 'Start date',
     to: 'End date',
     openEnded: 'From {{date}}',

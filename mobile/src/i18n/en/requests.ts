@@ -14,7 +14,6 @@ export const requests = {
     },
   },
   type: 'Type',
-  reason: 'Reason',
   attachments: 'Attachments',
   fileCount_one: '{{count}} file',
   fileCount_other: '{{count}} files',
@@ -44,7 +43,6 @@ export const requests = {
   },
   form: {
     title: 'New request',
-    dates: 'Dates',
     amount: 'Amount',
     currency: 'Currency',
     absence: 'Absence to justify',

@@ -5,7 +5,6 @@ export const schedule = {
   breakDuration: '{{duration}} break',
   emptyWeek: 'No shifts this week. They appear here as soon as they are rostered.',
   emptyEditableWeek: 'No shifts this week. Tap + to add one.',
-  remove: 'Remove',
   skipHolidays: 'Skip holidays',
   skipHolidaysHint: 'Add no shifts on company holidays.',
   stats: {
@@ -15,7 +14,6 @@ export const schedule = {
     leaveDays: 'On leave',
   },
   week: {
-    current: 'This week',
     showCurrent: 'Go to this week',
     future_one: 'Next week',
     future_other: 'In {{count, number}} weeks',
@@ -27,7 +25,6 @@ export const schedule = {
     addOn: 'Add shift on {{date}}',
     addAnother: 'Add another',
     change: 'Change shift',
-    date: 'Date',
     start: 'Start',
     end: 'End',
     break: 'Break (min)',
@@ -52,7 +49,6 @@ export const schedule = {
     selectNone: 'Clear',
   },
   range: {
-    label: 'Dates',
     nextWeek: 'Next week',
     restOfMonth: 'Rest of month',
     nextMonth: 'Next month',
@@ -93,7 +89,6 @@ export const schedule = {
   preview: {
     title: 'Preview',
     noClashes: 'No clashes.',
-    showMore: 'Show more',
     truncated: 'Only the first {{listedCount}} are listed.',
     addition: {
       headline_one: '{{count, number}} new shift',

@@ -1,6 +1,4 @@
 export const team = {
-  peopleCount_one: '{{count}} person',
-  peopleCount_other: '{{count}} people',
   overdueCount: '{{count}} overdue',
   openInconsistencies_one: '{{count}} open inconsistency',
   openInconsistencies_other: '{{count}} open inconsistencies',
@@ -20,7 +18,6 @@ export const team = {
     type: 'Type',
     date: 'Date',
     time: 'Time',
-    reason: 'Reason',
     reasonPlaceholder: 'Or write another reason',
     reasons: {
       forgot: 'Forgot',

@@ -23,9 +23,7 @@ export const timesheets = {
   },
   period: {
     title: 'Period',
-    thisMonth: 'This month',
     lastMonth: 'Last month',
-    thisWeek: 'This week',
     lastWeek: 'Last week',
     custom: 'Other dates',
     apply: 'Show these dates',
@@ -35,7 +33,6 @@ export const timesheets = {
     count: '{{count}} to check',
     undecided: '{{type}} not yet decided',
     none: 'Nothing to check before payroll.',
-    showMore: 'Show more',
     truncated: 'These are the oldest. The others appear as you resolve these.',
   },
   export: {

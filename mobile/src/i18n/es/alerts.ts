@@ -2,7 +2,6 @@ import type { Translation } from '@shiftlark/domain/messages/translation';
 import type { alerts as source } from '../en/alerts';
 
 export const alerts: Translation<typeof source> = {
-  title: 'Avisos',
   unreadCount_one: '{{count}} aviso sin leer',
   unreadCount_other: '{{count}} avisos sin leer',
   newCount_one: '{{count}} aviso nuevo',

@@ -12,7 +12,6 @@ export const audit: Translation<typeof source> = {
   filters: {
     kind: 'Tipo de cambio',
     allKinds: 'Todos los tipos',
-    dates: 'Fechas',
     allDates: 'Cualquier fecha',
   },
   actions: {

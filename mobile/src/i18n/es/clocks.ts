@@ -4,9 +4,6 @@ import type { clocks as source } from '../en/clocks';
 export const clocks: Translation<typeof source> = {
   myTitle: 'Mis fichajes',
   subtitle: 'Fichajes y horas',
-  timesheet: 'Parte de horas',
-  thisWeek: 'Esta semana',
-  thisMonth: 'Este mes',
   worked: '{{duration}} de trabajo',
   noClocks: 'Sin fichajes',
   now: 'ahora',
@@ -88,7 +85,6 @@ export const clocks: Translation<typeof source> = {
     void: 'Anular',
     voidTitle: '¿Anular este fichaje?',
     voidMessage: 'Deja de contar y queda en el historial con tu nombre y el motivo.',
-    reason: 'Motivo',
     voided: 'Fichaje anulado',
   },
   emptyHint: 'Cada día aparece aquí con sus horas tras fichar la entrada en Inicio.',

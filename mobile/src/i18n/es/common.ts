@@ -45,4 +45,12 @@ export const common: Translation<typeof source> = {
   selectAll: 'Marcar todo',
   cancelSelection: 'Cancelar selección',
   remove: 'Quitar',
+  showMore: 'Mostrar más',
+  reason: 'Motivo',
+  date: 'Fecha',
+  dates: 'Fechas',
+  thisWeek: 'Esta semana',
+  thisMonth: 'Este mes',
+  peopleCount_one: '{{count}} persona',
+  peopleCount_other: '{{count}} personas',
 };

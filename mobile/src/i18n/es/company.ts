@@ -157,8 +157,6 @@ export const company: Translation<typeof source> = {
     joinedOn: 'Se unió el',
     leftOn: 'Baja el',
     records: 'Registros',
-    timesheet: 'Parte de horas',
-    vacationBalance: 'Saldo de vacaciones',
   },
   deactivation: {
     action: 'Desactivar',
@@ -207,8 +205,6 @@ export const company: Translation<typeof source> = {
     noManager: 'Sin responsable',
     managerHint: 'Sin responsable, las solicitudes y los avisos van a los administradores.',
     noManagerHint: 'Elige uno o invita a un responsable a este equipo',
-    memberCount_one: '{{count}} persona',
-    memberCount_other: '{{count}} personas',
     emptyTitle: 'Aún no hay equipos',
     emptyHint: 'El responsable de un equipo aprueba sus solicitudes y sigue su asistencia.',
     noMembersTitle: 'Aún no hay nadie',

@@ -62,7 +62,6 @@ export const imports: Translation<typeof source> = {
   },
   changes: 'Qué se guardará',
   line: 'Línea {{line}}',
-  showMore: 'Mostrar más',
   unlisted: 'Y {{number, number}} más en el archivo.',
   noValue: 'ninguno',
   timesWithBreak: '{{times}}, descanso de {{breakMinutes}} min',

@@ -2,7 +2,6 @@ import type { Translation } from '@shiftlark/domain/messages/translation';
 import type { leave as source } from '../en/leave';
 
 export const leave: Translation<typeof source> = {
-  remove: 'Quitar',
   calendar: {
     subtitle: 'Quién falta, día a día',
     away: 'Ausentes',
@@ -18,7 +17,6 @@ export const leave: Translation<typeof source> = {
     add: 'Añadir festivo',
     change: 'Cambiar festivo',
     name: 'Nombre',
-    date: 'Fecha',
     saved: 'Festivo guardado',
     removed: 'Festivo quitado',
     removeQuestion: '¿Quitar este festivo?',
@@ -76,7 +74,6 @@ export const leave: Translation<typeof source> = {
     addDays: 'Sumar',
     deductDays: 'Restar',
     days: 'Días',
-    reason: 'Motivo',
     reasonHint: 'Por ejemplo: sobrantes de {{year}}',
     emptyHint: 'Ninguno este año. Sirven para días sobrantes o para quien entró a mitad de año.',
     saved: 'Ajuste guardado',

@@ -2,8 +2,6 @@ import type { Translation } from '@shiftlark/domain/messages/translation';
 import type { profile as source } from '../en/profile';
 
 export const profile: Translation<typeof source> = {
-  title: 'Perfil',
-  email: 'Correo electrónico',
   manager: 'Responsable',
   employeeNumber: 'Número de empleado',
   preferences: 'Preferencias',

@@ -73,7 +73,6 @@ export const records: Translation<typeof source> = {
     percentValue: '{{percent}} %',
     peakTotal: '{{percent}} % en total',
     share: 'Parte de la jornada',
-    dates: 'Fechas',
     from: 'Fecha de inicio',
     to: 'Fecha de fin',
     openEnded: 'Desde el {{date}}',

@@ -17,7 +17,6 @@ export const requests: Translation<typeof source> = {
     },
   },
   type: 'Tipo',
-  reason: 'Motivo',
   attachments: 'Adjuntos',
   fileCount_one: '{{count}} archivo',
   fileCount_other: '{{count}} archivos',
@@ -47,7 +46,6 @@ export const requests: Translation<typeof source> = {
   },
   form: {
     title: 'Nueva solicitud',
-    dates: 'Fechas',
     amount: 'Importe',
     currency: 'Moneda',
     absence: 'Ausencia que justificas',

@@ -8,7 +8,6 @@ export const schedule: Translation<typeof source> = {
   breakDuration: 'Pausa de {{duration}}',
   emptyWeek: 'No hay turnos esta semana. Aparecerán aquí en cuanto se asignen.',
   emptyEditableWeek: 'No hay turnos esta semana. Toca + para añadir uno.',
-  remove: 'Quitar',
   skipHolidays: 'Omitir festivos',
   skipHolidaysHint: 'No añadir turnos en los festivos de la empresa.',
   stats: {
@@ -18,7 +17,6 @@ export const schedule: Translation<typeof source> = {
     leaveDays: 'Ausente',
   },
   week: {
-    current: 'Esta semana',
     showCurrent: 'Ir a esta semana',
     future_one: 'La próxima semana',
     future_other: 'Dentro de {{count, number}} semanas',
@@ -30,7 +28,6 @@ export const schedule: Translation<typeof source> = {
     addOn: 'Añadir turno: {{date}}',
     addAnother: 'Otro turno',
     change: 'Cambiar turno',
-    date: 'Fecha',
     start: 'Inicio',
     end: 'Fin',
     break: 'Pausa (min)',
@@ -55,7 +52,6 @@ export const schedule: Translation<typeof source> = {
     selectNone: 'Borrar',
   },
   range: {
-    label: 'Fechas',
     nextWeek: 'Próxima semana',
     restOfMonth: 'Resto del mes',
     nextMonth: 'Próximo mes',
@@ -96,7 +92,6 @@ export const schedule: Translation<typeof source> = {
   preview: {
     title: 'Vista previa',
     noClashes: 'Sin conflictos.',
-    showMore: 'Mostrar más',
     truncated: 'Solo se muestran los {{listedCount}} primeros.',
     addition: {
       headline_one: '{{count, number}} turno nuevo',

@@ -2,8 +2,6 @@ import type { Translation } from '@shiftlark/domain/messages/translation';
 import type { team as source } from '../en/team';
 
 export const team: Translation<typeof source> = {
-  peopleCount_one: '{{count}} persona',
-  peopleCount_other: '{{count}} personas',
   overdueCount: '{{count}} con retraso',
   openInconsistencies_one: '{{count}} incidencia abierta',
   openInconsistencies_other: '{{count}} incidencias abiertas',
@@ -23,7 +21,6 @@ export const team: Translation<typeof source> = {
     type: 'Tipo',
     date: 'Fecha',
     time: 'Hora',
-    reason: 'Motivo',
     reasonPlaceholder: 'O escribe otro motivo',
     reasons: {
       forgot: 'Olvido',

@@ -26,9 +26,7 @@ export const timesheets: Translation<typeof source> = {
   },
   period: {
     title: 'Periodo',
-    thisMonth: 'Este mes',
     lastMonth: 'Mes pasado',
-    thisWeek: 'Esta semana',
     lastWeek: 'Semana pasada',
     custom: 'Otras fechas',
     apply: 'Mostrar estas fechas',
@@ -38,7 +36,6 @@ export const timesheets: Translation<typeof source> = {
     count: '{{count}} por revisar',
     undecided: '{{type}} sin decidir',
     none: 'Nada que revisar antes de la nómina.',
-    showMore: 'Mostrar más',
     truncated: 'Estos son los más antiguos. Los demás aparecerán según los resuelvas.',
   },
   export: {

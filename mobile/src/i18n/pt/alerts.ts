@@ -2,7 +2,6 @@ import type { Translation } from '@shiftlark/domain/messages/translation';
 import type { alerts as source } from '../en/alerts';
 
 export const alerts: Translation<typeof source> = {
-  title: 'Alertas',
   unreadCount_one: '{{count}} alerta por ler',
   unreadCount_other: '{{count}} alertas por ler',
   newCount_one: '{{count}} novo alerta',

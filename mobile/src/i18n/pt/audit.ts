@@ -12,7 +12,6 @@ export const audit: Translation<typeof source> = {
   filters: {
     kind: 'Tipo de alteração',
     allKinds: 'Todos os tipos',
-    dates: 'Datas',
     allDates: 'Qualquer data',
   },
   actions: {

@@ -4,9 +4,6 @@ import type { clocks as source } from '../en/clocks';
 export const clocks: Translation<typeof source> = {
   myTitle: 'O meu ponto',
   subtitle: 'Registos e horas',
-  timesheet: 'Folha de horas',
-  thisWeek: 'Esta semana',
-  thisMonth: 'Este mês',
   worked: '{{duration}} de trabalho',
   noClocks: 'Sem registos',
   now: 'agora',
@@ -88,7 +85,6 @@ export const clocks: Translation<typeof source> = {
     void: 'Anular',
     voidTitle: 'Anular este registo?',
     voidMessage: 'Deixa de contar e fica no histórico com o seu nome e o motivo.',
-    reason: 'Motivo',
     voided: 'Registo anulado',
   },
   emptyHint: 'Cada dia aparece aqui com as suas horas depois de uma entrada registada no Início.',

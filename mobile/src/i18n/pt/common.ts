@@ -44,4 +44,12 @@ export const common: Translation<typeof source> = {
   selectAll: 'Marcar tudo',
   cancelSelection: 'Cancelar seleção',
   remove: 'Remover',
+  showMore: 'Mostrar mais',
+  reason: 'Motivo',
+  date: 'Data',
+  dates: 'Datas',
+  thisWeek: 'Esta semana',
+  thisMonth: 'Este mês',
+  peopleCount_one: '{{count}} pessoa',
+  peopleCount_other: '{{count}} pessoas',
 };

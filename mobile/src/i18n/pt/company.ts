@@ -158,8 +158,6 @@ export const company: Translation<typeof source> = {
     joinedOn: 'Aderiu a',
     leftOn: 'Saiu a',
     records: 'Registos',
-    timesheet: 'Folha de horas',
-    vacationBalance: 'Saldo de férias',
   },
   deactivation: {
     action: 'Desativar',
@@ -207,8 +205,6 @@ export const company: Translation<typeof source> = {
     noManager: 'Sem chefia',
     managerHint: 'Sem chefia, os pedidos e alertas vão para os administradores.',
     noManagerHint: 'Escolha ou convide um gestor para esta equipa',
-    memberCount_one: '{{count}} pessoa',
-    memberCount_other: '{{count}} pessoas',
     emptyTitle: 'Ainda sem equipas',
     emptyHint: 'A chefia de uma equipa aprova os pedidos e acompanha a assiduidade.',
     noMembersTitle: 'Ainda sem ninguém',

@@ -62,7 +62,6 @@ export const imports: Translation<typeof source> = {
   },
   changes: 'O que será guardado',
   line: 'Linha {{line}}',
-  showMore: 'Mostrar mais',
   unlisted: 'E mais {{number, number}} no ficheiro.',
   noValue: 'nenhum',
   timesWithBreak: '{{times}}, pausa de {{breakMinutes}} min',

@@ -2,7 +2,6 @@ import type { Translation } from '@shiftlark/domain/messages/translation';
 import type { leave as source } from '../en/leave';
 
 export const leave: Translation<typeof source> = {
-  remove: 'Remover',
   calendar: {
     subtitle: 'Quem está ausente, dia a dia',
     away: 'Ausentes',
@@ -18,7 +17,6 @@ export const leave: Translation<typeof source> = {
     add: 'Adicionar feriado',
     change: 'Alterar feriado',
     name: 'Nome',
-    date: 'Data',
     saved: 'Feriado guardado',
     removed: 'Feriado removido',
     removeQuestion: 'Remover este feriado?',
@@ -76,7 +74,6 @@ export const leave: Translation<typeof source> = {
     addDays: 'Acrescentar',
     deductDays: 'Descontar',
     days: 'Dias',
-    reason: 'Motivo',
     reasonHint: 'Por exemplo: transitados de {{year}}',
     emptyHint: 'Nenhum neste ano. Servem para dias transitados ou para quem entrou a meio do ano.',
     saved: 'Ajuste guardado',

@@ -2,8 +2,6 @@ import type { Translation } from '@shiftlark/domain/messages/translation';
 import type { profile as source } from '../en/profile';
 
 export const profile: Translation<typeof source> = {
-  title: 'Perfil',
-  email: 'Endereço de e-mail',
   manager: 'Chefia',
   employeeNumber: 'Número de colaborador',
   preferences: 'Preferências',

@@ -73,7 +73,6 @@ export const records: Translation<typeof source> = {
     percentValue: '{{percent}}%',
     peakTotal: '{{percent}}% no total',
     share: 'Parte do tempo de trabalho',
-    dates: 'Datas',
     from: 'Data de início',
     to: 'Data de fim',
     openEnded: 'Desde {{date}}',

@@ -17,7 +17,6 @@ export const requests: Translation<typeof source> = {
     },
   },
   type: 'Tipo',
-  reason: 'Motivo',
   attachments: 'Anexos',
   fileCount_one: '{{count}} ficheiro',
   fileCount_other: '{{count}} ficheiros',
@@ -47,7 +46,6 @@ export const requests: Translation<typeof source> = {
   },
   form: {
     title: 'Novo pedido',
-    dates: 'Datas',
     amount: 'Valor',
     currency: 'Moeda',
     absence: 'Ausência a justificar',

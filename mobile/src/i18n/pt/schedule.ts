@@ -8,7 +8,6 @@ export const schedule: Translation<typeof source> = {
   breakDuration: 'Pausa de {{duration}}',
   emptyWeek: 'Sem turnos nesta semana. Aparecem aqui assim que forem marcados.',
   emptyEditableWeek: 'Sem turnos nesta semana. Toque em + para adicionar um.',
-  remove: 'Remover',
   skipHolidays: 'Saltar feriados',
   skipHolidaysHint: 'Não marcar turnos nos feriados da empresa.',
   stats: {
@@ -18,7 +17,6 @@ export const schedule: Translation<typeof source> = {
     leaveDays: 'Ausente',
   },
   week: {
-    current: 'Esta semana',
     showCurrent: 'Ir para esta semana',
     future_one: 'Próxima semana',
     future_other: 'Daqui a {{count, number}} semanas',
@@ -30,7 +28,6 @@ export const schedule: Translation<typeof source> = {
     addOn: 'Adicionar turno: {{date}}',
     addAnother: 'Outro turno',
     change: 'Alterar turno',
-    date: 'Data',
     start: 'Início',
     end: 'Fim',
     break: 'Pausa (min)',
@@ -55,7 +52,6 @@ export const schedule: Translation<typeof source> = {
     selectNone: 'Limpar',
   },
   range: {
-    label: 'Datas',
     nextWeek: 'Próxima semana',
     restOfMonth: 'Resto do mês',
     nextMonth: 'Próximo mês',
@@ -96,7 +92,6 @@ export const schedule: Translation<typeof source> = {
   preview: {
     title: 'Pré-visualização',
     noClashes: 'Sem conflitos.',
-    showMore: 'Mostrar mais',
     truncated: 'Só são mostrados os primeiros {{listedCount}}.',
     addition: {
       headline_one: '{{count, number}} turno novo',

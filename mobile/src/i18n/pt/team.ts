@@ -2,8 +2,6 @@ import type { Translation } from '@shiftlark/domain/messages/translation';
 import type { team as source } from '../en/team';
 
 export const team: Translation<typeof source> = {
-  peopleCount_one: '{{count}} pessoa',
-  peopleCount_other: '{{count}} pessoas',
   overdueCount: '{{count}} em atraso',
   openInconsistencies_one: '{{count}} anomalia em aberto',
   openInconsistencies_other: '{{count}} anomalias em aberto',
@@ -23,7 +21,6 @@ export const team: Translation<typeof source> = {
     type: 'Tipo',
     date: 'Data',
     time: 'Hora',
-    reason: 'Motivo',
     reasonPlaceholder: 'Ou escreva outro motivo',
     reasons: {
       forgot: 'Esquecimento',

@@ -26,9 +26,7 @@ export const timesheets: Translation<typeof source> = {
   },
   period: {
     title: 'Período',
-    thisMonth: 'Este mês',
     lastMonth: 'Mês passado',
-    thisWeek: 'Esta semana',
     lastWeek: 'Semana passada',
     custom: 'Outras datas',
     apply: 'Mostrar estas datas',
@@ -38,7 +36,6 @@ export const timesheets: Translation<typeof source> = {
     count: '{{count}} a rever',
     undecided: '{{type}} por decidir',
     none: 'Nada a rever antes dos salários.',
-    showMore: 'Mostrar mais',
     truncated: 'Estes são os mais antigos. Os restantes aparecem à medida que os resolver.',
   },
   export: {

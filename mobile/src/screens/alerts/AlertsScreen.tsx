@@ -21,7 +21,7 @@ export function AlertsScreen(): ReactNode {
 
   return (
     <Screen
-      title={t('alerts.title')}
+      title={t('navigation.destinations.Alerts')}
       subtitle={unreadCount > 0 ? t('alerts.unreadCount', { count: unreadCount }) : undefined}
       actions={[
         {

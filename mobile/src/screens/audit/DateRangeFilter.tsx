@@ -38,7 +38,7 @@ export function DateRangeFilter({ range, onChange }: DateRangeFilterProps): Reac
       />
       {isOpen && (
         <Sheet
-          title={t('audit.filters.dates')}
+          title={t('common.dates')}
           onClose={closeSheet}
           footer={
             <Row>

@@ -52,7 +52,7 @@ function ClocksScreen({ memberId, title, linkedDate }: ClocksScreenProps): React
   const duration = formatDuration(sumBy(weeks, (week) => week.workedSeconds));
   const timesheetAction: IconAction = {
     icon: 'document-text-outline',
-    label: t('clocks.timesheet'),
+    label: t('timesheets.memberTitle'),
     onPress: () => openScreen('MemberTimesheet', { memberId, ...month }),
   };
 

@@ -51,7 +51,7 @@ export function ReviewButtons({ clock: { id, canConfirm } }: { clock: ClockEntry
           icon="close-circle"
           title={t('clocks.detail.voidTitle')}
           message={t('clocks.detail.voidMessage')}
-          fieldLabel={t('clocks.detail.reason')}
+          fieldLabel={t('common.reason')}
           confirmLabel={t('clocks.detail.void')}
           onSubmit={handleVoid}
           onClose={() => setIsVoiding(false)}

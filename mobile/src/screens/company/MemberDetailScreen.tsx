@@ -24,7 +24,7 @@ function MemberDetails({ member }: { member: Member }): ReactNode {
   const isTeamManager = managerName !== null && !member.hasIndividualManager;
   return (
     <RowGroup>
-      <DetailRow icon="mail" label={t('profile.email')} value={member.email} />
+      <DetailRow icon="mail" label={t('auth.email')} value={member.email} />
       <DetailRow
         icon="people"
         label={t('common.team')}
@@ -65,14 +65,14 @@ function MemberLinks({ memberId }: { memberId: string }): ReactNode {
         {
           icon: 'bar-chart',
           hue: 'reports',
-          title: t('company.member.timesheet'),
+          title: t('timesheets.memberTitle'),
           target: ['MemberTimesheet', params],
         },
         { ...schedule, title: labels.Schedule, target: ['Schedule', params] },
         {
           icon: 'airplane',
           hue: 'requests',
-          title: t('company.member.vacationBalance'),
+          title: t('leave.balance.title'),
           target: ['VacationBalance', params],
         },
         { ...documents, title: labels.Documents, target: ['Documents', params] },

@@ -36,7 +36,7 @@ export function MemberFields({ form, member }: MemberFieldsProps): ReactNode {
           <TextField
             form={form}
             name="email"
-            label={t('profile.email')}
+            label={t('auth.email')}
             hint={t('company.member.emailHint')}
             inputMode="email"
             autoCapitalize="none"

@@ -42,7 +42,7 @@ function TeamDetail({ team }: { team: Team }): ReactNode {
   return (
     <Screen
       title={team.name}
-      subtitle={t('company.teams.memberCount', { count: team.memberCount })}
+      subtitle={t('common.peopleCount', { count: team.memberCount })}
       actions={[
         {
           icon: 'trash-outline',

@@ -11,7 +11,7 @@ import { TeamDialog } from './TeamDialog';
 
 function TeamCard({ team }: { team: Team }): ReactNode {
   const { t } = useTranslation();
-  const memberCount = t('company.teams.memberCount', { count: team.memberCount });
+  const memberCount = t('common.peopleCount', { count: team.memberCount });
   return (
     <RowGroup>
       <ListRow

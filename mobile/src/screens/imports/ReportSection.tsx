@@ -30,8 +30,8 @@ export function ReportSection({ title, rows, totalCount }: ReportSectionProps): 
           <Button
             variant="text"
             size="small"
-            label={t('imports.showMore')}
-            accessibleName={`${t('imports.showMore')}: ${title}`}
+            label={t('common.showMore')}
+            accessibleName={`${t('common.showMore')}: ${title}`}
             onPress={() => setIsExpanded(true)}
           />
         )}

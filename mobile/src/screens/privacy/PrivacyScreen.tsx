@@ -23,7 +23,7 @@ function CollectedData(): ReactNode {
       <RowGroup>
         <ListRow
           icon="person"
-          title={t('profile.title')}
+          title={t('navigation.destinations.Profile')}
           hint={t('privacy.collected.profileHint')}
         />
         {hasClocks && (

@@ -18,11 +18,11 @@ export function ProfileScreen(): ReactNode {
   const { refetch } = useGetProfileQuery();
 
   return (
-    <Screen title={t('profile.title')} subtitle={company.name}>
+    <Screen title={t('navigation.destinations.Profile')} subtitle={company.name}>
       <ScrollBody onRefresh={refetch}>
         <MemberSummary member={member} />
         <RowGroup>
-          <DetailRow icon="mail" label={t('profile.email')} value={member.email} />
+          <DetailRow icon="mail" label={t('auth.email')} value={member.email} />
           {member.teamName ? (
             <DetailRow icon="people" label={t('common.team')} value={member.teamName} />
           ) : null}

@@ -36,11 +36,7 @@ export function AllocationDetailScreen({
             <OverallocationBanner peak={allocation.peak} />
           </Card>
           <RowGroup>
-            <DetailRow
-              icon="calendar"
-              label={t('records.allocations.dates')}
-              value={formatPeriod(allocation)}
-            />
+            <DetailRow icon="calendar" label={t('common.dates')} value={formatPeriod(allocation)} />
           </RowGroup>
         </>
       )}

@@ -81,7 +81,7 @@ export function NewRequestScreen({ route }: ScreenComponentProps<'NewRequest'>):
         <TextField
           form={form}
           name="reason"
-          label={t('requests.reason')}
+          label={t('common.reason')}
           isOptional={type !== 'other'}
           multiline
         />

@@ -27,7 +27,7 @@ export function RejectDialog({ request, onClose }: RejectDialogProps): ReactNode
       icon="close"
       title={t('requests.decision.rejectTitle')}
       message={t('requests.decision.rejectMessage', { name })}
-      fieldLabel={t('requests.reason')}
+      fieldLabel={t('common.reason')}
       confirmLabel={t('requests.decision.reject')}
       onSubmit={submitRejection}
       onClose={onClose}

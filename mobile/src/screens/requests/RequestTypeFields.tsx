@@ -25,7 +25,7 @@ export function RequestTypeFields({
           form={form}
           startName="startDate"
           endName="endDate"
-          label={t('requests.form.dates')}
+          label={t('common.dates')}
         />
       );
     case 'expense':

@@ -91,7 +91,7 @@ export function ShiftDialog({
     >
       <ShiftTimeFields form={form} startName="start" endName="end" />
       <FieldRow>
-        <DateTimeField form={form} name="date" mode="date" label={t('schedule.shift.date')} />
+        <DateTimeField form={form} name="date" mode="date" label={t('common.date')} />
         <NumberField
           form={form}
           name="breakMinutes"

@@ -47,7 +47,7 @@ export function TeamDashboardScreen(): ReactNode {
 
   function getSummary(): string {
     if (!teamItems) return t('common.today');
-    const peopleText = t('team.peopleCount', { count: teamItems.length });
+    const peopleText = t('common.peopleCount', { count: teamItems.length });
     const count = teamItems.filter(isOverdue).length;
     return count > 0 ? `${peopleText} · ${t('team.overdueCount', { count })}` : peopleText;
   }

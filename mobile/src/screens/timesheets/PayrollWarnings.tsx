@@ -99,7 +99,7 @@ export function PayrollWarnings({
           <Button
             variant="text"
             size="small"
-            label={t('timesheets.warnings.showMore')}
+            label={t('common.showMore')}
             onPress={() => setRowCount(rowCount + ROW_COUNT_STEP)}
           />
         )}

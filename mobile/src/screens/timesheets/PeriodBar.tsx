@@ -38,9 +38,9 @@ function usePresets({
   const month = getMonthRange(today);
   const week = getWeekRange(today);
   return [
-    { label: t('timesheets.period.thisMonth'), range: month },
+    { label: t('common.thisMonth'), range: month },
     { label: t('timesheets.period.lastMonth'), range: getAdjacentPeriod(month, -1) },
-    { label: t('timesheets.period.thisWeek'), range: week },
+    { label: t('common.thisWeek'), range: week },
     { label: t('timesheets.period.lastWeek'), range: getAdjacentPeriod(week, -1) },
   ].map(({ label, range }) => ({
     label,

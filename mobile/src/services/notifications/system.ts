@@ -84,7 +84,7 @@ function buildIosCategory(): IOSNotificationCategory {
         title: rejectTitle,
         authenticationRequired: true,
         destructive: true,
-        input: { buttonText: rejectTitle, placeholderText: i18n.t('requests.reason') },
+        input: { buttonText: rejectTitle, placeholderText: i18n.t('common.reason') },
       },
     ],
   };
@@ -99,7 +99,7 @@ function buildAndroidActions(): AndroidAction[] {
       input: {
         allowFreeFormInput: true,
         allowGeneratedReplies: false,
-        placeholder: i18n.t('requests.reason'),
+        placeholder: i18n.t('common.reason'),
       },
     },
   ];
@@ -116,14 +116,14 @@ function formatBody({ text, errorMessage }: AlertNotification): string {
 export async function showSystemNotification(notification: AlertNotification): Promise<boolean> {
   if (await isNotificationPermissionMissing()) return false;
   const { alert, isGroup, hasActions, errorMessage } = notification;
-  const title = i18n.t(isGroup ? 'alerts.title' : `alerts.kinds.${alert.kind}`);
+  const title = i18n.t(isGroup ? 'navigation.destinations.Alerts' : `alerts.kinds.${alert.kind}`);
   const body = formatBody(notification);
 
   // Both are set each time, so that their texts follow the app's language.
   await notifee.setNotificationCategories([buildIosCategory()]);
   await notifee.createChannel({
     id: CHANNEL_ID,
-    name: i18n.t('alerts.title'),
+    name: i18n.t('navigation.destinations.Alerts'),
     importance: AndroidImportance.HIGH,
     sound: 'default',
   });

@@ -66,7 +66,7 @@ export function HolidayDialog({ holiday, onSave, onClose }: HolidayDialogProps):
       onClose={onClose}
     >
       <TextField form={form} name="name" label={t('leave.holidays.name')} />
-      <DateTimeField form={form} name="date" mode="date" label={t('leave.holidays.date')} />
+      <DateTimeField form={form} name="date" mode="date" label={t('common.date')} />
       {holiday && <RemoveButton label={t('common.remove')} onPress={() => setIsRemoving(true)} />}
     </FormDialog>
   );

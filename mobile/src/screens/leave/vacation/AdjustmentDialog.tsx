@@ -63,7 +63,7 @@ export function AdjustmentDialog({
       <TextField
         form={form}
         name="reason"
-        label={t('leave.adjustments.reason')}
+        label={t('common.reason')}
         hint={t('leave.adjustments.reasonHint', { year: year - 1 })}
       />
     </FormDialog>

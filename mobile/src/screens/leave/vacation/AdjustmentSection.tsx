@@ -49,7 +49,7 @@ function AdjustmentRow({
           canRemove && (
             <IconButton
               icon="trash-outline"
-              label={`${t('leave.remove')}: ${title}`}
+              label={`${t('common.remove')}: ${title}`}
               onPress={() => setIsConfirming(true)}
             />
           )
@@ -61,7 +61,7 @@ function AdjustmentRow({
           icon="trash"
           title={t('leave.adjustments.removeQuestion')}
           message={title}
-          confirmLabel={t('leave.remove')}
+          confirmLabel={t('common.remove')}
           onConfirm={handleRemove}
           onClose={() => setIsConfirming(false)}
         />

@@ -37,7 +37,7 @@ export function PatternShiftCard({
           <IconButton
             variant="sunken"
             icon="trash-outline"
-            label={`${t('schedule.remove')}: ${title}`}
+            label={`${t('common.remove')}: ${title}`}
             onPress={onRemove}
           />
         </Row>

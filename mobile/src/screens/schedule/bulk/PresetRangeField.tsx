@@ -27,7 +27,7 @@ export function PresetRangeField<Values extends FieldValues, Output>({
   const today = useToday();
   const { value: from, onChange: setFrom } = useField({ form, name: startName });
   const { value: to, onChange: setTo } = useField({ form, name: endName });
-  const label = t('schedule.range.label');
+  const label = t('common.dates');
   const presets = [
     { name: 'nextWeek', range: getWeekRange(addDays(today, DAYS_PER_WEEK)) },
     { name: 'restOfMonth', range: { from: today, to: getMonthRange(today).to } },

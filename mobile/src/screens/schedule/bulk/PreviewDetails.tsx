@@ -58,7 +58,7 @@ function ShiftList({ shifts, totalCount }: ShiftListProps): ReactNode {
         <Button
           variant="text"
           size="small"
-          label={t('schedule.preview.showMore')}
+          label={t('common.showMore')}
           onPress={() => setIsExpanded(true)}
         />
       )}
