@@ -16,7 +16,7 @@ export interface AvailableScreens {
 }
 
 export function selectAvailableScreens(
-  definitions: Partial<Record<ScreenName, ScreenDefinition>>,
+  definitions: Record<ScreenName, ScreenDefinition>,
   { member, company }: Membership,
 ): AvailableScreens {
   const screens = Object.entries(definitions)

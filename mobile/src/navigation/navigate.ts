@@ -38,11 +38,6 @@ export function openScreen(...[name, params]: ScreenTarget): void {
   else openTab(name, params);
 }
 
-/** Opens a stack screen in place of the current one, such as a record in place of its form. */
-export function replaceScreen(...[name, params]: ScreenTarget): void {
-  navigationRef.dispatch(StackActions.replace(name, params));
-}
-
 /** Goes back to a stack screen with new params, or opens it in place of the current one. */
 export function returnToScreen(...[name, params]: ScreenTarget): void {
   navigationRef.dispatch(StackActions.popTo(name, params));
@@ -54,8 +49,4 @@ export function switchToScreen(name: ScreenName): void {
   // A dispatch callback would get the focused navigator's state, which on Home is the tabs'.
   const tabRoutes = navigationRef.getRootState()?.routes.slice(0, 1) ?? [];
   navigationRef.dispatch({ type: 'RESET', payload: { routes: [...tabRoutes, { name }] } });
-}
-
-export function goBack(): void {
-  navigationRef.goBack();
 }

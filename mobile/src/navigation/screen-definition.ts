@@ -21,5 +21,5 @@ export interface ScreenDefinition<Props = never> {
 
 /** The definitions of one area's screens. */
 export type ScreenDefinitions<Params> = {
-  [Name in keyof Params & ScreenName]?: ScreenDefinition<ScreenComponentProps<Name>>;
+  [Name in keyof Params & ScreenName]: ScreenDefinition<ScreenComponentProps<Name>>;
 };

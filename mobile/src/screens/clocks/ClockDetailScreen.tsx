@@ -9,8 +9,9 @@ import { Screen } from '../../components/layout/Screen';
 import { QueryBody, ScrollBody } from '../../components/layout/ScrollBody';
 import { TimezoneNote } from '../../components/TimezoneNote';
 import { useMembership } from '../../hooks/useMembership';
-import { goBack, openScreen } from '../../navigation/navigate';
+import { openScreen } from '../../navigation/navigate';
 import type { ScreenComponentProps } from '../../navigation/screen-definition';
+import { useScreenExit } from '../../navigation/useScreenExit';
 import type { ClockEntry } from '../../services/clocks/clock-entry';
 import { selectClockQueue } from '../../store/clock-queue/slice';
 import { useAppSelector } from '../../store/hooks';
@@ -21,11 +22,16 @@ import { ReviewButtons } from './ReviewButtons';
 
 function ClockContent({ clock }: { clock: ClockEntry }): ReactNode {
   const { t } = useTranslation();
+  const { closeScreen } = useScreenExit();
   return (
     <>
       {clock.canConfirm && <Banner tone="warning" message={t('clocks.detail.needsConfirmation')} />}
       {clock.syncState === 'parked' && (
-        <ParkedClockCard clock={clock} title={t('clocks.needsAttention')} onDiscarded={goBack} />
+        <ParkedClockCard
+          clock={clock}
+          title={t('clocks.needsAttention')}
+          onDiscarded={closeScreen}
+        />
       )}
       <ClockHeadline clock={clock} />
       <ClockFacts clock={clock} />

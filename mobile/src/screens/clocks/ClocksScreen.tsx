@@ -23,7 +23,6 @@ import { useLanguage } from '../../hooks/useLanguage';
 import { useMemberName } from '../../hooks/useMemberName';
 import { useMembership } from '../../hooks/useMembership';
 import { useNow, useToday } from '../../hooks/useNow';
-import { useCanOpenScreen } from '../../navigation/available-screens';
 import { openScreen } from '../../navigation/navigate';
 import type { ScreenComponentProps } from '../../navigation/screen-definition';
 import { listClockWeeks, type ClockDay, type ClockWeek } from './clock-days';
@@ -40,7 +39,6 @@ interface ClocksScreenProps {
 function ClocksScreen({ memberId, title, linkedDate }: ClocksScreenProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
-  const canOpenScreen = useCanOpenScreen();
   const today = useToday();
   const [chosenDate, setChosenDate] = useState(linkedDate);
   const month = getMonthRange(chosenDate ?? today);
@@ -89,7 +87,7 @@ function ClocksScreen({ memberId, title, linkedDate }: ClocksScreenProps): React
       title={title}
       subtitle={t('clocks.subtitle')}
       stats={[hourStats.day, hourStats.week, hourStats.month]}
-      actions={canOpenScreen('MemberTimesheet') ? [timesheetAction] : undefined}
+      actions={[timesheetAction]}
     >
       <QueryList
         query={attendance.query}

@@ -8,11 +8,12 @@ import { TextField } from '../../components/forms/TextField';
 import { TimezoneField } from '../../components/forms/TimezoneField';
 import { useSchemaForm } from '../../components/forms/useSchemaForm';
 import { useMembership } from '../../hooks/useMembership';
-import { goBack } from '../../navigation/navigate';
+import { useScreenExit } from '../../navigation/useScreenExit';
 import { showToast } from '../../services/feedback';
 
 export function CompanyDetailsScreen(): ReactNode {
   const { t } = useTranslation();
+  const { closeScreen } = useScreenExit();
   const { name, timezone, currency } = useMembership().company;
   const [changeCompany] = useChangeCompanyMutation();
   const form = useSchemaForm(companyChangeSchema, { name, timezone, currency });
@@ -20,7 +21,7 @@ export function CompanyDetailsScreen(): ReactNode {
   async function saveDetails(change: CompanyChange): Promise<void> {
     await changeCompany(change).unwrap();
     showToast(t('company.saved'));
-    goBack();
+    closeScreen();
   }
 
   return (

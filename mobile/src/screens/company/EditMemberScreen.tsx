@@ -10,13 +10,14 @@ import { FormScreen } from '../../components/forms/FormScreen';
 import { useSchemaForm } from '../../components/forms/useSchemaForm';
 import { Screen } from '../../components/layout/Screen';
 import { QueryBody } from '../../components/layout/ScrollBody';
-import { goBack } from '../../navigation/navigate';
 import type { ScreenComponentProps } from '../../navigation/screen-definition';
+import { useScreenExit } from '../../navigation/useScreenExit';
 import { showToast } from '../../services/feedback';
 import { MemberFields } from './MemberFields';
 
 function MemberForm({ member }: { member: Member }): ReactNode {
   const { t } = useTranslation();
+  const { closeScreen } = useScreenExit();
   const [changeMember] = useChangeMemberMutation();
   const form = useSchemaForm<MemberInput, MemberInput>(memberInputSchema, {
     displayName: member.displayName,
@@ -30,7 +31,7 @@ function MemberForm({ member }: { member: Member }): ReactNode {
   async function saveMember(input: MemberInput): Promise<void> {
     await changeMember({ ...input, id: member.id }).unwrap();
     showToast(t('company.saved'));
-    goBack();
+    closeScreen();
   }
 
   return (

@@ -4,13 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { useCreateInviteMutation } from '../../api/invites';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { useSchemaForm } from '../../components/forms/useSchemaForm';
-import { replaceScreen } from '../../navigation/navigate';
 import type { ScreenComponentProps } from '../../navigation/screen-definition';
+import { useScreenExit } from '../../navigation/useScreenExit';
 import { showToast } from '../../services/feedback';
 import { MemberFields } from './MemberFields';
 
 export function NewInviteScreen({ route }: ScreenComponentProps<'NewInvite'>): ReactNode {
   const { t } = useTranslation();
+  const { replaceScreen } = useScreenExit();
   const [createInvite] = useCreateInviteMutation();
   const form = useSchemaForm<MemberInput, MemberInput>(memberInputSchema, {
     displayName: '',

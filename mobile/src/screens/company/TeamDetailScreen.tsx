@@ -13,14 +13,16 @@ import { PagedList } from '../../components/lists/PagedList';
 import { ConfirmDialog } from '../../components/overlays/ConfirmDialog';
 import { MemberSheet } from '../../components/people/MemberSheet';
 import { Section } from '../../components/Section';
-import { goBack, openScreen } from '../../navigation/navigate';
+import { openScreen } from '../../navigation/navigate';
 import type { ScreenComponentProps } from '../../navigation/screen-definition';
+import { useScreenExit } from '../../navigation/useScreenExit';
 import { showErrorToast, showToast } from '../../services/feedback';
 import { MemberCard } from './MemberCard';
 import { TeamDialog } from './TeamDialog';
 
 function TeamDetail({ team }: { team: Team }): ReactNode {
   const { t } = useTranslation();
+  const { closeScreen } = useScreenExit();
   const membersQuery = useListMembersInfiniteQuery({ teamId: team.id, status: 'active' });
   const [deleteTeam] = useDeleteTeamMutation();
   const [changeMember] = useChangeMemberMutation();
@@ -30,7 +32,7 @@ function TeamDetail({ team }: { team: Team }): ReactNode {
   async function handleDelete(): Promise<void> {
     await deleteTeam(team.id).unwrap();
     showToast(t('company.teams.deleted'));
-    goBack();
+    closeScreen();
   }
 
   async function addMember(id: string): Promise<void> {

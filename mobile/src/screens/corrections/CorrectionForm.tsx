@@ -19,7 +19,7 @@ import { FormCard, FormScreen } from '../../components/forms/FormScreen';
 import { useSchemaForm } from '../../components/forms/useSchemaForm';
 import { useMembership } from '../../hooks/useMembership';
 import { useToday } from '../../hooks/useNow';
-import { goBack } from '../../navigation/navigate';
+import { useScreenExit } from '../../navigation/useScreenExit';
 import { showToast } from '../../services/feedback';
 import { createCorrectionFormSchema, type CorrectionValues } from './correction-schema';
 import { WrongClockCard } from './WrongClockCard';
@@ -44,6 +44,7 @@ export function CorrectionForm({
   wrongClock,
 }: CorrectionFormProps): ReactNode {
   const { t } = useTranslation();
+  const { closeScreen } = useScreenExit();
   const { member, company } = useMembership();
   const today = useToday();
   const [createRequest] = useCreateRequestMutation();
@@ -97,7 +98,7 @@ export function CorrectionForm({
         addedClock: { type: 'in', at: values.clockAt, timezone: company.timezone },
       });
     } else {
-      goBack();
+      closeScreen();
     }
   }
 

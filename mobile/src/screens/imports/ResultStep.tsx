@@ -8,7 +8,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { useMembership } from '../../hooks/useMembership';
-import { replaceScreen } from '../../navigation/navigate';
+import { useScreenExit } from '../../navigation/useScreenExit';
 import { HueContext } from '../../theme/theme';
 import { useCountStats } from './useCountStats';
 
@@ -22,6 +22,7 @@ interface ResultStepProps {
 
 export function ResultStep({ kind, fileName, counts }: ResultStepProps): ReactNode {
   const { t } = useTranslation();
+  const { replaceScreen } = useScreenExit();
   const { company } = useMembership();
   const stats = useCountStats(counts);
   const hasInvited = kind === 'people' && counts.added > 0;

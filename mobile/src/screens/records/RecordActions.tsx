@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { MemberRecord } from '@shiftlark/domain/schemas/records';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +5,7 @@ import { useDeleteRecordMutation, type RecordResource } from '../../api/records'
 import { Button } from '../../components/Button';
 import { ConfirmButton } from '../../components/ConfirmButton';
 import { openScreen } from '../../navigation/navigate';
+import { useScreenExit } from '../../navigation/useScreenExit';
 import { showToast } from '../../services/feedback';
 import { RECORD_KINDS } from './record-kinds';
 
@@ -17,14 +17,14 @@ interface RecordActionsProps {
 
 export function RecordActions({ resource, record, title }: RecordActionsProps): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const { closeScreen } = useScreenExit();
   const [deleteRecord] = useDeleteRecordMutation();
   const { id, memberName } = record;
 
   async function confirmDeletion(): Promise<void> {
     await deleteRecord({ resource, id }).unwrap();
     showToast(t(`records.${resource}.deleted`));
-    if (navigation.isFocused()) navigation.goBack();
+    closeScreen();
   }
 
   return (

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { MemberRecord } from '@shiftlark/domain/schemas/records';
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactNode } from 'react';
@@ -15,6 +14,7 @@ import { useSchemaForm, type SchemaForm } from '../../components/forms/useSchema
 import { Screen } from '../../components/layout/Screen';
 import { QueryBody, type QueryState } from '../../components/layout/ScrollBody';
 import { MemberField } from '../../components/people/MemberField';
+import { useScreenExit } from '../../navigation/useScreenExit';
 import { showToast } from '../../services/feedback';
 
 interface RecordValues {
@@ -47,7 +47,7 @@ function RecordForm<Values extends RecordValues>({
   children,
 }: RecordFormScreenProps<Values>): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const { closeScreen } = useScreenExit();
   const [createRecord] = useCreateRecordMutation();
   const [changeRecord] = useChangeRecordMutation();
   // Every attempt sends the same id, so a retry after a lost answer adds no second record.
@@ -66,7 +66,7 @@ function RecordForm<Values extends RecordValues>({
       await createRecord({ resource, body: { ...body, id: newId } }).unwrap();
     }
     showToast(t(`records.${resource}.saved`));
-    if (navigation.isFocused()) navigation.goBack();
+    closeScreen();
   }
 
   return (

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
 import type { NewRequest } from '@shiftlark/domain/schemas/new-request';
 import { useEffect, type ReactNode } from 'react';
@@ -13,6 +12,7 @@ import { FormCard, FormScreen } from '../../components/forms/FormScreen';
 import { TextField } from '../../components/forms/TextField';
 import { Skeleton } from '../../components/Skeleton';
 import type { ScreenComponentProps } from '../../navigation/screen-definition';
+import { useScreenExit } from '../../navigation/useScreenExit';
 import { showToast } from '../../services/feedback';
 import { buildTypeOption } from './request-format';
 import { RequestRow } from './RequestRow';
@@ -35,7 +35,7 @@ function VacationCostPreview({ form }: { form: RequestForm }): ReactNode {
 
 export function NewRequestScreen({ route }: ScreenComponentProps<'NewRequest'>): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const { closeScreen } = useScreenExit();
   const [createRequest] = useCreateRequestMutation();
   const { form, selectableTypes, fixedLeaveId } = useRequestForm(route.params);
   const { control, clearErrors, resetField } = form;
@@ -50,8 +50,7 @@ export function NewRequestScreen({ route }: ScreenComponentProps<'NewRequest'>):
   async function submitRequest(request: NewRequest): Promise<void> {
     await createRequest(request).unwrap();
     showToast(t('requests.form.sent'));
-    // On a slow connection the member may have left already.
-    if (navigation.isFocused()) navigation.goBack();
+    closeScreen();
   }
 
   return (

@@ -23,8 +23,8 @@ import { useSchemaForm } from '../../components/forms/useSchemaForm';
 import { MemberField } from '../../components/people/MemberField';
 import { useMembership } from '../../hooks/useMembership';
 import { useToday } from '../../hooks/useNow';
-import { goBack } from '../../navigation/navigate';
 import type { ScreenComponentProps } from '../../navigation/screen-definition';
+import { useScreenExit } from '../../navigation/useScreenExit';
 import { showHapticToast } from '../../services/feedback';
 import { usePairingConfirmation } from './usePairingConfirmation';
 import { useSuggestedDate } from './useSuggestedDate';
@@ -39,6 +39,7 @@ interface AddClockFormProps {
 
 function AddClockForm({ defaults, onContinue }: AddClockFormProps): ReactNode {
   const { t } = useTranslation();
+  const { closeScreen } = useScreenExit();
   const { timezone } = useMembership().company;
   const today = useToday();
   const [addManualClock] = useAddManualClockMutation();
@@ -93,7 +94,7 @@ function AddClockForm({ defaults, onContinue }: AddClockFormProps): ReactNode {
         reason: values.reason,
       });
     } else {
-      goBack();
+      closeScreen();
     }
   }
 
