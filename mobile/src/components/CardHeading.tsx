@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTheme } from '../theme/theme';
 import { AppText } from './AppText';
-import { Icon } from './Icon';
+import { Chevron } from './Chevron';
 import { Column, Row } from './layout/Stack';
 
 interface CardHeadingProps {
@@ -15,7 +14,6 @@ interface CardHeadingProps {
 
 /** The first row of a `Card` that opens a screen. */
 export function CardHeading({ leading, title, hint, children }: CardHeadingProps): ReactNode {
-  const { colors } = useTheme();
   return (
     <Row>
       {leading}
@@ -28,7 +26,7 @@ export function CardHeading({ leading, title, hint, children }: CardHeadingProps
           </AppText>
         ) : null}
       </Column>
-      <Icon name="chevron-forward" size={18} color={colors.muted} />
+      <Chevron />
     </Row>
   );
 }

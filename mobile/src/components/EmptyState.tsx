@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { radii, spacing } from '../theme/metrics';
 import { AppText } from './AppText';
@@ -29,6 +30,14 @@ export function EmptyState({ icon, title, hint, action }: EmptyStateProps): Reac
       </Column>
       {action && <Button {...action} icon="add" size="small" style={styles.button} />}
     </Column>
+  );
+}
+
+/** The empty state of a search or a filter. */
+export function NoMatches(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <EmptyState icon="search" title={t('common.noMatches')} hint={t('common.noMatchesHint')} />
   );
 }
 

@@ -2,9 +2,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Switch } from 'react-native-paper';
 import { spacing } from '../theme/metrics';
-import { useHue, useTheme, type TintProps } from '../theme/theme';
+import { useHue, type TintProps } from '../theme/theme';
 import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
+import { Chevron } from './Chevron';
+import type { IconName } from './Icon';
 import { IconWell } from './IconWell';
 import { Column } from './layout/Stack';
 import { Touchable } from './Touchable';
@@ -34,7 +35,6 @@ export function ListRow({
   onPress,
   ...tintProps
 }: ListRowProps): ReactNode {
-  const { colors } = useTheme();
   const content = (
     <>
       {icon ? <IconWell icon={icon} {...tintProps} /> : leading}
@@ -46,7 +46,7 @@ export function ListRow({
           </AppText>
         ) : null}
       </Column>
-      {trailing ?? (onPress && <Icon name="chevron-forward" size={18} color={colors.muted} />)}
+      {trailing ?? (onPress && <Chevron />)}
     </>
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;

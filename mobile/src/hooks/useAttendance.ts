@@ -5,8 +5,8 @@ import { addDays, getMonthRange, isDateInRange } from '@shiftlark/domain/time/da
 import { extendToWholeWeeks } from '@shiftlark/domain/time/ranges';
 import type { LocalDate } from '@shiftlark/domain/time/units';
 import { useEffect, useMemo } from 'react';
+import type { QueryState } from '../api/query-state';
 import { useListWorkDaysQuery } from '../api/work-days';
-import type { QueryState } from '../components/layout/ScrollBody';
 import type { ClockEntry } from '../services/clocks/clock-entry';
 import { mergeClocks } from '../services/clocks/merge';
 import { selectClockQueue } from '../store/clock-queue/slice';

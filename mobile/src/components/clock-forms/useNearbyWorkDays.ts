@@ -7,8 +7,8 @@ import {
 import { expandRange } from '@shiftlark/domain/attendance/work-days';
 import type { WorkDayRecord } from '@shiftlark/domain/schemas/work-days';
 import type { LocalDate } from '@shiftlark/domain/time/units';
+import type { QueryState } from '../../api/query-state';
 import { useListWorkDaysQuery } from '../../api/work-days';
-import type { QueryState } from '../layout/ScrollBody';
 
 export interface WorkDaysQuery extends QueryState<WorkDayRecord[]> {
   isFetching: boolean;

@@ -6,9 +6,8 @@ import { StyleSheet } from 'react-native';
 import { openScreen } from '../../navigation/navigate';
 import type { ClockEntry } from '../../services/clocks/clock-entry';
 import { radii, spacing } from '../../theme/metrics';
-import { useTheme } from '../../theme/theme';
 import { AppText } from '../AppText';
-import { Icon } from '../Icon';
+import { Chevron } from '../Chevron';
 import { IconWell } from '../IconWell';
 import { Column, Row } from '../layout/Stack';
 import { Touchable } from '../Touchable';
@@ -26,7 +25,6 @@ function getHint(clock: ClockEntry, t: TFunction): string | undefined {
 /** A clock in a `RowGroup`. It opens the clock's detail. */
 export function ClockRow({ clock }: { clock: ClockEntry }): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const hint = getHint(clock, t);
   return (
     <Touchable onPress={() => openScreen('ClockDetail', { id: clock.id })}>
@@ -50,7 +48,7 @@ export function ClockRow({ clock }: { clock: ClockEntry }): ReactNode {
           ) : null}
           <ClockPills clocks={[clock]} />
         </Column>
-        <Icon name="chevron-forward" size={18} color={colors.muted} />
+        <Chevron />
       </Row>
     </Touchable>
   );

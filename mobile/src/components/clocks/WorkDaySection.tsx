@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../hooks/useLanguage';
 import type { Action } from '../Button';
+import { DAY_MARKS } from '../calendar/day-marks';
 import { RowGroup } from '../Card';
 import { ListRow } from '../ListRow';
 import { Section } from '../Section';
@@ -38,7 +39,7 @@ export function WorkDaySection({
           />
         ))}
         {leaveType ? (
-          <ListRow icon="airplane" tone="info" title={t(`terms.requestTypes.${leaveType}`)} />
+          <ListRow {...DAY_MARKS[leaveType]} title={t(`terms.requestTypes.${leaveType}`)} />
         ) : null}
         {events.map((clock) => (
           <ClockRow key={clock.id} clock={clock} />

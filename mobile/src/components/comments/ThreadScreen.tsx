@@ -1,8 +1,9 @@
 import type { CommentTarget } from '@shiftlark/domain/schemas/comments';
 import { useRef, type ReactNode } from 'react';
 import { View, type ScrollView } from 'react-native';
+import type { QueryState } from '../../api/query-state';
+import { QueryBody } from '../layout/QueryBody';
 import { Screen, type ScreenProps } from '../layout/Screen';
-import { QueryBody, type QueryState } from '../layout/ScrollBody';
 import { CommentInput } from './CommentInput';
 import { CommentThread } from './CommentThread';
 

@@ -1,6 +1,6 @@
 import type { Page } from '@shiftlark/domain/schemas/common';
 import { useMemo, type ReactNode } from 'react';
-import type { QueryState } from '../layout/ScrollBody';
+import type { QueryState } from '../../api/query-state';
 import { Skeleton } from '../Skeleton';
 import { QueryList, type ListProps } from './QueryList';
 

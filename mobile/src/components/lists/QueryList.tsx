@@ -1,10 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, type FlatListProps } from 'react-native';
+import type { QueryState } from '../../api/query-state';
 import { ErrorBanner } from '../Banner';
-import { EmptyState, type EmptyStateProps } from '../EmptyState';
+import { EmptyState, NoMatches, type EmptyStateProps } from '../EmptyState';
 import { useScrollContentStyle } from '../layout/content-width';
-import type { QueryState } from '../layout/ScrollBody';
 import { Column } from '../layout/Stack';
 import { useRefreshControl } from '../layout/useRefreshControl';
 import { Skeleton } from '../Skeleton';
@@ -13,7 +12,8 @@ export interface ListProps<Item> {
   renderItem: (item: Item, index: number) => ReactElement;
   /** Defaults to the item's `id`. */
   getKey?: (item: Item) => string;
-  empty: EmptyStateProps;
+  /** Omit it where only a search or a filter can leave the list empty. */
+  empty?: EmptyStateProps;
   /** A search or filter is active, so an empty list says that nothing matches it. */
   isFiltered?: boolean;
   /** Scrolls with the list: filters, a search box, a summary. */
@@ -41,18 +41,13 @@ export function QueryList<Item>({
   isTable,
   ...listProps
 }: QueryListProps<Item>): ReactNode {
-  const { t } = useTranslation();
   const contentStyle = useScrollContentStyle();
   const refreshControl = useRefreshControl(query.refetch);
 
   function renderPlaceholder(): ReactElement | null {
     if (query.error) return null;
     if (!items) return <Skeleton />;
-    if (isFiltered)
-      return (
-        <EmptyState icon="search" title={t('common.noMatches')} hint={t('common.noMatchesHint')} />
-      );
-    return <EmptyState {...empty} />;
+    return empty && !isFiltered ? <EmptyState {...empty} /> : <NoMatches />;
   }
 
   return (

@@ -1,9 +1,8 @@
 import { matchesSearch } from '@shiftlark/domain/search';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { spacing } from '../../theme/metrics';
-import { EmptyState } from '../EmptyState';
+import { NoMatches } from '../EmptyState';
 import { SearchBox } from '../forms/SearchBox';
 import { useScrollContentStyle } from '../layout/content-width';
 import type { Option } from '../option';
@@ -27,7 +26,6 @@ export function OptionSheet<Value extends string>({
   onChange,
   onClose,
 }: OptionSheetProps<Value>): ReactNode {
-  const { t } = useTranslation();
   const contentStyle = useScrollContentStyle();
   const [search, setSearch] = useState('');
   const isSearchable = options.length >= MIN_SEARCHABLE_OPTION_COUNT;
@@ -53,13 +51,7 @@ export function OptionSheet<Value extends string>({
             onPress={() => selectOption(item)}
           />
         )}
-        ListEmptyComponent={
-          <EmptyState
-            icon="search"
-            title={t('common.noMatches')}
-            hint={t('common.noMatchesHint')}
-          />
-        }
+        ListEmptyComponent={<NoMatches />}
         contentContainerStyle={[contentStyle, { gap: spacing.sm }]}
         keyboardShouldPersistTaps="handled"
         windowSize={5}

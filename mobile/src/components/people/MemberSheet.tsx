@@ -1,6 +1,5 @@
 import type { Member, MemberQuery } from '@shiftlark/domain/schemas/members';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useListMembersInfiniteQuery } from '../../api/members';
 import type { Filter } from '../../api/paging';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
@@ -36,7 +35,6 @@ export function MemberSheet({
   onChange,
   onClose,
 }: MemberSheetProps): ReactNode {
-  const { t } = useTranslation();
   const [search, setSearch] = useState('');
   const query = useListMembersInfiniteQuery({ ...filter, search: useDebouncedValue(search) });
 
@@ -70,7 +68,6 @@ export function MemberSheet({
             onPress={() => selectMember(member.id)}
           />
         )}
-        empty={{ icon: 'search', title: t('common.noMatches'), hint: t('common.noMatchesHint') }}
       />
     </Sheet>
   );

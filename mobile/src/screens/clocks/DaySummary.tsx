@@ -4,13 +4,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { Chevron } from '../../components/Chevron';
 import { ClockPills, type Status } from '../../components/clocks/ClockPills';
 import { DateBlock } from '../../components/DateBlock';
-import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/layout/Stack';
 import type { ClockEntry } from '../../services/clocks/clock-entry';
 import { spacing } from '../../theme/metrics';
-import { useTheme } from '../../theme/theme';
 import type { ClockDay } from './clock-days';
 
 interface DaySummaryProps {
@@ -25,7 +24,6 @@ function formatClock(clock: ClockEntry | undefined): string {
 
 export function DaySummary({ day, isToday, isExpanded }: DaySummaryProps): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const shiftTimes = day.shifts.map(formatShiftTimes).join(', ');
   const statuses = day.inconsistencies
     .filter(({ status }) => status === 'open')
@@ -56,7 +54,7 @@ export function DaySummary({ day, isToday, isExpanded }: DaySummaryProps): React
               </AppText>
             )}
           </Row>
-          <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} color={colors.muted} />
+          <Chevron direction={isExpanded ? 'up' : 'down'} />
         </Row>
         {shiftTimes ? (
           <AppText variant="hint" color="muted">

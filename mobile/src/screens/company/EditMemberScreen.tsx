@@ -8,8 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { useChangeMemberMutation, useGetMemberQuery } from '../../api/members';
 import { FormScreen } from '../../components/forms/FormScreen';
 import { useSchemaForm } from '../../components/forms/useSchemaForm';
-import { Screen } from '../../components/layout/Screen';
-import { QueryBody } from '../../components/layout/ScrollBody';
+import { LoadingScreen } from '../../components/layout/LoadingScreen';
 import type { ScreenComponentProps } from '../../navigation/screen-definition';
 import { useScreenExit } from '../../navigation/useScreenExit';
 import { showToast } from '../../services/feedback';
@@ -51,9 +50,5 @@ export function EditMemberScreen({ route }: ScreenComponentProps<'EditMember'>):
   const { t } = useTranslation();
   const query = useGetMemberQuery(route.params.id);
   if (query.currentData) return <MemberForm member={query.currentData} />;
-  return (
-    <Screen title={t('company.member.edit')}>
-      <QueryBody query={query}>{() => null}</QueryBody>
-    </Screen>
-  );
+  return <LoadingScreen title={t('company.member.edit')} query={query} />;
 }

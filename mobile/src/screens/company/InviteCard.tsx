@@ -6,12 +6,12 @@ import {
   useResendInviteMutation,
   useRevokeInviteMutation,
 } from '../../api/invites';
-import { Banner, ErrorBanner } from '../../components/Banner';
+import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ConfirmButton } from '../../components/ConfirmButton';
 import { layoutStyles, Row } from '../../components/layout/Stack';
-import { Skeleton } from '../../components/Skeleton';
+import { QueryPlaceholder } from '../../components/QueryPlaceholder';
 import { showErrorToast, showToast } from '../../services/feedback';
 import { InviteCode } from './InviteCode';
 
@@ -47,7 +47,8 @@ function RevokeButton({ member }: { member: Member }): ReactNode {
 /** For an active member without an account. One who deleted their account has no invite. */
 export function InviteCard({ member }: { member: Member }): ReactNode {
   const { t } = useTranslation();
-  const { currentData: invite, error, refetch } = useFindInviteQuery(member.id);
+  const query = useFindInviteQuery(member.id);
+  const invite = query.currentData;
   const [resendInvite, { isLoading: isResending }] = useResendInviteMutation();
 
   async function handleResend(): Promise<void> {
@@ -56,8 +57,7 @@ export function InviteCard({ member }: { member: Member }): ReactNode {
     else showToast(t('company.invites.sent', { email: member.email }));
   }
 
-  if (invite === undefined)
-    return error ? <ErrorBanner error={error} onRetry={refetch} /> : <Skeleton rowCount={1} />;
+  if (invite === undefined) return <QueryPlaceholder query={query} />;
   return (
     <Card>
       {invite && !invite.isExpired ? (

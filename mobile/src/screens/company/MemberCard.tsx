@@ -5,13 +5,12 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
-import { Icon } from '../../components/Icon';
+import { Chevron } from '../../components/Chevron';
 import { Column, Row } from '../../components/layout/Stack';
 import { describeMember } from '../../components/people/MemberSheet';
 import { Pill } from '../../components/Pill';
 import { openScreen } from '../../navigation/navigate';
 import { spacing } from '../../theme/metrics';
-import { useTheme } from '../../theme/theme';
 
 interface PersonCardProps {
   person: Pick<Member, 'id' | 'displayName' | 'email' | 'role' | 'teamName'>;
@@ -22,7 +21,6 @@ interface PersonCardProps {
 /** A member or an invite in a list. It opens the member's page. */
 export function PersonCard({ person, children }: PersonCardProps): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   return (
     <Card onPress={() => openScreen('MemberDetail', { id: person.id })} style={styles.card}>
       <Row>
@@ -39,7 +37,7 @@ export function PersonCard({ person, children }: PersonCardProps): ReactNode {
             {describeMember(person)}
           </AppText>
         </Column>
-        <Icon name="chevron-forward" size={18} color={colors.muted} />
+        <Chevron />
       </Row>
     </Card>
   );

@@ -72,8 +72,6 @@ export function PeopleScreen(): ReactNode {
           </>
         }
         renderItem={(member) => <MemberCard member={member} />}
-        // The viewer is a member, so only a filter can leave the list empty.
-        empty={{ icon: 'search', title: t('common.noMatches'), hint: t('common.noMatchesHint') }}
       />
     </Screen>
   );

@@ -5,8 +5,8 @@ import { useChangeMemberMutation, useListMembersInfiniteQuery } from '../../api/
 import { useDeleteTeamMutation, useGetTeamQuery } from '../../api/teams';
 import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
+import { LoadingScreen } from '../../components/layout/LoadingScreen';
 import { Screen } from '../../components/layout/Screen';
-import { QueryBody } from '../../components/layout/ScrollBody';
 import { layoutStyles, Row } from '../../components/layout/Stack';
 import { ListRow } from '../../components/ListRow';
 import { PagedList } from '../../components/lists/PagedList';
@@ -128,9 +128,5 @@ export function TeamDetailScreen({ route }: ScreenComponentProps<'TeamDetail'>):
   const { t } = useTranslation();
   const query = useGetTeamQuery(route.params.id);
   if (query.currentData) return <TeamDetail team={query.currentData} />;
-  return (
-    <Screen title={t('common.team')}>
-      <QueryBody query={query}>{() => null}</QueryBody>
-    </Screen>
-  );
+  return <LoadingScreen title={t('common.team')} query={query} />;
 }

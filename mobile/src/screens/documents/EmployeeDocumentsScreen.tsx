@@ -56,8 +56,6 @@ export function EmployeeDocumentsScreen(): ReactNode {
           header={header}
           getKey={({ memberId }) => memberId}
           renderItem={(summary) => <DocumentSummaryCard summary={summary} />}
-          // The viewer is listed, so only a search can leave the list empty.
-          empty={{ icon: 'search', title: t('common.noMatches'), hint: t('common.noMatchesHint') }}
         />
       ) : (
         <PagedList

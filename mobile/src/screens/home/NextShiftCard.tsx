@@ -3,9 +3,8 @@ import { buildTimeline } from '@shiftlark/domain/attendance/timeline';
 import { addDays } from '@shiftlark/domain/time/dates';
 import type { ReactNode } from 'react';
 import { useListShiftsQuery } from '../../api/shifts';
-import { ErrorBanner } from '../../components/Banner';
 import { Card } from '../../components/Card';
-import { Skeleton } from '../../components/Skeleton';
+import { QueryPlaceholder } from '../../components/QueryPlaceholder';
 import { LOOKAHEAD_DAY_COUNT } from '../../hooks/useAttendance';
 import { useMembership } from '../../hooks/useMembership';
 import { useNow, useToday } from '../../hooks/useNow';
@@ -18,10 +17,10 @@ export function NextShiftCard(): ReactNode {
   const today = useToday();
   // Yesterday's night shift can still be in progress.
   const range = { from: addDays(today, -1), to: addDays(today, LOOKAHEAD_DAY_COUNT) };
-  const { data: shifts, error, refetch } = useListShiftsQuery({ memberId: member.id, ...range });
+  const query = useListShiftsQuery({ memberId: member.id, ...range });
+  const shifts = query.data;
 
-  if (!shifts)
-    return error ? <ErrorBanner error={error} onRetry={refetch} /> : <Skeleton rowCount={1} />;
+  if (!shifts) return <QueryPlaceholder query={query} />;
   return (
     <Card>
       <ShiftLine shift={getClockState(buildTimeline([], shifts), now, company.timezone).shift} />

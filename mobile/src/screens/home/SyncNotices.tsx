@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { QueryState } from '../../api/query-state';
 import { Banner, ErrorBanner } from '../../components/Banner';
 import { ParkedClockCard } from '../../components/clocks/ParkedClockCard';
-import type { QueryState } from '../../components/layout/ScrollBody';
 import { isRetryable, toFailure } from '../../services/failure';
 import { selectClockQueue } from '../../store/clock-queue/slice';
 import { syncClockQueue } from '../../store/clock-queue/sync';

@@ -7,14 +7,13 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RowGroup } from '../../components/Card';
-import { Icon } from '../../components/Icon';
+import { Chevron } from '../../components/Chevron';
 import { ListRow } from '../../components/ListRow';
 import type { Option } from '../../components/option';
 import { OptionSheet } from '../../components/overlays/OptionSheet';
 import { Pill } from '../../components/Pill';
 import { Section } from '../../components/Section';
 import type { ToneName } from '../../theme/palettes';
-import { useTheme } from '../../theme/theme';
 import { assignColumn, type ImportOptionsProps } from './import-options';
 import { useColumnOptions } from './useColumnOptions';
 
@@ -32,7 +31,6 @@ function ChoiceRow<Value extends string>({
   tone,
   ...sheetProps
 }: ChoiceRowProps<Value>): ReactNode {
-  const { colors } = useTheme();
   const [isOpen, setIsOpen] = useState(false);
   const { title, options, value } = sheetProps;
   const label = options.find((option) => option.value === value)?.label ?? value;
@@ -46,7 +44,7 @@ function ChoiceRow<Value extends string>({
             <View style={styles.choice}>
               <Pill isTag tone={tone} label={label} />
             </View>
-            <Icon name="chevron-down" size={18} color={colors.muted} />
+            <Chevron direction="down" />
           </>
         }
         onPress={() => setIsOpen(true)}

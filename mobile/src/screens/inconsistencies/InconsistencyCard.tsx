@@ -5,14 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
-import { Icon } from '../../components/Icon';
+import { Chevron } from '../../components/Chevron';
 import { Column, Row } from '../../components/layout/Stack';
 import { Pill } from '../../components/Pill';
 import { SelectableCard, SelectionMark } from '../../components/selection/SelectableCard';
 import { Touchable } from '../../components/Touchable';
 import { useLanguage } from '../../hooks/useLanguage';
 import { openScreen } from '../../navigation/navigate';
-import { useTheme } from '../../theme/theme';
 import { ArchiveNote } from './ArchiveNote';
 import { Findings } from './Findings';
 import { ManagerActions } from './InconsistencyActions';
@@ -65,14 +64,10 @@ export const InconsistencyCard = memo(function InconsistencyCard({
   item,
   onArchive,
 }: InconsistencyCardProps): ReactNode {
-  const { colors } = useTheme();
   return (
     <Card>
       <Touchable onPress={() => openScreen('InconsistencyDetail', { id: item.id })}>
-        <CardContent
-          item={item}
-          trailing={<Icon name="chevron-forward" size={18} color={colors.muted} />}
-        />
+        <CardContent item={item} trailing={<Chevron />} />
       </Touchable>
       {item.canArchive && <ManagerActions item={item} onArchive={() => onArchive([item])} />}
     </Card>

@@ -1,12 +1,13 @@
 import type { MemberRecord } from '@shiftlark/domain/schemas/records';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { QueryState } from '../../api/query-state';
 import type { RecordResource } from '../../api/records';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { IconWell } from '../../components/IconWell';
+import { QueryBody } from '../../components/layout/QueryBody';
 import { Screen } from '../../components/layout/Screen';
-import { QueryBody, type QueryState } from '../../components/layout/ScrollBody';
 import { Column, Row } from '../../components/layout/Stack';
 import { radii } from '../../theme/metrics';
 import { RECORD_KINDS } from './record-kinds';

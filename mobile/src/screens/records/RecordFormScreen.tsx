@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 import type { FieldPath } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
+import type { QueryState } from '../../api/query-state';
 import {
   useChangeRecordMutation,
   useCreateRecordMutation,
@@ -11,8 +12,7 @@ import {
 } from '../../api/records';
 import { FormCard, FormScreen } from '../../components/forms/FormScreen';
 import { useSchemaForm, type SchemaForm } from '../../components/forms/useSchemaForm';
-import { Screen } from '../../components/layout/Screen';
-import { QueryBody, type QueryState } from '../../components/layout/ScrollBody';
+import { LoadingScreen } from '../../components/layout/LoadingScreen';
 import { MemberField } from '../../components/people/MemberField';
 import { useScreenExit } from '../../navigation/useScreenExit';
 import { showToast } from '../../services/feedback';
@@ -99,9 +99,5 @@ export function RecordFormScreen<Values extends RecordValues>(
   const { t } = useTranslation();
   const { resource, query } = props;
   if (query.isUninitialized || query.currentData) return <RecordForm {...props} />;
-  return (
-    <Screen title={t(`records.${resource}.edit`)}>
-      <QueryBody query={query}>{() => null}</QueryBody>
-    </Screen>
-  );
+  return <LoadingScreen title={t(`records.${resource}.edit`)} query={query} />;
 }

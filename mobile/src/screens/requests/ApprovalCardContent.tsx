@@ -4,12 +4,12 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
-import { Icon } from '../../components/Icon';
+import { Chevron } from '../../components/Chevron';
 import { Column, Row } from '../../components/layout/Stack';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useMembership } from '../../hooks/useMembership';
 import { radii, sizes, spacing } from '../../theme/metrics';
-import { createThemedStyles, useTheme } from '../../theme/theme';
+import { createThemedStyles } from '../../theme/theme';
 import { useRequestSummary } from './request-format';
 import { RequestTags } from './RequestTags';
 import { VacationCostNote } from './VacationCostNote';
@@ -25,7 +25,6 @@ export function ApprovalCardContent({
   selectionMark,
 }: ApprovalCardContentProps): ReactNode {
   const styles = useStyles();
-  const { colors } = useTheme();
   const language = useLanguage();
   const { timezone } = useMembership().company;
   const summary = useRequestSummary(request);
@@ -55,7 +54,7 @@ export function ApprovalCardContent({
               )}
             </Column>
           </Column>
-          {!selectionMark && <Icon name="chevron-forward" size={18} color={colors.muted} />}
+          {!selectionMark && <Chevron />}
         </Row>
         <VacationCostNote cost={request.vacationCost} />
       </Column>

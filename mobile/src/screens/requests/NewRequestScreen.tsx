@@ -5,12 +5,12 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useCreateRequestMutation, useGetRequestQuery } from '../../api/requests';
 import { useGetVacationCostQuery } from '../../api/vacation-balances';
-import { Banner, ErrorBanner } from '../../components/Banner';
+import { Banner } from '../../components/Banner';
 import { AttachmentsField } from '../../components/files/AttachmentsField';
 import { ChipField } from '../../components/forms/ChipField';
 import { FormCard, FormScreen } from '../../components/forms/FormScreen';
 import { TextField } from '../../components/forms/TextField';
-import { Skeleton } from '../../components/Skeleton';
+import { QueryPlaceholder } from '../../components/QueryPlaceholder';
 import type { ScreenComponentProps } from '../../navigation/screen-definition';
 import { useScreenExit } from '../../navigation/useScreenExit';
 import { showToast } from '../../services/feedback';
@@ -21,9 +21,10 @@ import { useRequestForm, type RequestForm } from './useRequestForm';
 import { VacationCostNote } from './VacationCostNote';
 
 function LinkedLeave({ id }: { id: string }): ReactNode {
-  const { data: leave, error, refetch } = useGetRequestQuery(id);
+  const query = useGetRequestQuery(id);
+  const leave = query.data;
   if (leave) return <RequestRow request={leave} />;
-  return error ? <ErrorBanner error={error} onRetry={refetch} /> : <Skeleton rowCount={1} />;
+  return <QueryPlaceholder query={query} />;
 }
 
 function VacationCostPreview({ form }: { form: RequestForm }): ReactNode {

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { DAY_MARKS } from '../../components/calendar/day-marks';
 import { DateBlock } from '../../components/DateBlock';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
@@ -16,7 +17,6 @@ import { useLanguage } from '../../hooks/useLanguage';
 import { useMembership } from '../../hooks/useMembership';
 import { sizes, spacing } from '../../theme/metrics';
 import { useHue } from '../../theme/theme';
-import { DAY_MARKS } from '../leave/day-marks';
 import { getShiftAppearance } from './shift-appearance';
 
 interface ShiftSummaryProps {

@@ -6,6 +6,7 @@ import type { LocalDate } from '@shiftlark/domain/time/units';
 import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGetLeaveCalendarInfiniteQuery } from '../../../api/leave-calendar';
+import { DAY_MARKS } from '../../../components/calendar/day-marks';
 import { MonthCalendar } from '../../../components/calendar/MonthCalendar';
 import { Card, RowGroup } from '../../../components/Card';
 import { Screen } from '../../../components/layout/Screen';
@@ -18,7 +19,6 @@ import { Section } from '../../../components/Section';
 import { useLanguage } from '../../../hooks/useLanguage';
 import { useToday } from '../../../hooks/useNow';
 import { openScreen } from '../../../navigation/navigate';
-import { DAY_MARKS } from '../day-marks';
 import { LeaveDay, LeaveLegend } from './LeaveDay';
 
 const LeaveRow = memo(function LeaveRow({ leave }: { leave: CalendarLeave }): ReactNode {

@@ -6,12 +6,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { GridText } from '../../../components/calendar/GridText';
+import { HolidayMark } from '../../../components/calendar/HolidayMark';
 import { Row } from '../../../components/layout/Stack';
 import { Touchable } from '../../../components/Touchable';
 import { useLanguage } from '../../../hooks/useLanguage';
 import { radii, sizes } from '../../../theme/metrics';
 import { useHue, useTheme, useTint } from '../../../theme/theme';
-import { HolidayMark } from '../HolidayMark';
 
 const MARK_SIZE = 16;
 

@@ -7,7 +7,7 @@ import { AppText } from '../../../components/AppText';
 import { Avatar } from '../../../components/Avatar';
 import { YearStepper } from '../../../components/calendar/YearStepper';
 import { Card } from '../../../components/Card';
-import { Icon } from '../../../components/Icon';
+import { Chevron } from '../../../components/Chevron';
 import { Screen } from '../../../components/layout/Screen';
 import { Column, Row } from '../../../components/layout/Stack';
 import { PagedList } from '../../../components/lists/PagedList';
@@ -16,7 +16,6 @@ import { Section } from '../../../components/Section';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { useToday } from '../../../hooks/useNow';
 import { openScreen } from '../../../navigation/navigate';
-import { useTheme } from '../../../theme/theme';
 import { describeLeftDays } from './BalanceCard';
 import { VacationPolicy } from './VacationPolicy';
 
@@ -37,7 +36,6 @@ function BalanceSummary({ totals }: { totals: VacationTotals }): ReactNode {
 
 const BalanceRow = memo(function BalanceRow({ balance }: { balance: VacationBalance }): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const { memberId, memberName, year, totals } = balance;
   return (
     <Card onPress={() => openScreen('VacationBalance', { memberId, year: String(year) })}>
@@ -53,7 +51,7 @@ const BalanceRow = memo(function BalanceRow({ balance }: { balance: VacationBala
             </AppText>
           )}
         </Column>
-        <Icon name="chevron-forward" size={18} color={colors.muted} />
+        <Chevron />
       </Row>
     </Card>
   );

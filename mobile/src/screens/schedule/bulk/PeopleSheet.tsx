@@ -84,7 +84,6 @@ export function PeopleSheet({
             onPress={() => toggleMember(member.id)}
           />
         )}
-        empty={{ icon: 'search', title: t('common.noMatches'), hint: t('common.noMatchesHint') }}
       />
     </Sheet>
   );

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { DAY_MARKS } from '../../../components/calendar/day-marks';
 import { RowGroup } from '../../../components/Card';
 import { useField, type FieldBinding } from '../../../components/forms/useField';
 import { SwitchRow } from '../../../components/ListRow';
-import { DAY_MARKS } from '../../leave/day-marks';
 
 export function SkipHolidaysField<Values extends FieldValues, Output>(
   binding: FieldBinding<Values, Output>,

@@ -3,12 +3,12 @@ import type { RosterDay, RosterShift } from '@shiftlark/domain/schemas/roster-we
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { DAY_MARKS } from '../../../components/calendar/day-marks';
 import { GridText } from '../../../components/calendar/GridText';
 import { Icon } from '../../../components/Icon';
 import { Touchable } from '../../../components/Touchable';
 import { radii, sizes } from '../../../theme/metrics';
 import { useTheme, useTint } from '../../../theme/theme';
-import { DAY_MARKS } from '../../leave/day-marks';
 import { getShiftAppearance } from '../shift-appearance';
 
 interface RosterCellProps {

@@ -6,13 +6,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GridText } from '../../../components/calendar/GridText';
+import { HolidayMark } from '../../../components/calendar/HolidayMark';
 import { Icon } from '../../../components/Icon';
 import { Row } from '../../../components/layout/Stack';
 import { useLanguage } from '../../../hooks/useLanguage';
 import { useToday } from '../../../hooks/useNow';
 import { radii, spacing } from '../../../theme/metrics';
 import { useTheme } from '../../../theme/theme';
-import { HolidayMark } from '../../leave/HolidayMark';
 import { gridStyles } from './grid-styles';
 
 function DayHeading({ date, teamWeek }: { date: LocalDate; teamWeek?: TeamWeek }): ReactNode {

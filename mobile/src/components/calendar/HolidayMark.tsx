@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Icon } from '../../components/Icon';
+import { Icon } from '../Icon';
 import { useTint } from '../../theme/theme';
 import { DAY_MARKS } from './day-marks';
 

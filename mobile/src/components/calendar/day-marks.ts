@@ -1,4 +1,4 @@
-import type { IconName } from '../../components/Icon';
+import type { IconName } from '../Icon';
 import type { TintProps } from '../../theme/theme';
 
 /** How schedules and calendars mark a day of leave or a holiday. */

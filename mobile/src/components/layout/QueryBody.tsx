@@ -1,0 +1,28 @@
+import type { ReactNode, Ref } from 'react';
+import { ScrollView } from 'react-native';
+import type { QueryState } from '../../api/query-state';
+import { toFailure } from '../../services/failure';
+import { ErrorBanner } from '../Banner';
+import { Skeleton } from '../Skeleton';
+import { ScrollBody } from './ScrollBody';
+
+/** The body of a screen that shows one query, with its loading and error states. */
+export function QueryBody<Data>({
+  ref,
+  query,
+  children,
+}: {
+  ref?: Ref<ScrollView>;
+  query: QueryState<Data>;
+  children: (data: Data) => ReactNode;
+}): ReactNode {
+  // Cached data stays visible through a network error, but not once its record is gone.
+  const isGone = query.error !== undefined && toFailure(query.error).status === 404;
+  const data = isGone ? undefined : query.currentData;
+  return (
+    <ScrollBody ref={ref} onRefresh={query.refetch}>
+      <ErrorBanner error={query.error} onRetry={query.refetch} />
+      {data === undefined ? !query.error && <Skeleton /> : children(data)}
+    </ScrollBody>
+  );
+}
