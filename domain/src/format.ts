@@ -54,9 +54,18 @@ export function formatTime(instant: Instant, timezone: string): LocalTime {
   return toLocalTime(Date.parse(instant), timezone);
 }
 
+/** The date that `instant` falls on in `timezone`. */
+export function formatInstantDate(
+  instant: Instant,
+  timezone: string,
+  language: Language,
+  style?: DateStyle,
+): string {
+  return formatDate(toLocalDate(Date.parse(instant), timezone), language, style);
+}
+
 export function formatDateTime(instant: Instant, timezone: string, language: Language): string {
-  const date = toLocalDate(Date.parse(instant), timezone);
-  return `${formatDate(date, language)}, ${formatTime(instant, timezone)}`;
+  return `${formatInstantDate(instant, timezone, language)}, ${formatTime(instant, timezone)}`;
 }
 
 /** "22:00–08:00" in every language. */

@@ -1,10 +1,9 @@
-import { formatDateTime } from '@shiftlark/domain/format';
 import type { CommentRecord, CommentTarget } from '@shiftlark/domain/schemas/comments';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useListCommentsInfiniteQuery } from '../../api/comments';
-import { useLanguage } from '../../hooks/useLanguage';
+import { useCompanyTime } from '../../hooks/useCompanyTime';
 import { useMembership } from '../../hooks/useMembership';
 import { spacing } from '../../theme/metrics';
 import { AppText } from '../AppText';
@@ -17,8 +16,8 @@ import { Section } from '../Section';
 import { Skeleton } from '../Skeleton';
 
 function CommentRow({ comment }: { comment: CommentRecord }): ReactNode {
-  const language = useLanguage();
-  const { member, company } = useMembership();
+  const { formatCompanyDateTime } = useCompanyTime();
+  const { member } = useMembership();
   const isOwn = comment.authorId === member.id;
   return (
     <Row style={styles.row}>
@@ -27,7 +26,7 @@ function CommentRow({ comment }: { comment: CommentRecord }): ReactNode {
         <Row isWrapping style={styles.byline}>
           <AppText variant="row">{comment.authorName}</AppText>
           <AppText variant="hint" color="muted">
-            {formatDateTime(comment.at, company.timezone, language)}
+            {formatCompanyDateTime(comment.at)}
           </AppText>
         </Row>
         <AppText selectable>{comment.body}</AppText>

@@ -1,5 +1,4 @@
-import { formatDate, formatTime } from '@shiftlark/domain/format';
-import { toLocalDate } from '@shiftlark/domain/time/zones';
+import { formatInstantDate, formatTime } from '@shiftlark/domain/format';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -53,9 +52,7 @@ export function ClockHeadline({ clock }: { clock: ClockEntry }): ReactNode {
           <AppText role="heading" variant="headline" style={isVoided && clockStyles.voided}>
             {t(`clocks.clockAt.${type}`, { time: formatTime(at, timezone) })}
           </AppText>
-          <AppText color="muted">
-            {formatDate(toLocalDate(Date.parse(at), timezone), language, 'full')}
-          </AppText>
+          <AppText color="muted">{formatInstantDate(at, timezone, language, 'full')}</AppText>
         </Column>
       </Row>
       {/* `ClockFacts` lists the marks, with their explanations. */}

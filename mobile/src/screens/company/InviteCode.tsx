@@ -5,21 +5,21 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Column } from '../../components/layout/Stack';
+import { useCompanyTime } from '../../hooks/useCompanyTime';
 import { useMembership } from '../../hooks/useMembership';
 import { API_URL } from '../../services/api-url';
 import { showErrorToast, showToast } from '../../services/feedback';
 import { copyText, hasShareSheet, shareText } from '../../services/share';
 import { radii, spacing } from '../../theme/metrics';
 import { useHue } from '../../theme/theme';
-import { useInstantDateFormatter } from './useInstantDateFormatter';
 
 /** A valid invite's code, and the button that shares it with the steps to join. */
 export function InviteCode({ invite }: { invite: Invite }): ReactNode {
   const { t } = useTranslation();
   const hue = useHue();
   const { company } = useMembership();
-  const formatInstant = useInstantDateFormatter();
-  const date = formatInstant(invite.expiresAt);
+  const { formatCompanyDate } = useCompanyTime();
+  const date = formatCompanyDate(invite.expiresAt);
 
   async function shareInvite(): Promise<void> {
     const message = t('company.invites.shareMessage', {

@@ -7,6 +7,7 @@ import { QueryBody } from '../../components/layout/QueryBody';
 import { Screen } from '../../components/layout/Screen';
 import { DetailRow } from '../../components/ListRow';
 import { MemberSummary } from '../../components/people/MemberSummary';
+import { useCompanyTime } from '../../hooks/useCompanyTime';
 import { openScreen } from '../../navigation/navigate';
 import type { ScreenComponentProps } from '../../navigation/screen-definition';
 import { DeactivateButton } from './DeactivateButton';
@@ -15,11 +16,10 @@ import { LinkSection } from './LinkSection';
 import { MemberStatusPill } from './MemberCard';
 import { APPEARANCE_BY_MODULE } from './module-appearance';
 import { ReactivateButton } from './ReactivateButton';
-import { useInstantDateFormatter } from './useInstantDateFormatter';
 
 function MemberDetails({ member }: { member: Member }): ReactNode {
   const { t } = useTranslation();
-  const formatInstant = useInstantDateFormatter();
+  const { formatCompanyDate } = useCompanyTime();
   const { managerName, employeeNumber, joinedAt, leftAt } = member;
   const isTeamManager = managerName !== null && !member.hasIndividualManager;
   return (
@@ -42,11 +42,15 @@ function MemberDetails({ member }: { member: Member }): ReactNode {
         <DetailRow
           icon="enter"
           label={t('company.member.joinedOn')}
-          value={formatInstant(joinedAt)}
+          value={formatCompanyDate(joinedAt)}
         />
       ) : null}
       {leftAt ? (
-        <DetailRow icon="exit" label={t('company.member.leftOn')} value={formatInstant(leftAt)} />
+        <DetailRow
+          icon="exit"
+          label={t('company.member.leftOn')}
+          value={formatCompanyDate(leftAt)}
+        />
       ) : null}
     </RowGroup>
   );

@@ -1,6 +1,5 @@
-import { formatDate, formatTime } from '@shiftlark/domain/format';
+import { formatInstantDate, formatTime } from '@shiftlark/domain/format';
 import type { ClockDetail } from '@shiftlark/domain/schemas/clock-events';
-import { toLocalDate } from '@shiftlark/domain/time/zones';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RowGroup } from '../../components/Card';
@@ -19,7 +18,7 @@ export function WrongClockCard({
       <ListRow
         {...APPEARANCE_BY_CLOCK_TYPE[type]}
         title={t(`clocks.clockAt.${type}`, { time: formatTime(at, timezone) })}
-        hint={formatDate(toLocalDate(Date.parse(at), timezone), useLanguage(), 'full')}
+        hint={formatInstantDate(at, timezone, useLanguage(), 'full')}
       />
     </RowGroup>
   );

@@ -1,20 +1,17 @@
-import { formatDateTime } from '@shiftlark/domain/format';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGetDocumentQuery } from '../../api/records';
 import { RowGroup } from '../../components/Card';
 import { FileRow } from '../../components/files/FileRow';
 import { DetailRow } from '../../components/ListRow';
-import { useLanguage } from '../../hooks/useLanguage';
-import { useMembership } from '../../hooks/useMembership';
+import { useCompanyTime } from '../../hooks/useCompanyTime';
 import type { ScreenComponentProps } from '../../navigation/screen-definition';
 import { ExpiryDateRow, ExpiryPill } from '../records/Expiry';
 import { RecordDetailScreen } from '../records/RecordDetailScreen';
 
 export function DocumentDetailScreen({ route }: ScreenComponentProps<'DocumentDetail'>): ReactNode {
   const { t } = useTranslation();
-  const language = useLanguage();
-  const { timezone } = useMembership().company;
+  const { formatCompanyDateTime } = useCompanyTime();
   const query = useGetDocumentQuery(route.params.id);
   return (
     <RecordDetailScreen
@@ -36,7 +33,7 @@ export function DocumentDetailScreen({ route }: ScreenComponentProps<'DocumentDe
             <DetailRow
               icon="cloud-upload"
               label={t('records.documents.uploadedBy', { name: uploadedByName })}
-              value={formatDateTime(uploadedAt, timezone, language)}
+              value={formatCompanyDateTime(uploadedAt)}
             />
           </RowGroup>
         </>

@@ -15,7 +15,7 @@ import { Skeleton } from '../../components/Skeleton';
 import type { LocalFile } from '../../services/files/local-file';
 import { FileStep } from './FileStep';
 import { PreviewReport } from './PreviewReport';
-import { useCountStats } from './useCountStats';
+import { useImportStats } from './useImportStats';
 import { useSaveImport } from './useSaveImport';
 
 interface PreviewStepProps {
@@ -38,7 +38,7 @@ export function PreviewStep({ kind, file, onPickFile, onSaved }: PreviewStepProp
   // The previous report stays on screen while the file is checked with new options.
   const report = preview.data;
   const areRowsCounted = report?.questions.every(({ type }) => type === 'manager');
-  const stats = useCountStats(areRowsCounted ? report?.counts : undefined);
+  const stats = useImportStats(areRowsCounted ? report?.counts : undefined);
   const writeCount = report ? report.counts.added + report.counts.changed : 0;
 
   function changeOptions(newOptions: ImportOptions): void {

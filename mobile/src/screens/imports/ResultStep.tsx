@@ -10,7 +10,7 @@ import { ScrollBody } from '../../components/layout/ScrollBody';
 import { useMembership } from '../../hooks/useMembership';
 import { useScreenExit } from '../../navigation/useScreenExit';
 import { HueContext } from '../../theme/theme';
-import { useCountStats } from './useCountStats';
+import { useImportStats } from './useImportStats';
 
 const LIST_SCREEN_BY_KIND = { people: 'People', shifts: 'Roster' } as const;
 
@@ -24,7 +24,7 @@ export function ResultStep({ kind, fileName, counts }: ResultStepProps): ReactNo
   const { t } = useTranslation();
   const { replaceScreen } = useScreenExit();
   const { company } = useMembership();
-  const stats = useCountStats(counts);
+  const stats = useImportStats(counts);
   const hasInvited = kind === 'people' && counts.added > 0;
   return (
     <Screen

@@ -1,11 +1,9 @@
-import { formatDateTime } from '@shiftlark/domain/format';
 import type { Inconsistency } from '@shiftlark/domain/schemas/inconsistencies';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Column } from '../../components/layout/Stack';
-import { useLanguage } from '../../hooks/useLanguage';
-import { useMembership } from '../../hooks/useMembership';
+import { useCompanyTime } from '../../hooks/useCompanyTime';
 import { radii, spacing } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
 
@@ -19,8 +17,7 @@ export function ArchiveNote({
 }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const language = useLanguage();
-  const { timezone } = useMembership().company;
+  const { formatCompanyDateTime } = useCompanyTime();
   const { archivedAt, archivedByName, archiveCause, archiveNote } = item;
   if (!archivedAt) return null;
 
@@ -33,7 +30,7 @@ export function ArchiveNote({
         {archiveCause ? t(`terms.archiveCauses.${archiveCause}`) : archiveNote}
       </AppText>
       <AppText variant="hint" color="mutedOnFill">
-        {`${byline} · ${formatDateTime(archivedAt, timezone, language)}`}
+        {`${byline} · ${formatCompanyDateTime(archivedAt)}`}
       </AppText>
     </Column>
   );

@@ -1,4 +1,3 @@
-import { formatDateTime } from '@shiftlark/domain/format';
 import type { RequestRecord } from '@shiftlark/domain/schemas/requests';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -6,8 +5,7 @@ import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
 import { Chevron } from '../../components/Chevron';
 import { Column, Row } from '../../components/layout/Stack';
-import { useLanguage } from '../../hooks/useLanguage';
-import { useMembership } from '../../hooks/useMembership';
+import { useCompanyTime } from '../../hooks/useCompanyTime';
 import { radii, sizes, spacing } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
 import { useRequestSummary } from './request-format';
@@ -25,10 +23,9 @@ export function ApprovalCardContent({
   selectionMark,
 }: ApprovalCardContentProps): ReactNode {
   const styles = useStyles();
-  const language = useLanguage();
-  const { timezone } = useMembership().company;
+  const { formatCompanyDateTime } = useCompanyTime();
   const summary = useRequestSummary(request);
-  const sentAt = formatDateTime(request.createdAt, timezone, language);
+  const sentAt = formatCompanyDateTime(request.createdAt);
   return (
     <Column gap="md">
       <Row>

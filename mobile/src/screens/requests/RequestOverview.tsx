@@ -1,4 +1,3 @@
-import { formatDateTime } from '@shiftlark/domain/format';
 import type { RequestRecord } from '@shiftlark/domain/schemas/requests';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,29 +7,27 @@ import { Card } from '../../components/Card';
 import { IconWell } from '../../components/IconWell';
 import { Column, Row } from '../../components/layout/Stack';
 import { Pill } from '../../components/Pill';
-import { useLanguage } from '../../hooks/useLanguage';
-import { useMembership } from '../../hooks/useMembership';
+import { useCompanyTime } from '../../hooks/useCompanyTime';
 import { getStatusDisplay, ICON_BY_REQUEST_TYPE, useRequestSummary } from './request-format';
 import { RequestActions } from './RequestActions';
 import { VacationCostNote } from './VacationCostNote';
 
 export function RequestOverview({ request }: { request: RequestRecord }): ReactNode {
   const { t } = useTranslation();
-  const language = useLanguage();
-  const { timezone } = useMembership().company;
+  const { formatCompanyDateTime } = useCompanyTime();
   const summary = useRequestSummary(request);
   const status = getStatusDisplay(request);
-  const formatInstant = (instant: string): string => formatDateTime(instant, timezone, language);
 
   function describeOutcome(): string | undefined {
     const { withdrawnAt, cancelledAt, decidedAt, decidedByName, rejectReason: reason } = request;
-    if (withdrawnAt) return t('requests.detail.withdrawn', { time: formatInstant(withdrawnAt) });
+    if (withdrawnAt)
+      return t('requests.detail.withdrawn', { time: formatCompanyDateTime(withdrawnAt) });
     if (!decidedAt) return undefined;
-    const decision = { name: decidedByName, time: formatInstant(decidedAt) };
+    const decision = { name: decidedByName, time: formatCompanyDateTime(decidedAt) };
     if (reason) return t('requests.detail.rejected', { ...decision, reason });
     const approval = t('requests.detail.approved', decision);
     if (!cancelledAt) return approval;
-    return `${approval} ${t('requests.detail.cancelled', { time: formatInstant(cancelledAt) })}`;
+    return `${approval} ${t('requests.detail.cancelled', { time: formatCompanyDateTime(cancelledAt) })}`;
   }
   const outcome = describeOutcome();
 
@@ -41,7 +38,7 @@ export function RequestOverview({ request }: { request: RequestRecord }): ReactN
         <Column isFlexible>
           <AppText variant="row">{request.memberName}</AppText>
           <AppText variant="hint" color="muted">
-            {t('requests.detail.sent', { time: formatInstant(request.createdAt) })}
+            {t('requests.detail.sent', { time: formatCompanyDateTime(request.createdAt) })}
           </AppText>
         </Column>
         <Pill {...status} />

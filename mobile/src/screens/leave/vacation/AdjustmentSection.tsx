@@ -1,4 +1,3 @@
-import { formatDateTime } from '@shiftlark/domain/format';
 import type {
   VacationAdjustment,
   VacationBalanceDetail,
@@ -12,8 +11,7 @@ import { IconButton } from '../../../components/IconButton';
 import { ListRow } from '../../../components/ListRow';
 import { ConfirmDialog } from '../../../components/overlays/ConfirmDialog';
 import { Section } from '../../../components/Section';
-import { useLanguage } from '../../../hooks/useLanguage';
-import { useMembership } from '../../../hooks/useMembership';
+import { useCompanyTime } from '../../../hooks/useCompanyTime';
 import { showToast } from '../../../services/feedback';
 import { AdjustmentDialog } from './AdjustmentDialog';
 
@@ -25,8 +23,7 @@ function AdjustmentRow({
   canRemove: boolean;
 }): ReactNode {
   const { t } = useTranslation();
-  const language = useLanguage();
-  const { timezone } = useMembership().company;
+  const { formatCompanyDateTime } = useCompanyTime();
   const [removeAdjustment] = useRemoveVacationAdjustmentMutation();
   const [isConfirming, setIsConfirming] = useState(false);
   const { id, days, reason, createdByName, createdAt } = adjustment;
@@ -44,7 +41,7 @@ function AdjustmentRow({
         icon={isAddition ? 'arrow-up' : 'arrow-down'}
         tone={isAddition ? 'success' : 'danger'}
         title={title}
-        hint={`${createdByName} · ${formatDateTime(createdAt, timezone, language)}`}
+        hint={`${createdByName} · ${formatCompanyDateTime(createdAt)}`}
         trailing={
           canRemove && (
             <IconButton

@@ -5,7 +5,7 @@ import type { Stat } from '../../components/layout/StatStrip';
 import { useLanguage } from '../../hooks/useLanguage';
 
 /** The header's figures. They are blank while `counts` is undefined. */
-export function useCountStats(counts: ImportReport['counts'] | undefined): Stat[] {
+export function useImportStats(counts: ImportReport['counts'] | undefined): Stat[] {
   const { t } = useTranslation();
   const language = useLanguage();
   return (['added', 'changed', 'unchanged', 'errors'] as const).map((name) => ({
