@@ -1,3 +1,5 @@
+import { MAX_PAGE_SIZE } from '@shiftlark/domain/limits';
+import { MAX_ROSTER_MEMBER_COUNT } from '@shiftlark/domain/roster/limits';
 import type { Page } from '@shiftlark/domain/schemas/common';
 import type {
   Deactivation,
@@ -11,6 +13,7 @@ import { definePagedQuery, type Cursor, type Filter } from './paging';
 
 export const {
   useListMembersInfiniteQuery,
+  useLazyListMemberIdsQuery,
   useGetMemberQuery,
   useChangeMemberMutation,
   useDeactivateMemberMutation,
@@ -20,6 +23,22 @@ export const {
     listMembers: build.infiniteQuery<Page<Member>, Filter<MemberQuery>, Cursor>({
       ...definePagedQuery('/members'),
       providesTags: ['members', 'teams'],
+    }),
+    /** Stops paging once past `MAX_ROSTER_MEMBER_COUNT`, since validation refuses that selection. */
+    listMemberIds: build.query<string[], Filter<MemberQuery>>({
+      async queryFn(filter, _api, _options, sendQuery) {
+        const memberIds: string[] = [];
+        let cursor: Cursor = null;
+        do {
+          const query = { ...filter, cursor, limit: MAX_PAGE_SIZE };
+          const { data, error } = await sendQuery({ path: '/members', query });
+          if (error) return { error };
+          const page = data as Page<Member>;
+          memberIds.push(...page.items.map(({ id }) => id));
+          cursor = page.nextCursor;
+        } while (cursor && memberIds.length <= MAX_ROSTER_MEMBER_COUNT);
+        return { data: memberIds };
+      },
     }),
     getMember: build.query<Member, string>({
       query: (memberId) => ({ path: `/members/${memberId}` }),

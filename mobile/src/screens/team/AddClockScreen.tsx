@@ -6,7 +6,7 @@ import { randomUUID } from 'expo-crypto';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useAddManualClockMutation } from '../../api/manual-clocks';
+import { useAddManualClockMutation } from '../../api/clock-events';
 import {
   clockFormParamsSchema,
   type ClockFormParams,

@@ -1,5 +1,5 @@
 import type { MemberQuery } from '@shiftlark/domain/schemas/members';
-import { useLazyListMemberIdsQuery } from '../../../api/member-ids';
+import { useLazyListMemberIdsQuery } from '../../../api/members';
 import { showErrorToast } from '../../../services/feedback';
 
 interface MemberGroup {
