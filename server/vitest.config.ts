@@ -1,9 +1,12 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
     // Far from every company in the tests, so that using the process's zone fails them.
     env: { TZ: 'Pacific/Auckland' },
+    // A file opens up to 27 connections, of the 100 that PostgreSQL allows by default.
+    maxWorkers: Math.min(availableParallelism(), 3),
     testTimeout: 60_000,
     hookTimeout: 60_000,
     expect: { poll: { timeout: 15_000 } },
