@@ -30,3 +30,12 @@ export async function lockCompany(db: Database, companyId: string): Promise<void
     .where(eq(companies.id, companyId))
     .for('no key update');
 }
+
+/** Serializes the runs of one job for one company, and blocks nothing else. */
+export async function lockCompanyJob(
+  db: Database,
+  jobName: string,
+  companyId: string,
+): Promise<void> {
+  await db.execute(sql`select pg_advisory_xact_lock(hashtext(${jobName}), hashtext(${companyId}))`);
+}

@@ -3,18 +3,17 @@ import type { Context } from '../../core/context';
 import { endAllSessions, getActor, type Session } from '../../core/sessions';
 import { runInTransaction } from '../../core/transaction';
 import { deleteAccountRow } from '../../db/queries/accounts';
-import { lockCompany } from '../../db/queries/locks';
 import { selectOrganization } from '../../db/queries/organization';
 import { deleteSignInCode } from '../../db/queries/sign-in-codes';
 import { recordAudit } from '../audit/record-audit';
 import { cancelInvites } from '../invites/delivery';
 import { applyOrganizationChange } from '../organization/apply-change';
 import { buildAccountLinkAudit } from '../organization/audit';
+import { runWithCompanyLock } from '../organization/company-lock';
 
 async function unlinkMember(context: Context, session: Session): Promise<void> {
   const actor = getActor(session);
   const { id } = actor.member;
-  await lockCompany(context.db, actor.company.id);
   const { members } = await selectOrganization(context.db, actor.company.id);
 
   if (members.some((member) => member.id !== id && canSignIn(member))) {
@@ -32,10 +31,13 @@ async function unlinkMember(context: Context, session: Session): Promise<void> {
  * decides who has left; admins get the alerts of their reports, and can invite them again.
  */
 export async function deleteAccount(context: Context, session: Session): Promise<void> {
-  await runInTransaction(context, async (context) => {
+  async function runDeletion(context: Context): Promise<void> {
     if (session.member) await unlinkMember(context, session);
     await endAllSessions(context, session.account.id);
     await deleteSignInCode(context.db, session.account.email);
     await deleteAccountRow(context.db, session.account.id);
-  });
+  }
+
+  if (session.company) await runWithCompanyLock(context, session.company.id, runDeletion);
+  else await runInTransaction(context, runDeletion);
 }

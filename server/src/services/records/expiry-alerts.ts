@@ -13,7 +13,7 @@ import {
   type DatedRecord,
   type ExpiringRecordType,
 } from '../../db/queries/expiry';
-import { lockCompany } from '../../db/queries/locks';
+import { lockCompanyJob } from '../../db/queries/locks';
 import { createAlerts } from '../alerts/create-alerts';
 
 const MODULE_BY_RECORD_TYPE = { document: 'documents', policy: 'insurance' } as const;
@@ -77,7 +77,7 @@ export async function createDueAlerts(
 ): Promise<void> {
   await runInTransaction(context, async (context) => {
     // Concurrent runs that insert the same keys in different orders would deadlock.
-    await lockCompany(context.db, company.id);
+    await lockCompanyJob(context.db, 'expiry', company.id);
     const dueAlerts = [
       ...(await listExpiryAlerts(context, company, 'document', today)),
       ...(await listExpiryAlerts(context, company, 'policy', today)),

@@ -23,15 +23,15 @@ import type { DateRange } from '@shiftlark/domain/time/units';
 import { getCurrentDate, type Actor, type Context } from '../../core/context';
 import { ApiError } from '../../core/errors';
 import { getScopedMembers } from '../../core/scope';
-import { runInTransaction } from '../../core/transaction';
 import { selectApprovedLeave } from '../../db/queries/approved-leave';
 import { selectHolidays } from '../../db/queries/holidays';
 import { selectRosteredMembers } from '../../db/queries/roster';
 import { countShifts, selectShifts } from '../../db/queries/shifts';
 import type { MemberRow } from '../../db/tables/members';
+import { runWithCompanyLock } from '../organization/company-lock';
 import { loadEditCutoff } from './edit-cutoff';
 import { previewShifts, saveShifts } from './shift-plans';
-import { applyShiftWrites, lockRoster, type ShiftWrite } from './shift-writes';
+import { applyShiftWrites, type ShiftWrite } from './shift-writes';
 
 export interface RosterOptions {
   /** A preview gives the same summary and saves nothing. */
@@ -114,10 +114,8 @@ export async function clearRange(
   { memberIds, ...range }: RosterRange,
   { isPreview, language }: RosterOptions,
 ): Promise<RemovalSummary> {
-  return runInTransaction(context, async (context) => {
-    const members = isPreview
-      ? await getScopedMembers(context, actor, memberIds)
-      : await lockRoster(context, actor, memberIds);
+  async function runRemoval(context: Context): Promise<RemovalSummary> {
+    const members = await getScopedMembers(context, actor, memberIds);
     assertWithinLimit(await countShifts(context.db, memberIds, range), language);
     const editCutoff = await loadEditCutoff(context, actor, members);
     const shifts = await selectShifts(context.db, memberIds, range);
@@ -134,5 +132,9 @@ export async function clearRange(
       pastCount: removedShifts.filter(({ date }) => date < today).length,
       keptCount: shifts.length - removedShifts.length,
     };
-  });
+  }
+
+  return isPreview
+    ? runRemoval(context)
+    : runWithCompanyLock(context, actor.company.id, runRemoval);
 }

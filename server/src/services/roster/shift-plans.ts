@@ -10,11 +10,11 @@ import type { NewShift, Shift } from '@shiftlark/domain/schemas/shift';
 import { getEnclosingRange, padRange } from '@shiftlark/domain/time/ranges';
 import type { Actor, Context } from '../../core/context';
 import { getScopedMembers } from '../../core/scope';
-import { runInTransaction } from '../../core/transaction';
 import { selectShifts } from '../../db/queries/shifts';
 import type { MemberRow } from '../../db/tables/members';
+import { runWithCompanyLock } from '../organization/company-lock';
 import { loadEditCutoff } from './edit-cutoff';
-import { applyShiftWrites, lockRoster, type ShiftWrite } from './shift-writes';
+import { applyShiftWrites, type ShiftWrite } from './shift-writes';
 
 /** Members are planned in chunks, so that other requests run in between. */
 const MEMBER_CHUNK_SIZE = 25;
@@ -89,7 +89,7 @@ export async function previewShifts<Proposed extends NewShift>(
 }
 
 /**
- * Plans `proposedShifts` under the roster's lock, then saves the added shifts and changed breaks
+ * Plans `proposedShifts` under the company's lock, then saves the added shifts and changed breaks
  * and skips the rejected ones. To save nothing instead, throw from `assertOutcomes`.
  */
 export async function saveShifts<Proposed extends NewShift>(
@@ -98,8 +98,8 @@ export async function saveShifts<Proposed extends NewShift>(
   proposedShifts: readonly Proposed[],
   assertOutcomes?: (outcomes: ShiftOutcome<Proposed>[]) => void,
 ): Promise<{ outcomes: ShiftOutcome<Proposed>[]; savedShifts: Shift[] }> {
-  return runInTransaction(context, async (context) => {
-    const members = await lockRoster(context, actor, listMemberIds(proposedShifts));
+  return runWithCompanyLock(context, actor.company.id, async (context) => {
+    const members = await getScopedMembers(context, actor, listMemberIds(proposedShifts));
     const outcomes = await planMemberShifts(context, actor, members, proposedShifts);
     assertOutcomes?.(outcomes);
     const writes = listWrites(outcomes, actor.company.timezone);

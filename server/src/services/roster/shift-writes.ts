@@ -6,8 +6,7 @@ import { getEnclosingRange } from '@shiftlark/domain/time/ranges';
 import type { LocalDate } from '@shiftlark/domain/time/units';
 import { getCurrentDate, type Actor, type Context } from '../../core/context';
 import { publishChange } from '../../core/events';
-import { getScopedMembers } from '../../core/scope';
-import { lockCompany, lockMembers } from '../../db/queries/locks';
+import { lockMembers } from '../../db/queries/locks';
 import { deleteShifts, upsertShifts } from '../../db/queries/shifts';
 import type { MemberRow } from '../../db/tables/members';
 import { recordAudit } from '../audit/record-audit';
@@ -71,19 +70,9 @@ async function reconcileWrites(
 }
 
 /**
- * Serializes roster writes, and returns `memberIds`' members if all are in scope. It takes the
- * company's lock, because members cannot clock while theirs is held and a large write takes seconds.
+ * Call it in `runWithCompanyLock`: the members' own locks would stop their clocks for the seconds
+ * that a large write takes. `members` must include the member of every write.
  */
-export async function lockRoster(
-  context: Context,
-  actor: Actor,
-  memberIds: readonly string[],
-): Promise<MemberRow[]> {
-  await lockCompany(context.db, actor.company.id);
-  return getScopedMembers(context, actor, memberIds);
-}
-
-/** Call it after `lockRoster`. `members` must include the member of every write. */
 export async function applyShiftWrites(
   context: Context,
   actor: Actor,

@@ -6,14 +6,14 @@ import type { Page } from '@shiftlark/domain/schemas/common';
 import type { NewShift, Shift, ShiftChanges, ShiftQuery } from '@shiftlark/domain/schemas/shift';
 import type { Actor, Context } from '../../core/context';
 import { ApiError, createFieldError, createNotFoundError } from '../../core/errors';
-import { getScopedMember } from '../../core/scope';
-import { runInTransaction } from '../../core/transaction';
+import { getScopedMember, getScopedMembers } from '../../core/scope';
 import { findShift, selectShifts } from '../../db/queries/shifts';
 import { getOnlyRow } from '../../db/sql';
 import type { MemberRow } from '../../db/tables/members';
+import { runWithCompanyLock } from '../organization/company-lock';
 import { loadEditCutoff } from './edit-cutoff';
 import { loadRosterState, saveShifts } from './shift-plans';
-import { applyShiftWrites, lockRoster } from './shift-writes';
+import { applyShiftWrites } from './shift-writes';
 
 /** For a single shift, an existing one with the same times is a clash like any other. */
 function assertAdded(outcome: ShiftOutcome, language: Language): void {
@@ -27,21 +27,15 @@ function assertAdded(outcome: ShiftOutcome, language: Language): void {
   throw createFieldError(field, code, params);
 }
 
-async function getShift(context: Context, shiftId: string): Promise<Shift> {
-  const shift = await findShift(context.db, shiftId);
-  if (!shift) throw createNotFoundError();
-  return shift;
-}
-
-/** Locks the roster, and returns the shift as it is under that lock. Throws a 403 if it is read-only. */
-async function lockShift(
+/** Throws a 404 if the shift is out of scope, and a 403 if it is read-only. */
+async function getEditableShift(
   context: Context,
   actor: Actor,
   shiftId: string,
 ): Promise<{ shift: Shift; members: MemberRow[] }> {
-  const { memberId } = await getShift(context, shiftId);
-  const members = await lockRoster(context, actor, [memberId]);
-  const shift = await getShift(context, shiftId);
+  const shift = await findShift(context.db, shiftId);
+  if (!shift) throw createNotFoundError();
+  const members = await getScopedMembers(context, actor, [shift.memberId]);
   if (isShiftReadOnly(shift, await loadEditCutoff(context, actor, members))) {
     throw new ApiError(403, 'own_shift_started');
   }
@@ -77,8 +71,8 @@ export async function changeShift(
   changes: ShiftChanges,
   language: Language,
 ): Promise<Shift> {
-  return runInTransaction(context, async (context) => {
-    const { shift: previousShift, members } = await lockShift(context, actor, shiftId);
+  return runWithCompanyLock(context, actor.company.id, async (context) => {
+    const { shift: previousShift, members } = await getEditableShift(context, actor, shiftId);
     const shift = { ...previousShift, ...changes };
     const state = await loadRosterState(context, actor, members, [shift], shift.timezone);
     const existingShifts = state.existingShifts.filter(({ id }) => id !== shiftId);
@@ -90,8 +84,8 @@ export async function changeShift(
 }
 
 export async function removeShift(context: Context, actor: Actor, shiftId: string): Promise<void> {
-  await runInTransaction(context, async (context) => {
-    const { shift, members } = await lockShift(context, actor, shiftId);
+  await runWithCompanyLock(context, actor.company.id, async (context) => {
+    const { shift, members } = await getEditableShift(context, actor, shiftId);
     await applyShiftWrites(context, actor, members, [{ action: 'delete', shift }]);
   });
 }
