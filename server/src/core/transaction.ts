@@ -1,4 +1,5 @@
 import { getDatabase } from '../db/connection';
+import { createRateLimiter } from '../gateways/rate-limiter';
 import type { RealtimeMessage } from '../gateways/realtime-messages';
 import type { Context } from './context';
 
@@ -19,6 +20,7 @@ export async function runInTransaction<Result>(
     const result = await operation({
       ...context,
       db: getDatabase(client),
+      rateLimiter: createRateLimiter(client),
       isInTransaction: true,
       publishMessage: (message) => pendingMessages.push(message),
     });

@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto';
 import { MINUTE_MS, SECOND_MS } from '@shiftlark/domain/time/units';
-import type pg from 'pg';
+import pg from 'pg';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import { ApiError } from '../core/errors';
 
@@ -10,23 +10,27 @@ export interface RateLimit {
   windowMs: number;
 }
 
-/** Uses its own connection from the pool, so call it outside transactions. */
+/** Inside a transaction, uses count only if it commits. */
 export interface RateLimiter {
   /** Counts `count` uses by `key`, and throws a 429 past the limit. */
   consumeQuota(limit: RateLimit, key: string, count?: number): Promise<void>;
+  /** Takes back one use. */
+  refundQuota(limit: RateLimit, key: string): Promise<void>;
   resetQuota(limit: RateLimit, key: string): Promise<void>;
 }
 
 /** Counts in PostgreSQL, so that all servers share the limits. */
-export function createRateLimiter(pool: pg.Pool): RateLimiter {
+export function createRateLimiter(client: pg.Pool | pg.PoolClient): RateLimiter {
+  const isPool = client instanceof pg.Pool;
   const limitersByName = new Map<string, RateLimiterPostgres>();
 
   function getLimiter({ name, maxCount, windowMs }: RateLimit): RateLimiterPostgres {
     let limiter = limitersByName.get(name);
     if (!limiter) {
       limiter = new RateLimiterPostgres({
-        storeClient: pool,
-        storeType: 'pool',
+        storeClient: client,
+        storeType: isPool ? 'pool' : 'client',
+        clearExpiredByTimeout: isPool,
         tableName: 'rate_limits',
         tableCreated: true,
         keyPrefix: name,
@@ -49,6 +53,9 @@ export function createRateLimiter(pool: pg.Pool): RateLimiter {
           minutes: Math.ceil(error.msBeforeNext / MINUTE_MS),
         });
       }
+    },
+    async refundQuota(limit, key) {
+      await getLimiter(limit).reward(hash('sha256', key));
     },
     async resetQuota(limit, key) {
       await getLimiter(limit).delete(hash('sha256', key));

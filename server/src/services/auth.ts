@@ -62,6 +62,7 @@ export async function requestSignInCode(
     });
   } catch (error) {
     context.log.error({ err: error }, 'sending a sign-in code failed');
+    await context.rateLimiter.refundQuota(CODES_PER_EMAIL, email);
     throw new ApiError(503, 'mail_unavailable');
   }
 }

@@ -13,7 +13,6 @@ import { getScopedMember } from '../core/scope';
 import { findActiveMemberId, lockAccount } from '../db/queries/accounts';
 import { selectMember, selectMemberPage } from '../db/queries/members';
 import { selectAffectedOrganization } from '../db/queries/organization';
-import { consumeInviteQuota } from './invites/delivery';
 import { applyOrganizationChange } from './organization/apply-change';
 import { runWithCompanyLock } from './organization/company-lock';
 
@@ -37,7 +36,6 @@ export async function changeMember(
   language: Language,
 ): Promise<Member> {
   const member = await getScopedMember(context, actor, update.id);
-  if (update.email && update.email !== member.email) await consumeInviteQuota(context, actor, 1);
   await applyOrganizationChange(context, actor, { memberUpdates: [update] }, language);
   return selectMember(context.db, member.id);
 }
@@ -71,7 +69,6 @@ export async function reactivateMember(
   language: Language,
 ): Promise<Member> {
   const { authUserId } = await getScopedMember(context, actor, id);
-  if (!authUserId) await consumeInviteQuota(context, actor, 1);
 
   return runWithCompanyLock(context, actor.company.id, async (context) => {
     const update: MemberUpdate = { id, active: true };

@@ -2,14 +2,24 @@ import { randomBytes } from 'node:crypto';
 import { parse } from 'node:path';
 import { removeDuplicates } from '@shiftlark/domain/collections';
 import { FILE_MIME_TYPES } from '@shiftlark/domain/enums';
+import { BYTES_PER_MB } from '@shiftlark/domain/limits';
 import { nameSchema } from '@shiftlark/domain/schemas/common';
 import type { StoredFile } from '@shiftlark/domain/schemas/files';
+import { DAY_MS } from '@shiftlark/domain/time/units';
 import { fileTypeFromBuffer } from 'file-type';
 import { getCurrentInstant, type Actor, type Context } from '../../core/context';
 import { ApiError, createFieldError } from '../../core/errors';
 import { assignFileOwner, insertFile, type FileOwner } from '../../db/queries/files';
 import { sanitizeImage } from '../../formats/images';
+import type { RateLimit } from '../../gateways/rate-limiter';
 import type { Upload } from '../../http/upload';
+
+const BYTES_PER_KB = 1024;
+const UPLOADED_KB_PER_MEMBER: RateLimit = {
+  name: 'uploaded_kb',
+  maxCount: (2000 * BYTES_PER_MB) / BYTES_PER_KB,
+  windowMs: DAY_MS,
+};
 
 export async function storeUpload(
   context: Context,
@@ -19,6 +29,9 @@ export async function storeUpload(
   const detectedType = await fileTypeFromBuffer(upload.content);
   const mime = FILE_MIME_TYPES.find((candidate) => candidate === detectedType?.mime);
   if (!detectedType || !mime) throw new ApiError(415, 'file_type_unsupported');
+
+  const sizeKb = Math.ceil(upload.content.length / BYTES_PER_KB);
+  await context.rateLimiter.consumeQuota(UPLOADED_KB_PER_MEMBER, actor.member.id, sizeKb);
 
   const content = mime === 'application/pdf' ? upload.content : await sanitizeImage(upload.content);
   const baseName = nameSchema.safeParse(parse(upload.name).name).data ?? 'file';

@@ -7,7 +7,6 @@ import type { PeopleImportQuery, PeopleImportReport } from '@shiftlark/domain/sc
 import type { Actor, Context } from '../../core/context';
 import { publishToMember } from '../../core/events';
 import { selectOrganization } from '../../db/queries/organization';
-import { consumeInviteQuota } from '../invites/delivery';
 import { applyOrganizationChange } from '../organization/apply-change';
 import { runWithCompanyLock } from '../organization/company-lock';
 import { resolveManagers } from './managers';
@@ -76,7 +75,6 @@ export async function importPeople(
   const preview = await planPeopleImport(unlockedOrganization, table, request);
   assertCanSave(preview.report);
   if (preview.report.changes.length === 0) return preview.report;
-  await consumeInviteQuota(context, actor, preview.report.counts.added);
 
   publishToMember(context, actor.member.id, 'importStage', 'saving');
   return runWithCompanyLock(context, actor.company.id, async (context) => {

@@ -26,13 +26,11 @@ function toAuditEntity({ id, email }: Invitee): AuditedWrite {
   return { entityType: 'invite', entityId: id, entityLabel: email, memberId: id };
 }
 
-/** Call it before the transaction that issues `inviteCount` invites. */
-export async function consumeInviteQuota(
+async function consumeInviteQuota(
   context: Context,
   actor: Actor,
   inviteCount: number,
 ): Promise<void> {
-  if (inviteCount === 0) return;
   const limit = {
     name: 'invites_per_company',
     maxCount: context.settings.INVITES_PER_DAY,
@@ -49,6 +47,7 @@ export async function issueInvites(
   language: Language,
 ): Promise<void> {
   if (invitees.length === 0) return;
+  await consumeInviteQuota(context, actor, invitees.length);
   const sentAt = getCurrentInstant(context);
   const expiresAt = toInstant(context.clock.getTime() + INVITE_LIFETIME_MS);
   const invitedBy = actor.member.id;

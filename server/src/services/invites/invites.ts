@@ -15,7 +15,7 @@ import { deactivateMember } from '../members';
 import { applyOrganizationChange } from '../organization/apply-change';
 import { runWithCompanyLock } from '../organization/company-lock';
 import { deriveInviteCode, isInviteExpired } from './codes';
-import { consumeInviteQuota, issueInvites } from './delivery';
+import { issueInvites } from './delivery';
 
 const RESENDS_PER_MEMBER: RateLimit = { name: 'invite_resends', maxCount: 5, windowMs: HOUR_MS };
 
@@ -57,8 +57,6 @@ export async function createInvite(
   input: MemberInput,
   language: Language,
 ): Promise<Invite> {
-  await consumeInviteQuota(context, actor, 1);
-
   return runWithCompanyLock(context, actor.company.id, async (context) => {
     const member = await findMemberByEmail(context.db, actor.company.id, input.email);
     if (member?.active) {
@@ -81,12 +79,10 @@ export async function resendInvite(
   memberId: string,
   language: Language,
 ): Promise<Invite> {
-  await context.rateLimiter.consumeQuota(RESENDS_PER_MEMBER, `${actor.company.id}:${memberId}`);
-  await consumeInviteQuota(context, actor, 1);
-
   return runWithCompanyLock(context, actor.company.id, async (context) => {
     const member = await getScopedMember(context, actor, memberId);
     if (!member.active || member.authUserId) throw createNotFoundError();
+    await context.rateLimiter.consumeQuota(RESENDS_PER_MEMBER, memberId);
     await issueInvites(context, actor, [member], language);
     return getInvite(context, actor, memberId);
   });
