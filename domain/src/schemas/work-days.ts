@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { INCONSISTENCY_KINDS, INCONSISTENCY_STATUSES, LEAVE_TYPES } from '../enums';
 import { clockDetailSchema } from './clock-events';
-import { dateSchema, idSchema, limitDateRange } from './common';
+import { limitDateRange, memberRangeSchema } from './common';
 import { shiftSchema } from './shift';
 
 const MAX_DAY_COUNT = 366;
@@ -27,12 +27,5 @@ export const workDayRecordSchema = z.object({
 });
 export type WorkDayRecord = z.infer<typeof workDayRecordSchema>;
 
-export const workDayQuerySchema = z
-  .object({
-    /** Defaults to the caller. */
-    memberId: idSchema.optional(),
-    from: dateSchema,
-    to: dateSchema,
-  })
-  .superRefine(limitDateRange(MAX_DAY_COUNT));
+export const workDayQuerySchema = memberRangeSchema.superRefine(limitDateRange(MAX_DAY_COUNT));
 export type WorkDayQuery = z.infer<typeof workDayQuerySchema>;

@@ -8,6 +8,7 @@ import {
   SECOND_MS,
   toInstant,
   type EpochMs,
+  type Instant,
   type LocalDate,
   type LocalTime,
 } from './units';
@@ -82,6 +83,10 @@ export function listOccurrences(date: LocalDate, time: LocalTime, timezone: stri
 /** A repeated time resolves to its first occurrence; a skipped one moves forward by the gap. */
 export function resolveLocalTime(date: LocalDate, time: LocalTime, timezone: string): EpochMs {
   return listOccurrences(date, time, timezone)[0] ?? getCandidateTimes(date, time, timezone)[0];
+}
+
+export function getDayStart(date: LocalDate, timezone: string): Instant {
+  return toInstant(resolveLocalTime(date, '00:00', timezone));
 }
 
 export function isValidTimezone(timezone: string): boolean {

@@ -1,5 +1,8 @@
 import { splitIntoChunks } from '@shiftlark/domain/collections';
-import { getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { addDays } from '@shiftlark/domain/time/dates';
+import type { DateRange } from '@shiftlark/domain/time/units';
+import { getDayStart } from '@shiftlark/domain/time/zones';
+import { and, getTableColumns, gte, lt, sql, type SQL } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import type { Database } from './connection';
@@ -10,6 +13,18 @@ const BULK_INSERT_CHUNK_SIZE = 2000;
 /** `inArray` with one array parameter, so that `values` may be empty or of any length. */
 export function equalsAny(column: PgColumn, values: readonly string[]): SQL {
   return sql`${column} = any(${sql.param(values)})`;
+}
+
+/** Matches an `instant` column whose date in `timezone` is in the range. A bound may be omitted. */
+export function buildLocalDateCondition(
+  column: PgColumn,
+  { from, to }: Partial<DateRange>,
+  timezone: string,
+): SQL | undefined {
+  return and(
+    from ? gte(column, getDayStart(from, timezone)) : undefined,
+    to ? lt(column, getDayStart(addDays(to, 1), timezone)) : undefined,
+  );
 }
 
 /** An `instant` column as text in the API's format, for rows that bypass the column's decoder. */

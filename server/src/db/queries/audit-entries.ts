@@ -1,14 +1,11 @@
 import type { AuditEntry, AuditQuery } from '@shiftlark/domain/schemas/audit-entries';
 import { instantInputSchema, type Page } from '@shiftlark/domain/schemas/common';
 import type { Company } from '@shiftlark/domain/schemas/company';
-import { addDays } from '@shiftlark/domain/time/dates';
-import { toInstant, type Instant, type LocalDate } from '@shiftlark/domain/time/units';
-import { resolveLocalTime } from '@shiftlark/domain/time/zones';
-import { and, eq, getTableColumns, gte, lt, or } from 'drizzle-orm';
+import { and, eq, getTableColumns, or } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Database } from '../connection';
 import { definePagination } from '../pagination';
-import { insertInBulk } from '../sql';
+import { buildLocalDateCondition, insertInBulk } from '../sql';
 import { auditEntries, type NewAuditEntryRow } from '../tables/audit-entries';
 import { members } from '../tables/members';
 
@@ -30,17 +27,14 @@ export async function selectAuditPage(
   company: Company,
   query: AuditQuery,
 ): Promise<Page<AuditEntry>> {
-  const { entityType, memberId, from, to } = query;
-  const getDayStart = (date: LocalDate): Instant =>
-    toInstant(resolveLocalTime(date, '00:00', company.timezone));
+  const { entityType, memberId } = query;
   const condition = and(
     eq(auditEntries.companyId, company.id),
     entityType ? eq(auditEntries.entityType, entityType) : undefined,
     memberId
       ? or(eq(auditEntries.actorId, memberId), eq(auditEntries.memberId, memberId))
       : undefined,
-    from ? gte(auditEntries.at, getDayStart(from)) : undefined,
-    to ? lt(auditEntries.at, getDayStart(addDays(to, 1))) : undefined,
+    buildLocalDateCondition(auditEntries.at, query, company.timezone),
   );
 
   return loadPageNewestFirst(query, ({ cursorCondition, orderBy, limit }) =>

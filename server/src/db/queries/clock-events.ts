@@ -1,9 +1,10 @@
 import { DUPLICATE_WINDOW_MS, type ComparedClock } from '@shiftlark/domain/attendance/duplicates';
 import { instantInputSchema, type Page, type PageQuery } from '@shiftlark/domain/schemas/common';
-import { toInstant, type Instant } from '@shiftlark/domain/time/units';
-import { and, eq, gte, lt, sql } from 'drizzle-orm';
+import { toInstant, type DateRange } from '@shiftlark/domain/time/units';
+import { and, eq, sql } from 'drizzle-orm';
 import { definePreparedQuery, type Database } from '../connection';
 import { definePagination } from '../pagination';
+import { buildLocalDateCondition } from '../sql';
 import { clockEvents, type ClockEventRow } from '../tables/clock-events';
 
 export type ClockReview = Pick<
@@ -12,10 +13,9 @@ export type ClockReview = Pick<
 >;
 export type ClockReference = Pick<ClockEventRow, 'id' | 'at' | 'timezone'>;
 
-interface ClockFilter {
+interface ClockFilter extends Partial<DateRange> {
   memberId: string;
-  from: Instant | undefined;
-  before: Instant | undefined;
+  timezone: string;
 }
 
 const prepareClockInsert = definePreparedQuery((db) =>
@@ -89,13 +89,12 @@ const loadPageByTime = definePagination<ClockReference>({
 
 export async function selectClockPage(
   db: Database,
-  { memberId, from, before }: ClockFilter,
+  { memberId, timezone, ...range }: ClockFilter,
   query: PageQuery,
 ): Promise<Page<ClockReference>> {
   const condition = and(
     eq(clockEvents.memberId, memberId),
-    from ? gte(clockEvents.at, from) : undefined,
-    before ? lt(clockEvents.at, before) : undefined,
+    buildLocalDateCondition(clockEvents.at, range, timezone),
   );
   return loadPageByTime(query, ({ cursorCondition, orderBy, limit }) =>
     db

@@ -1,15 +1,9 @@
 import { LEAVE_TYPES, type RequestType } from '@shiftlark/domain/enums';
 import type { Page, PageQuery } from '@shiftlark/domain/schemas/common';
 import type { TimesheetFilter } from '@shiftlark/domain/schemas/timesheets';
-import { addDays } from '@shiftlark/domain/time/dates';
 import { padRange } from '@shiftlark/domain/time/ranges';
-import {
-  toInstant,
-  type DateRange,
-  type Instant,
-  type LocalDate,
-} from '@shiftlark/domain/time/units';
-import { resolveLocalTime, toLocalDate } from '@shiftlark/domain/time/zones';
+import type { DateRange, LocalDate } from '@shiftlark/domain/time/units';
+import { toLocalDate } from '@shiftlark/domain/time/zones';
 import {
   PAYMENT_TYPES,
   type DayInconsistency,
@@ -24,16 +18,14 @@ import {
   gte,
   inArray,
   isNull,
-  lt,
   lte,
   or,
   sql,
   type SQL,
 } from 'drizzle-orm';
-import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { Actor } from '../../core/context';
 import type { Database } from '../connection';
-import { equalsAny } from '../sql';
+import { buildLocalDateCondition, equalsAny } from '../sql';
 import { clockEvents } from '../tables/clock-events';
 import { inconsistencies } from '../tables/inconsistencies';
 import { members, teams, type MemberRow } from '../tables/members';
@@ -58,31 +50,11 @@ export interface PendingRequest {
   endDate: LocalDate;
 }
 
-/** `end` is exclusive. */
-function getInstantBounds(
-  { from, to }: DateRange,
-  timezone: string,
-): Record<'start' | 'end', Instant> {
-  return {
-    start: toInstant(resolveLocalTime(from, '00:00', timezone)),
-    end: toInstant(resolveLocalTime(addDays(to, 1), '00:00', timezone)),
-  };
-}
-
-function buildInstantCondition(
-  column: PgColumn,
-  range: DateRange,
-  timezone: string,
-): SQL | undefined {
-  const { start, end } = getInstantBounds(range, timezone);
-  return and(gte(column, start), lt(column, end));
-}
-
 function buildPaymentCondition(range: DateRange, timezone: string): SQL | undefined {
   return and(
     eq(requests.status, 'approved'),
     inArray(requests.type, PAYMENT_TYPES),
-    buildInstantCondition(requests.decidedAt, range, timezone),
+    buildLocalDateCondition(requests.decidedAt, range, timezone),
   );
 }
 
@@ -92,7 +64,11 @@ function buildPayrollMemberCondition(
   range: DateRange,
   timezone: string,
 ): SQL | undefined {
-  const { start, end } = getInstantBounds(range, timezone);
+  const hasJoined = buildLocalDateCondition(members.joinedAt, { to: range.to }, timezone);
+  const hasNotLeft = or(
+    members.active,
+    buildLocalDateCondition(members.leftAt, { from: range.from }, timezone),
+  );
   const hasRecord = (
     table: typeof clockEvents | typeof shifts | typeof requests,
     condition: SQL | undefined,
@@ -106,8 +82,8 @@ function buildPayrollMemberCondition(
 
   return or(
     and(members.active, isNull(members.joinedAt)),
-    and(lt(members.joinedAt, end), or(members.active, gte(members.leftAt, start))),
-    hasRecord(clockEvents, buildInstantCondition(clockEvents.at, range, timezone)),
+    and(hasJoined, hasNotLeft),
+    hasRecord(clockEvents, buildLocalDateCondition(clockEvents.at, range, timezone)),
     hasRecord(shifts, between(shifts.date, range.from, range.to)),
     hasRecord(
       requests,

@@ -8,14 +8,7 @@ import {
 } from '@shiftlark/domain/attendance/work-days';
 import type { ClockDetail, ClockQuery } from '@shiftlark/domain/schemas/clock-events';
 import type { Page } from '@shiftlark/domain/schemas/common';
-import { addDays } from '@shiftlark/domain/time/dates';
-import {
-  toInstant,
-  type DateRange,
-  type Instant,
-  type LocalDate,
-} from '@shiftlark/domain/time/units';
-import { resolveLocalTime } from '@shiftlark/domain/time/zones';
+import type { DateRange } from '@shiftlark/domain/time/units';
 import type { Actor, Context } from '../../core/context';
 import { createNotFoundError } from '../../core/errors';
 import { getScopedMember } from '../../core/scope';
@@ -99,13 +92,7 @@ export async function listClocks(
   { memberId = actor.member.id, from, to, ...pageQuery }: ClockQuery,
 ): Promise<Page<ClockDetail>> {
   const member = await getScopedMember(context, actor, memberId);
-  const getDayStart = (date: LocalDate): Instant =>
-    toInstant(resolveLocalTime(date, '00:00', actor.company.timezone));
-  const filter = {
-    memberId,
-    from: from && getDayStart(from),
-    before: to && getDayStart(addDays(to, 1)),
-  };
+  const filter = { memberId, from, to, timezone: actor.company.timezone };
   const page = await selectClockPage(context.db, filter, pageQuery);
   return { ...page, items: await loadClockDetails(context, actor, member, page.items) };
 }

@@ -15,8 +15,8 @@ import type {
 } from '@shiftlark/domain/schemas/vacation-balance';
 import { getYear } from '@shiftlark/domain/time/dates';
 import { getYearRange } from '@shiftlark/domain/time/ranges';
-import { toInstant, type LocalDate } from '@shiftlark/domain/time/units';
-import { resolveLocalTime } from '@shiftlark/domain/time/zones';
+import type { LocalDate } from '@shiftlark/domain/time/units';
+import { getDayStart } from '@shiftlark/domain/time/zones';
 import { getCurrentDate, type Actor, type Context } from '../../core/context';
 import { getScopedMember } from '../../core/scope';
 import {
@@ -97,7 +97,7 @@ export async function listVacationBalances(
 ): Promise<Page<VacationBalance>> {
   const today = getCurrentDate(context, company);
   const year = query.year ?? getYear(today);
-  const yearStart = toInstant(resolveLocalTime(getYearRange(year).from, '00:00', company.timezone));
+  const yearStart = getDayStart(getYearRange(year).from, company.timezone);
   const { items, nextCursor } = await selectBalanceMemberPage(context.db, viewer, query, yearStart);
   const ledgers = await loadVacationLedgers(context, company, items, year);
   return { items: ledgers.map((ledger) => toBalance(ledger, today)), nextCursor };
