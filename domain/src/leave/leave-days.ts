@@ -54,16 +54,17 @@ export function listCostingDates(range: DateRange, calendar: WorkCalendar): Loca
     .filter((date) => isDateInRange(date, range));
 }
 
-/** Adds the costing dates of `leave` that are within `range`. */
+/** Adds the costing dates of `leave` that are within `range` and not after its member's `leavingDate`. */
 export function addCostingDates(
   leave: ActiveLeave,
   range: DateRange,
   calendar: WorkCalendar,
+  leavingDate: LocalDate | null,
 ): CostedLeave {
-  const costingDates =
+  const dates =
     leave.fixedDates?.filter((date) => isDateInRange(date, range)) ??
     listCostingDates(intersectRanges(getLeaveRange(leave), range), calendar);
-  return { ...leave, costingDates };
+  return { ...leave, costingDates: dates.filter((date) => !leavingDate || date <= leavingDate) };
 }
 
 /**

@@ -86,8 +86,9 @@ export async function acceptInvite(
     // The invite may have been revoked before the lock was acquired.
     const invite = await getValidInvite(context, email, code);
     const { memberId } = invite;
-    const joinedAt = invite.joinedAt ?? getCurrentInstant(context);
-    await linkMemberAccount(context.db, memberId, { authUserId, joinedAt });
+    const now = getCurrentInstant(context);
+    const timestamp = invite.joinedAt ? { rejoinedAt: now } : { joinedAt: now };
+    await linkMemberAccount(context.db, memberId, { authUserId, ...timestamp });
     await deleteInvites(context.db, [memberId]);
 
     const actor = getActor(await getValidSession(context, session.id));

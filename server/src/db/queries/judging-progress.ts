@@ -15,6 +15,7 @@ const judgedMemberColumns = {
   authUserId: members.authUserId,
   displayName: members.displayName,
   joinedAt: members.joinedAt,
+  rejoinedAt: members.rejoinedAt,
   leftAt: members.leftAt,
 };
 export type JudgedMember = Pick<MemberRow, keyof typeof judgedMemberColumns>;

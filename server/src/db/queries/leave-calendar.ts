@@ -26,6 +26,7 @@ const loadPageByStartDate = definePagination<CalendarLeave>({
 function buildCalendarCondition(viewer: MemberRow, query: LeaveCalendarQuery): SQL | undefined {
   return and(
     buildMemberFilterCondition(viewer, query),
+    members.active,
     buildLeaveCondition(ACTIVE_LEAVE_STATUSES, query),
   );
 }

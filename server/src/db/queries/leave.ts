@@ -3,6 +3,7 @@ import type { DateRange, LocalDate } from '@shiftlark/domain/time/units';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Database } from '../connection';
 import { equalsAny } from '../sql';
+import { members, type MemberRow } from '../tables/members';
 import { requests } from '../tables/requests';
 import { vacationCosts } from '../tables/vacations';
 import { buildLeaveCondition, LEAVE_COLUMNS } from './approved-leave';
@@ -17,10 +18,11 @@ export async function selectActiveLeave(
   db: Database,
   memberIds: readonly string[],
   range: DateRange,
-): Promise<ActiveLeave[]> {
+): Promise<(ActiveLeave & Pick<MemberRow, 'leftAt'>)[]> {
   return db
-    .select({ ...ACTIVE_LEAVE_COLUMNS, fixedDates: vacationCosts.dates })
+    .select({ ...ACTIVE_LEAVE_COLUMNS, fixedDates: vacationCosts.dates, leftAt: members.leftAt })
     .from(requests)
+    .innerJoin(members, eq(members.id, requests.memberId))
     .leftJoin(vacationCosts, eq(vacationCosts.requestId, requests.id))
     .where(
       and(

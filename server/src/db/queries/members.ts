@@ -105,7 +105,7 @@ export async function insertMember(db: Database, row: NewMemberRow): Promise<Mem
 export async function linkMemberAccount(
   db: Database,
   memberId: string,
-  link: Pick<MemberRow, 'authUserId' | 'joinedAt'>,
+  link: Pick<NewMemberRow, 'authUserId' | 'joinedAt' | 'rejoinedAt'>,
 ): Promise<void> {
   await db.update(members).set(link).where(eq(members.id, memberId));
 }

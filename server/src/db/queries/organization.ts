@@ -106,6 +106,7 @@ async function updateMembers(
         has_individual_manager = "hasIndividualManager", employee_number = "employeeNumber",
         active = source.active,
         auth_user_id = case when "authUserId" is not null then auth_user_id end,
+        rejoined_at = case when source.active and left_at is not null then ${now} else rejoined_at end,
         left_at = case when not source.active then coalesce(left_at, ${now}) end
       from json_to_recordset(${JSON.stringify(chunk.map(addSearchName))}) as source (
         id uuid, "authUserId" uuid, email text, "displayName" text, "searchName" text, role text,

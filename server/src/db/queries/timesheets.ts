@@ -87,7 +87,10 @@ function buildPayrollMemberCondition(
     hasRecord(shifts, between(shifts.date, range.from, range.to)),
     hasRecord(
       requests,
-      or(buildPaymentCondition(range, timezone), buildApprovedLeaveCondition(range)),
+      or(
+        buildPaymentCondition(range, timezone),
+        and(hasNotLeft, buildApprovedLeaveCondition(range)),
+      ),
     ),
   );
 }

@@ -4,7 +4,7 @@ import type {
   VacationBalanceQuery,
 } from '@shiftlark/domain/schemas/vacation-balance';
 import type { Instant } from '@shiftlark/domain/time/units';
-import { and, eq, getTableColumns, gte, inArray, or } from 'drizzle-orm';
+import { and, eq, getTableColumns, gte, inArray, isNotNull, or } from 'drizzle-orm';
 import type { Database } from '../connection';
 import { equalsAny, getOnlyRow } from '../sql';
 import { members, type MemberRow } from '../tables/members';
@@ -12,14 +12,17 @@ import { vacationAdjustments, type VacationAdjustmentRow } from '../tables/vacat
 import { selectFilteredMemberPage } from './roster';
 import { buildScopeCondition } from './scope';
 
-/** The active members, and those who left at or after `earliestLeftAt`. */
+/** The active members, and those who had joined and left at or after `earliestLeftAt`. */
 export async function selectBalanceMemberPage(
   db: Database,
   viewer: MemberRow,
   query: VacationBalanceQuery,
   earliestLeftAt: Instant,
 ): Promise<Page<MemberRow>> {
-  const condition = or(members.active, gte(members.leftAt, earliestLeftAt));
+  const condition = or(
+    members.active,
+    and(isNotNull(members.joinedAt), gte(members.leftAt, earliestLeftAt)),
+  );
   return selectFilteredMemberPage(db, viewer, query, condition);
 }
 

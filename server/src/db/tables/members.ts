@@ -49,6 +49,8 @@ export const members = pgTable(
     vacationAllowanceDays: numeric({ precision: 4, scale: 1, mode: 'number' }),
     active: boolean().notNull().default(true),
     joinedAt: instant(),
+    /** The latest reactivation, or acceptance of an invite after the first. */
+    rejoinedAt: instant(),
     leftAt: instant(),
   },
   (table) => [

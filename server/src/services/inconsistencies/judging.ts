@@ -1,11 +1,11 @@
 import { isModuleEnabled } from '@shiftlark/domain/access';
 import { getLatestDueDate } from '@shiftlark/domain/attendance/due-time';
-import { isRosterKind } from '@shiftlark/domain/attendance/findings';
-import { splitIntoChunks } from '@shiftlark/domain/collections';
+import { isRosterKind, type Finding } from '@shiftlark/domain/attendance/findings';
+import { removeDuplicates, splitIntoChunks } from '@shiftlark/domain/collections';
 import type { Company } from '@shiftlark/domain/schemas/company';
 import { addDays, listDates } from '@shiftlark/domain/time/dates';
 import { getEnclosingRange } from '@shiftlark/domain/time/ranges';
-import type { LocalDate } from '@shiftlark/domain/time/units';
+import type { EpochMs, LocalDate } from '@shiftlark/domain/time/units';
 import { toLocalDate } from '@shiftlark/domain/time/zones';
 import { getCurrentDate, getCurrentInstant, type Context } from '../../core/context';
 import { runInTransaction } from '../../core/transaction';
@@ -18,10 +18,11 @@ import {
   selectPendingDays,
   selectRosterExemptDates,
   upsertJudgingCursor,
+  type JudgedMember,
   type MemberDay,
 } from '../../db/queries/judging-progress';
 import { lockMembers } from '../../db/queries/locks';
-import { raiseInconsistencies, type NewInconsistency } from './raise';
+import { raiseInconsistencies } from './raise';
 import { loadVerdicts, splitIntoBatches } from './verdicts';
 
 /** Bounds the memory of a catch-up after a long downtime. */
@@ -38,14 +39,19 @@ function createRun(context: Context, company: Company): Run {
   return { company, groupKey: `nightly:${getCurrentInstant(context)}`, ignoresDueTime: false };
 }
 
+function hadAccountAt({ authUserId, rejoinedAt }: JudgedMember, time: EpochMs): boolean {
+  return authUserId !== null && (!rejoinedAt || Date.parse(rejoinedAt) <= time);
+}
+
 /** A member who could not follow the roster, for lack of a module or an account, is not flagged. */
 function canRaise(
-  { member, date, kind }: NewInconsistency,
+  { member, date }: MemberDay,
+  { kind, shift }: Finding,
   company: Company,
   exemptDates: Set<LocalDate>,
 ): boolean {
   if (!isRosterKind(kind)) return true;
-  if (kind === 'no_show' && !member.authUserId) return false;
+  if (kind === 'no_show' && shift && !hadAccountAt(member, shift.startTime)) return false;
   return isModuleEnabled(company, 'schedule') && !exemptDates.has(date);
 }
 
@@ -61,9 +67,10 @@ async function judgeBatch(context: Context, run: Run, days: readonly MemberDay[]
 
   const verdicts = await loadVerdicts(context, company, days);
   const dueVerdicts = verdicts.filter(({ isDue }) => isDue);
-  const items = (run.ignoresDueTime ? verdicts : dueVerdicts).flatMap(({ day, kinds }) =>
-    kinds.map((kind) => ({ ...day, kind })).filter((item) => canRaise(item, company, exemptDates)),
-  );
+  const items = (run.ignoresDueTime ? verdicts : dueVerdicts).flatMap(({ day, findings }) => {
+    const raisable = findings.filter((finding) => canRaise(day, finding, company, exemptDates));
+    return removeDuplicates(raisable.map(({ kind }) => kind)).map((kind) => ({ ...day, kind }));
+  });
   await raiseInconsistencies(context, company, items, run.groupKey);
 
   const deferredDays = verdicts.filter(({ isDue }) => !isDue).map(({ day }) => day);

@@ -33,7 +33,9 @@ export async function reconcileAttendance(
 
   for (const batch of splitIntoBatches(openItems)) {
     const verdicts = await loadVerdicts(context, company, batch);
-    const disproved = verdicts.filter(({ day, kinds }) => !kinds.includes(day.kind));
+    const disproved = verdicts.filter(({ day, findings }) =>
+      findings.every(({ kind }) => kind !== day.kind),
+    );
     if (disproved.length === 0) continue;
     const ids = disproved.map(({ day }) => day.id);
     await markInconsistenciesArchived(context.db, ids, {

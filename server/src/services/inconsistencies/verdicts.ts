@@ -1,7 +1,6 @@
 import { getDueTime } from '@shiftlark/domain/attendance/due-time';
 import { judgeDay, type Finding } from '@shiftlark/domain/attendance/findings';
-import { groupBy, removeDuplicates, splitIntoChunks } from '@shiftlark/domain/collections';
-import type { InconsistencyKind } from '@shiftlark/domain/enums';
+import { groupBy, splitIntoChunks } from '@shiftlark/domain/collections';
 import type { Company } from '@shiftlark/domain/schemas/company';
 import { getEnclosingRange } from '@shiftlark/domain/time/ranges';
 import { DAY_MS } from '@shiftlark/domain/time/units';
@@ -17,8 +16,7 @@ const BATCH_SPAN_MS = 7 * DAY_MS;
 
 export interface Verdict<Day> {
   day: Day;
-  /** The inconsistencies that the day has now, whichever modules are on. */
-  kinds: InconsistencyKind[];
+  /** What is wrong with the day now, whichever modules are on. */
   findings: Finding[];
   isDue: boolean;
 }
@@ -52,7 +50,6 @@ export async function loadVerdicts<Day extends MemberDay>(
       const findings = judgeDay({ timeline, leave, member: day.member }, day.date);
       return {
         day,
-        kinds: removeDuplicates(findings.map(({ kind }) => kind)),
         findings,
         isDue: now >= getDueTime(timeline, day.date, company.timezone),
       };

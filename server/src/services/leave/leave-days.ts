@@ -11,6 +11,7 @@ import type { ApprovedLeave } from '@shiftlark/domain/schemas/approved-leave';
 import type { Company } from '@shiftlark/domain/schemas/company';
 import { extendToWholeWeeks } from '@shiftlark/domain/time/ranges';
 import type { DateRange, LocalDate } from '@shiftlark/domain/time/units';
+import { toLocalDate } from '@shiftlark/domain/time/zones';
 import type { Context } from '../../core/context';
 import { selectHolidays } from '../../db/queries/holidays';
 import { insertVacationCost, selectActiveLeave } from '../../db/queries/leave';
@@ -56,7 +57,10 @@ export async function loadCostedLeave(
   const leave = await selectActiveLeave(context.db, memberIds, range);
   const unfixedMemberIds = leave.filter((item) => !item.fixedDates).map((item) => item.memberId);
   const getCalendar = await loadWorkCalendars(context, company, unfixedMemberIds, range);
-  return leave.map((item) => addCostingDates(item, range, getCalendar(item.memberId)));
+  return leave.map(({ leftAt, ...item }) => {
+    const leavingDate = leftAt && toLocalDate(Date.parse(leftAt), company.timezone);
+    return addCostingDates(item, range, getCalendar(item.memberId), leavingDate);
+  });
 }
 
 /** The days of approved absence and vacation of `memberIds` within `range`. Checks no scope. */
