@@ -23,7 +23,7 @@ function getShiftDayHours({ now, clockTimes = [], hasLeave }) {
   }));
   const facts = {
     workDays: listWorkDays(buildTimeline(clocks, shifts), { from: date, to: date }),
-    leaveDays: hasLeave ? [{ date, type: 'absence' }] : [],
+    leave: hasLeave ? [{ type: 'absence', status: 'approved', costingDates: [date] }] : [],
     inconsistencies: [],
     payments: [],
   };

@@ -1,9 +1,10 @@
+import { findLeaveOnDate } from '../attendance/leave-dates';
 import { findOpenPeriod, type ClockTimes } from '../attendance/timeline';
 import { createEmptyWorkDay, type WorkDay } from '../attendance/work-days';
 import type { RequestType } from '../enums';
-import type { LeaveDay } from '../leave/leave-days';
+import { listLeaveDays, type CostedLeave, type LeaveDay } from '../leave/leave-days';
 import type { Money } from '../money';
-import type { WorkDayRecord } from '../schemas/work-days';
+import type { Inconsistency } from '../schemas/inconsistencies';
 import type { EpochMs, LocalDate } from '../time/units';
 
 export const PAYMENT_TYPES = ['expense', 'allowance'] as const satisfies RequestType[];
@@ -17,12 +18,15 @@ export interface Payment extends Money {
   date: LocalDate;
 }
 
-export type DayInconsistency = WorkDayRecord['inconsistencies'][number] & { date: LocalDate };
+export type DayInconsistency = Pick<
+  Inconsistency,
+  'id' | 'date' | 'kind' | 'status' | 'archiveCause'
+>;
 
 /** One member's records within a period. */
 interface TimesheetFacts<Clock> {
   workDays: readonly WorkDay<Clock>[];
-  leaveDays: readonly LeaveDay[];
+  leave: readonly CostedLeave[];
   inconsistencies: readonly DayInconsistency[];
   payments: readonly Payment[];
 }
@@ -32,7 +36,8 @@ export interface TimesheetDay<Clock = ClockTimes> {
   work: WorkDay<Clock>;
   /** A shift of the day has not ended, or an `in` is still open. */
   isUnfinished: boolean;
-  leave: LeaveDay | undefined;
+  /** `costDays` is 0 for a shift that was rostered after its vacation's cost was fixed. */
+  leave: (Pick<LeaveDay, 'type' | 'requestId'> & { costDays: number }) | undefined;
   inconsistencies: DayInconsistency[];
   payments: Payment[];
 }
@@ -58,10 +63,13 @@ export function listTimesheetDays<Clock>(
   now: EpochMs,
 ): TimesheetDay<Clock>[] {
   const daysByDate = new Map<LocalDate, TimesheetDay<Clock>>();
+  const approvedLeave = facts.leave.filter(({ status }) => status === 'approved');
   for (const work of facts.workDays) {
     const day = createTimesheetDay(work);
     day.isUnfinished =
       work.shifts.some(({ endTime }) => endTime > now) || findOpenPeriod(work, now) !== undefined;
+    const leave = work.shifts.length > 0 && findLeaveOnDate(approvedLeave, work.date);
+    if (leave) day.leave = { type: leave.type, requestId: leave.id, costDays: 0 };
     daysByDate.set(work.date, day);
   }
 
@@ -71,7 +79,9 @@ export function listTimesheetDays<Clock>(
     return day;
   }
 
-  for (const leave of facts.leaveDays) getDay(leave.date).leave = leave;
+  for (const { date, type, requestId } of listLeaveDays(approvedLeave)) {
+    getDay(date).leave = { type, requestId, costDays: 1 };
+  }
   for (const item of facts.inconsistencies) getDay(item.date).inconsistencies.push(item);
   for (const payment of facts.payments) getDay(payment.date).payments.push(payment);
   return [...daysByDate.values()].sort(compareByDate);

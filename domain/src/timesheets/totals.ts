@@ -35,8 +35,8 @@ export function getDayTotals(day: TimesheetDay): TimesheetTotals {
   const { work, leave, inconsistencies, payments } = day;
   return {
     workedDays: Number(work.workedSeconds > 0),
-    vacationDays: Number(leave?.type === 'vacation'),
-    absenceDays: Number(leave?.type === 'absence'),
+    vacationDays: leave?.type === 'vacation' ? leave.costDays : 0,
+    absenceDays: leave?.type === 'absence' ? leave.costDays : 0,
     inconsistencyCount: inconsistencies.length,
     openInconsistencyCount: inconsistencies.filter(({ status }) => status === 'open').length,
     expenses: sumPayments(payments, 'expense'),

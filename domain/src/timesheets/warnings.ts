@@ -33,7 +33,7 @@ function listClockWarnings(
   const isAwaitingJob =
     !isPair(period) &&
     now > period.deadline &&
-    !day.inconsistencies.some(({ kind }) => kind === missingKind);
+    !day.inconsistencies.some(({ kind, archiveCause }) => kind === missingKind && !archiveCause);
 
   const warnings: MemberWarning[] = [];
   for (const clock of listPeriodClocks(period)) {

@@ -1,6 +1,7 @@
 import { createOrganization, overwriteCompany } from '@shiftlark/dev/factories';
+import { listLeaveDays } from '@shiftlark/domain/leave/leave-days';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { loadLeaveDays } from '../../src/services/leave/leave-days';
+import { loadCostedLeave } from '../../src/services/leave/leave-days';
 import { createHoliday, createShift, insertLeave, listAuditedChanges } from '../support/schedule';
 import { startTestServer } from '../support/server';
 
@@ -197,7 +198,9 @@ test('leave days cover several members and both types, once per date, within the
 
   const period = { from: '2026-11-01', to: '2026-11-30' };
   expect(
-    await loadLeaveDays(server.context, company, [employee.id, colleague.id], period),
+    listLeaveDays(
+      await loadCostedLeave(server.context, company, [employee.id, colleague.id], period),
+    ),
   ).toMatchObject([
     { memberId: employee.id, date: '2026-11-02', type: 'vacation' },
     { memberId: employee.id, date: '2026-11-03', type: 'absence' },

@@ -1,5 +1,7 @@
 import { createOrganization, createSignedInMember } from '@shiftlark/dev/factories';
 import { describe, expect, test } from 'vitest';
+import { createApprovedRequest } from '../support/requests';
+import { createShift } from '../support/schedule';
 import { startTestServer } from '../support/server';
 import { createRecordWriter, OCTOBER } from './records';
 
@@ -140,5 +142,20 @@ describe('totals', () => {
       inconsistencyCount: 2,
       openInconsistencyCount: 1,
     });
+  });
+});
+
+test('a shift rostered on an approved vacation is leave, at no further cost', async () => {
+  const { manager, employee } = await createOrganization(server);
+  const vacation = { type: 'vacation', startDate: '2026-10-02', endDate: '2026-10-04' };
+  await createApprovedRequest(employee, manager, vacation);
+  await createShift(manager, employee, { date: '2026-10-03' });
+
+  const { body } = await manager.api.get(`/timesheets/${employee.id}?${OCTOBER}`);
+
+  expect(body.totals).toMatchObject({
+    differenceSeconds: 0,
+    leaveSeconds: 7 * 3600,
+    vacationDays: 1,
   });
 });

@@ -100,3 +100,16 @@ test('the summary counts every warning but lists only the oldest 200', async () 
   expect(warningCount).toBe(212);
   expect(warnings.map(({ date }) => date)).toEqual(dates.slice(0, 200));
 });
+
+test('a clock that is missing again after a late fact archived its item is a warning', async () => {
+  const { listWarnings, insertClock, insertInconsistency } = await createEmployee();
+  const { id } = await insertClock('in', '2026-10-02T09:00:00Z');
+  await insertInconsistency({
+    date: '2026-10-02',
+    kind: 'missing_out',
+    status: 'archived',
+    archiveCause: 'manual_clock',
+  });
+
+  expect(await listWarnings()).toMatchObject([{ kind: 'missing_out', targetId: id }]);
+});

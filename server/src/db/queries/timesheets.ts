@@ -156,9 +156,9 @@ export async function selectDayInconsistencies(
   memberIds: readonly string[],
   range: DateRange,
 ): Promise<WithMemberId<DayInconsistency>[]> {
-  const { id, memberId, date, kind, status } = inconsistencies;
+  const { id, memberId, date, kind, status, archiveCause } = inconsistencies;
   return db
-    .select({ id, memberId, date, kind, status })
+    .select({ id, memberId, date, kind, status, archiveCause })
     .from(inconsistencies)
     .where(and(equalsAny(memberId, memberIds), between(date, range.from, range.to)));
 }

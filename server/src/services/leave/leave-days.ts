@@ -2,9 +2,7 @@ import {
   addCostingDates,
   getLeaveRange,
   listCostingDates,
-  listLeaveDays,
   type CostedLeave,
-  type LeaveDay,
   type WorkCalendar,
 } from '@shiftlark/domain/leave/leave-days';
 import type { ApprovedLeave } from '@shiftlark/domain/schemas/approved-leave';
@@ -61,16 +59,6 @@ export async function loadCostedLeave(
     const leavingDate = leftAt && toLocalDate(Date.parse(leftAt), company.timezone);
     return addCostingDates(item, range, getCalendar(item.memberId), leavingDate);
   });
-}
-
-/** The days of approved absence and vacation of `memberIds` within `range`. Checks no scope. */
-export async function loadLeaveDays(
-  context: Context,
-  company: Company,
-  memberIds: readonly string[],
-  range: DateRange,
-): Promise<LeaveDay[]> {
-  return listLeaveDays(await loadCostedLeave(context, company, memberIds, range));
 }
 
 /** Fixes the cost of `vacation`. Call it in the approval's transaction, with the member locked. */

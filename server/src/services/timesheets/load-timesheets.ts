@@ -5,7 +5,7 @@ import { listTimesheetDays, type TimesheetDay } from '@shiftlark/domain/timeshee
 import type { Context } from '../../core/context';
 import { selectDayInconsistencies, type TimesheetMember } from '../../db/queries/timesheets';
 import { loadTimelines, type ClockSelector } from '../attendance/timelines';
-import { loadLeaveDays } from '../leave/leave-days';
+import { loadCostedLeave } from '../leave/leave-days';
 import { getMemberCapacity, type Selection } from './selection';
 
 /** A month for 50 members: small enough that one chunk does not delay other requests noticeably. */
@@ -24,12 +24,12 @@ async function loadTimesheets<Clock extends MemberClock>(
   selectClocks: ClockSelector<Clock>,
 ): Promise<Timesheet<Clock>[]> {
   const memberIds = members.map(({ id }) => id);
-  const [getTimeline, leaveDays, inconsistencies] = await Promise.all([
+  const [getTimeline, leave, inconsistencies] = await Promise.all([
     loadTimelines(context, memberIds, range, selectClocks),
-    loadLeaveDays(context, company, memberIds, range),
+    loadCostedLeave(context, company, memberIds, range),
     selectDayInconsistencies(context.db, memberIds, range),
   ]);
-  const leaveDaysByMemberId = groupBy(leaveDays, ({ memberId }) => memberId);
+  const leaveByMemberId = groupBy(leave, ({ memberId }) => memberId);
   const inconsistenciesByMemberId = groupBy(inconsistencies, ({ memberId }) => memberId);
 
   return members.map((member) => ({
@@ -37,7 +37,7 @@ async function loadTimesheets<Clock extends MemberClock>(
     days: listTimesheetDays(
       {
         workDays: listWorkDays(getTimeline(member.id), range),
-        leaveDays: leaveDaysByMemberId.get(member.id) ?? [],
+        leave: leaveByMemberId.get(member.id) ?? [],
         inconsistencies: inconsistenciesByMemberId.get(member.id) ?? [],
         payments: paymentsByMemberId.get(member.id) ?? [],
       },
