@@ -172,3 +172,22 @@ describe('lists', () => {
     ]);
   });
 });
+
+describe("a manager's own document", () => {
+  test.each(['patch', 'delete'])('refuses their %s if an admin uploaded it', async (method) => {
+    const { url } = await createDocument({}, manager);
+    expect(await manager.api[method](url, {})).toMatchObject({
+      status: 403,
+      body: { code: 'own_record' },
+    });
+  });
+
+  test('is editable only if they uploaded it', async () => {
+    await createDocument({ title: 'Contract' }, manager);
+    await postRecord('documents', manager, manager, { title: 'Passport' });
+    expect((await manager.api.get(`/documents?memberId=${manager.id}`)).body.items).toMatchObject([
+      { title: 'Contract', canEdit: false },
+      { title: 'Passport', canEdit: true },
+    ]);
+  });
+});

@@ -11,7 +11,7 @@ import type {
 } from '@shiftlark/domain/schemas/documents';
 import { addDays } from '@shiftlark/domain/time/dates';
 import { getCurrentDate, type Actor, type Context } from '../../core/context';
-import { createNotFoundError } from '../../core/errors';
+import { ApiError, createNotFoundError } from '../../core/errors';
 import { getScopedMember } from '../../core/scope';
 import { runInTransaction } from '../../core/transaction';
 import {
@@ -41,16 +41,28 @@ const writer = createRecordWriter({
   }),
 });
 
-function buildDocument(
-  context: Context,
-  { company, member }: Actor,
-  document: StoredDocument,
-): EmployeeDocument {
+/** What the company files about a manager is as read-only for them as for any employee. */
+function isOwnReadOnlyDocument(
+  { member }: Actor,
+  { memberId, uploadedBy }: Pick<StoredDocument, 'memberId' | 'uploadedBy'>,
+): boolean {
+  return memberId === member.id && uploadedBy !== member.id && !hasRole(member, 'admin');
+}
+
+function assertEditable(actor: Actor, document: EmployeeDocument): void {
+  if (isOwnReadOnlyDocument(actor, document)) throw new ApiError(403, 'own_record');
+}
+
+function buildDocument(context: Context, actor: Actor, document: StoredDocument): EmployeeDocument {
+  const { company, member } = actor;
   const today = getCurrentDate(context, company);
   return {
     ...document,
     expiry: document.expiresOn ? getExpiry(document.expiresOn, today, company.alertLeadDays) : null,
-    canEdit: hasRole(member, 'manager') && isModuleEnabled(company, 'documents'),
+    canEdit:
+      hasRole(member, 'manager') &&
+      isModuleEnabled(company, 'documents') &&
+      !isOwnReadOnlyDocument(actor, document),
   };
 }
 
@@ -106,6 +118,7 @@ export async function changeDocument(
   changes: DocumentChanges,
 ): Promise<EmployeeDocument> {
   return writer.changeRecord(context, actor, id, async (context, current) => {
+    assertEditable(actor, current);
     const row = { ...current, ...changes };
     const isFileReplaced = row.path !== current.path;
     if (isFileReplaced) await attachDocumentFile(context, actor, row);
@@ -116,7 +129,9 @@ export async function changeDocument(
 
 export async function deleteDocument(context: Context, actor: Actor, id: string): Promise<void> {
   await runInTransaction(context, async (context) => {
-    const { path } = await writer.deleteRecord(context, actor, id);
-    await deleteFiles(context, [path]);
+    const document = await writer.deleteRecord(context, actor, id);
+    // Checked on the locked record. A refusal rolls the deletion back.
+    assertEditable(actor, document);
+    await deleteFiles(context, [document.path]);
   });
 }
