@@ -177,3 +177,13 @@ describe('approving several', () => {
     expect(await listApprovalErrors([request, request])).toEqual([null]);
   });
 });
+
+test('a decision dismisses the alert that an admin got before the member had a manager', async () => {
+  await overwriteMember(server, employee, { managerId: null });
+  const absence = await submitRequest(employee, ABSENCE);
+  await overwriteMember(server, employee, { managerId: manager.id });
+
+  await approveRequest(manager, absence);
+
+  expect((await admin.api.get('/alerts')).body.items).toMatchObject([{ read: true }]);
+});

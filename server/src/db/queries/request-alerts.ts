@@ -3,12 +3,13 @@ import type { Database } from '../connection';
 import { equalsAny } from '../sql';
 import { alerts } from '../tables/alerts';
 
+/** Returns those of `recipientIds` who had an unread one. */
 export async function markNewRequestAlertsRead(
   db: Database,
   requestId: string,
   recipientIds: readonly string[],
-): Promise<void> {
-  await db
+): Promise<string[]> {
+  const rows = await db
     .update(alerts)
     .set({ read: true })
     .where(
@@ -18,5 +19,7 @@ export async function markNewRequestAlertsRead(
         eq(alerts.kind, 'request_new'),
         eq(alerts.targetId, requestId),
       ),
-    );
+    )
+    .returning({ memberId: alerts.memberId });
+  return rows.map((row) => row.memberId);
 }

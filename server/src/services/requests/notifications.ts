@@ -3,6 +3,7 @@ import type { Actor, Context } from '../../core/context';
 import { publishChange, publishToMember } from '../../core/events';
 import { loadSupervisors } from '../../core/scope';
 import { markNewRequestAlertsRead } from '../../db/queries/request-alerts';
+import { selectActiveSupervisors } from '../../db/queries/scope';
 import type { MemberRow } from '../../db/tables/members';
 import { createAlerts } from '../alerts/create-alerts';
 
@@ -38,8 +39,11 @@ export async function dismissNewRequestAlerts(
   owner: MemberRow,
   request: RequestReference,
 ): Promise<void> {
-  const recipientIds = await listSupervisorIds(context, owner);
-  await markNewRequestAlertsRead(context.db, request.id, recipientIds);
+  // Includes the admins, who were alerted if the owner had no manager at the time.
+  const managerIds = owner.managerId ? [owner.managerId] : [];
+  const supervisors = await selectActiveSupervisors(context.db, owner.companyId, managerIds);
+  const supervisorIds = supervisors.map(({ id }) => id);
+  const recipientIds = await markNewRequestAlertsRead(context.db, request.id, supervisorIds);
   for (const memberId of recipientIds) publishToMember(context, memberId, 'changed', 'alerts');
 }
 
