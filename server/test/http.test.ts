@@ -70,3 +70,12 @@ test('each invalid setting is named', () => {
     parseSettings({ ...server.environment, SMTP_URL: 'mail', APP_SECRET: undefined }),
   ).toThrow('SMTP_URL: must be an smtp:// or smtps:// URL\nAPP_SECRET: is not set');
 });
+
+test('a route without a body accepts a JSON content type', async () => {
+  const { employee } = await createOrganization(server);
+  const response = await fetch(`${server.url}/alerts/read-all`, {
+    method: 'POST',
+    headers: { authorization: `Bearer ${employee.token}`, 'content-type': 'application/json' },
+  });
+  expect(response.status).toBe(204);
+});

@@ -22,7 +22,6 @@ export interface OrganizationIndex {
 
 export interface MemberUpdate extends MemberChange {
   id: string;
-  active?: boolean;
   /** Null unlinks the member's account. */
   authUserId?: null;
 }

@@ -60,7 +60,7 @@ export const memberInputSchema = z.object({
 export type MemberInput = z.infer<typeof memberInputSchema>;
 
 /** `email` can change only while the member has no account. */
-export const memberChangeSchema = memberInputSchema.partial();
+export const memberChangeSchema = memberInputSchema.extend({ active: z.boolean() }).partial();
 export type MemberChange = z.infer<typeof memberChangeSchema>;
 
 export const deactivationSchema = z.object({

@@ -38,5 +38,8 @@ export const shiftChangesSchema = z
   .partial();
 export type ShiftChanges = z.infer<typeof shiftChangesSchema>;
 
-export const shiftQuerySchema = memberRangeSchema.superRefine(limitDateRange(MAX_ROSTER_DAYS));
+/** An omitted bound gives the longest range. With both omitted, today is in its middle. */
+export const shiftQuerySchema = memberRangeSchema.partial().superRefine(({ from, to }, context) => {
+  if (from && to) limitDateRange(MAX_ROSTER_DAYS)({ from, to }, context);
+});
 export type ShiftQuery = z.infer<typeof shiftQuerySchema>;

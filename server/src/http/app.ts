@@ -45,6 +45,14 @@ export async function createApp(context: Context, routes: Route[]): Promise<Fast
     done();
   });
 
+  // Many clients send this content type with every request, also with those that have no body.
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, body, done) => (body ? parseJson(request, body, done) : done(null)),
+  );
+
   app.setValidatorCompiler<z.ZodType>(({ schema }) => (input) => {
     const result = validateInput(schema, input);
     if (result.success) return { value: result.data };

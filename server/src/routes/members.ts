@@ -6,13 +6,7 @@ import {
   memberSchema,
 } from '@shiftlark/domain/schemas/members';
 import { defineRoute, type Route } from '../http/route';
-import {
-  changeMember,
-  deactivateMember,
-  getMember,
-  listMembers,
-  reactivateMember,
-} from '../services/members';
+import { changeMember, deactivateMember, getMember, listMembers } from '../services/members';
 
 export const memberRoutes: Route[] = [
   defineRoute({
@@ -68,6 +62,6 @@ export const memberRoutes: Route[] = [
     params: idParamsSchema,
     response: memberSchema,
     handler: ({ context, actor, params, language }) =>
-      reactivateMember(context, actor, params.id, language),
+      changeMember(context, actor, { id: params.id, active: true }, language),
   }),
 ];

@@ -29,15 +29,24 @@ export async function getMember(context: Context, actor: Actor, memberId: string
   return selectMember(context.db, member.id);
 }
 
+/** A reactivated member whose account was deleted, or has joined another company, is invited again. */
 export async function changeMember(
   context: Context,
   actor: Actor,
-  update: MemberChange & { id: string },
+  change: MemberChange & { id: string },
   language: Language,
 ): Promise<Member> {
-  const member = await getScopedMember(context, actor, update.id);
-  await applyOrganizationChange(context, actor, { memberUpdates: [update] }, language);
-  return selectMember(context.db, member.id);
+  return runWithCompanyLock(context, actor.company.id, async (context) => {
+    const { id, authUserId } = await getScopedMember(context, actor, change.id);
+    const update: MemberUpdate = { ...change };
+    if (change.active && authUserId) {
+      await lockAccount(context.db, authUserId);
+      const activeMemberId = await findActiveMemberId(context.db, authUserId);
+      if (activeMemberId && activeMemberId !== id) update.authUserId = null;
+    }
+    await applyOrganizationChange(context, actor, { memberUpdates: [update] }, language);
+    return selectMember(context.db, id);
+  });
 }
 
 export async function deactivateMember(
@@ -57,27 +66,6 @@ export async function deactivateMember(
       change = { teamUpdates, memberUpdates: [...memberUpdates, deactivation] };
     }
     await applyOrganizationChange(context, actor, change, language);
-    return selectMember(context.db, id);
-  });
-}
-
-/** A member whose account was deleted, or has joined another company since, is invited again. */
-export async function reactivateMember(
-  context: Context,
-  actor: Actor,
-  id: string,
-  language: Language,
-): Promise<Member> {
-  const { authUserId } = await getScopedMember(context, actor, id);
-
-  return runWithCompanyLock(context, actor.company.id, async (context) => {
-    const update: MemberUpdate = { id, active: true };
-    if (authUserId) {
-      await lockAccount(context.db, authUserId);
-      const activeMemberId = await findActiveMemberId(context.db, authUserId);
-      if (activeMemberId && activeMemberId !== id) update.authUserId = null;
-    }
-    await applyOrganizationChange(context, actor, { memberUpdates: [update] }, language);
     return selectMember(context.db, id);
   });
 }

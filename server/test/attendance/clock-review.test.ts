@@ -158,3 +158,14 @@ describe('marks', () => {
     });
   });
 });
+
+test("a manual clock's id cannot be reused for another time", async () => {
+  const { employee, manager } = await createRecentOrganization(server);
+  const clock = buildManualClock(employee, 'in', toOctoberInstant(6, '07:00'));
+  await manager.api.post('/clock-events', clock);
+
+  expect(await manager.api.post('/clock-events', { ...clock, at: NOW })).toMatchObject({
+    status: 422,
+    body: { code: 'clock_id_taken' },
+  });
+});

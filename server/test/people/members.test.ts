@@ -176,3 +176,10 @@ test('a bulk change may name a manager who comes thousands of rows later', async
   await applyOrganizationChange(server.context, { member: admin, company }, { newMembers }, 'en');
   expect((await fetchMember(admin, newMembers[0])).managerId).toBe(managerId);
 });
+
+test('a change of `active` deactivates and reactivates', async () => {
+  for (const active of [false, true]) {
+    const { body } = await admin.api.patch(`/members/${employee.id}`, { active });
+    expect(body.active).toBe(active);
+  }
+});

@@ -4,7 +4,9 @@ import {
   createSignedInMember,
   overwriteCompany,
 } from '@shiftlark/dev/factories';
+import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, test } from 'vitest';
+import { pendingWorkDays } from '../../src/db/tables/judging-progress';
 import { judgeDate } from '../../src/services/inconsistencies/judging';
 import {
   createShift,
@@ -152,4 +154,23 @@ test.each([
 
   const { body } = await manager.api.get('/inconsistencies?status=archived');
   expect(body.items).toMatchObject([{ kind: 'no_show', archiveCause: 'roster' }]);
+});
+
+test.each([
+  ['', ['2026-10-05']],
+  ['from=2026-10-01', ['2026-10-05', '2027-09-01']],
+  ['to=2026-10-31', ['2025-12-01', '2026-10-05']],
+])('the list for the query "%s" covers a year', async (query, expectedDates) => {
+  for (const date of ['2025-12-01', '2026-10-05', '2027-09-01']) {
+    await createShift(manager, employee, { date });
+  }
+  const { body } = await employee.api.get(`/shifts?${query}`);
+  expect(body.items.map(({ date }) => date)).toEqual(expectedDates);
+});
+
+test('moving a shift by years makes only the days around both dates pending', async () => {
+  const { id } = await createShift(manager, employee, { date: '2006-10-01' });
+  await manager.api.patch(`/shifts/${id}`, { date: '2026-10-01' });
+  const condition = eq(pendingWorkDays.memberId, employee.id);
+  expect(await server.context.db.$count(pendingWorkDays, condition)).toBe(10);
 });

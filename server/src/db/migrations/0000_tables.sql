@@ -181,6 +181,7 @@ CREATE TABLE "members" (
 	"vacation_allowance_days" numeric(4, 1),
 	"active" boolean DEFAULT true NOT NULL,
 	"joined_at" timestamp (3) with time zone,
+	"rejoined_at" timestamp (3) with time zone,
 	"left_at" timestamp (3) with time zone
 );
 --> statement-breakpoint

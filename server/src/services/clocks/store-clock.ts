@@ -38,12 +38,16 @@ function buildClockEvent(context: Context, actor: Actor, input: NewClockEvent): 
   };
 }
 
+/** A manual clock with another type or time is an edit, which a 2xx answer would silently lose. */
+function isReplayOf(stored: ClockEvent, input: NewClockEvent): boolean {
+  if (stored.memberId !== input.memberId || stored.source !== input.source) return false;
+  return input.source === 'self' || (stored.type === input.type && stored.at === input.at);
+}
+
 async function getReplayedClock(context: Context, input: NewClockEvent): Promise<ClockEvent> {
   const stored = await findClock(context.db, input.id);
   // Not a 409, which would make the phone's queue drop the clock.
-  if (stored?.memberId !== input.memberId || stored.source !== input.source) {
-    throw createFieldError('id', 'clock_id_taken');
-  }
+  if (!stored || !isReplayOf(stored, input)) throw createFieldError('id', 'clock_id_taken');
   return stored;
 }
 

@@ -62,8 +62,13 @@ async function reconcileWrites(
     ({ shift }) => shift.memberId,
   );
   const changes = members.flatMap((member) => {
-    const dates = writesByMemberId.get(member.id)?.flatMap(listAffectedDates);
-    return dates ? { member, range: getEnclosingRange(dates) } : [];
+    const dates = writesByMemberId.get(member.id)?.flatMap(listAffectedDates) ?? [];
+    // One range for each month, so that the years between two distant dates are not judged again.
+    const datesByMonth = groupBy(dates, (date) => date.slice(0, 7));
+    return [...datesByMonth.values()].map((monthDates) => ({
+      member,
+      range: getEnclosingRange(monthDates),
+    }));
   });
   await lockMembers(context.db, [...writesByMemberId.keys()]);
   await reconcileAttendance(context, company, changes, 'roster');

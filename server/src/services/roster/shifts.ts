@@ -1,10 +1,13 @@
 import type { Language } from '@shiftlark/domain/enums';
 import { isShiftReadOnly } from '@shiftlark/domain/roster/edit-cutoff';
+import { MAX_ROSTER_DAYS } from '@shiftlark/domain/roster/limits';
 import { describeRejection } from '@shiftlark/domain/roster/rejections';
 import { isRejected, planShifts, type ShiftOutcome } from '@shiftlark/domain/roster/shift-plan';
 import type { Page } from '@shiftlark/domain/schemas/common';
 import type { NewShift, Shift, ShiftChanges, ShiftQuery } from '@shiftlark/domain/schemas/shift';
-import type { Actor, Context } from '../../core/context';
+import { addDays } from '@shiftlark/domain/time/dates';
+import type { DateRange, LocalDate } from '@shiftlark/domain/time/units';
+import { getCurrentDate, type Actor, type Context } from '../../core/context';
 import { ApiError, createFieldError, createNotFoundError } from '../../core/errors';
 import { getScopedMember, getScopedMembers } from '../../core/scope';
 import { findShift, selectShifts } from '../../db/queries/shifts';
@@ -42,12 +45,21 @@ async function getEditableShift(
   return { shift, members };
 }
 
+function completeRange(query: ShiftQuery, today: LocalDate): DateRange {
+  const maxDistanceDays = MAX_ROSTER_DAYS - 1;
+  const from =
+    query.from ??
+    (query.to ? addDays(query.to, -maxDistanceDays) : addDays(today, -MAX_ROSTER_DAYS / 2));
+  return { from, to: query.to ?? addDays(from, maxDistanceDays) };
+}
+
 export async function listShifts(
   context: Context,
   actor: Actor,
-  { memberId = actor.member.id, ...range }: ShiftQuery,
+  query: ShiftQuery,
 ): Promise<Page<Shift>> {
-  const member = await getScopedMember(context, actor, memberId);
+  const member = await getScopedMember(context, actor, query.memberId ?? actor.member.id);
+  const range = completeRange(query, getCurrentDate(context, actor.company));
   return { items: await selectShifts(context.db, [member.id], range), nextCursor: null };
 }
 
