@@ -37,7 +37,7 @@ describe('formatAlertTitle', () => {
   test.each([
     ['newRequest', 'New expense claim from Eva'],
     ['requestReply', 'Ada commented on a request'],
-    ['itemReply', 'Ada commented on an attendance item'],
+    ['itemReply', 'Ada commented on an inconsistency'],
     ['inconsistency', 'Missing clock-out: Eva, 5 Oct'],
     ['document', 'Eva’s document “Visa” expires on 5 Nov 2026'],
     ['policy', 'Eva’s Visa policy has reached its expiry date (5 Nov 2026)'],
@@ -85,7 +85,7 @@ describe('groupAlerts', () => {
 
   test('merges alerts that share a groupKey', () => {
     const alerts = [...'abcde'].map((id) => buildAlert('inconsistency', { id, groupKey: 'night' }));
-    expect(groupAlerts(alerts, 'en')).toEqual([{ title: '5 attendance items to review', alerts }]);
+    expect(groupAlerts(alerts, 'en')).toEqual([{ title: '5 inconsistencies to review', alerts }]);
   });
 
   test('keeps the title of the only alert in a group', () => {

@@ -53,7 +53,7 @@ test('approving several at once names the one that was refused', async ({
   const page = await openApp(manager, { path: 'approvals' });
   await getButton(page, 'Approve several').click();
   await getButton(page, 'Select all').click();
-  await getButton(page, 'Approve 3').click();
+  await getButton(page, 'Approve (3)').click();
 
   await expect(getDialog(page)).toContainText(/Eva Pinto · 22–23 Oct 2026.*overlap a vacation/);
   await getButton(page, 'Close').click();
@@ -73,7 +73,7 @@ test('a selected request that a filter hides is not approved', async ({
   await page.getByRole('checkbox', { name: 'Caio Brandão' }).click();
   await getButton(page, 'All types').click();
   await page.getByRole('radio', { name: 'Expense' }).click();
-  await getButton(page, 'Approve 1').click();
+  await getButton(page, 'Approve (1)').click();
 
   await expect(getText(page, '1 request approved')).toBeVisible();
   expect(await listRequests(manager, 'status=pending')).toMatchObject([{ type: 'vacation' }]);

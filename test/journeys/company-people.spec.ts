@@ -98,7 +98,7 @@ test("a change of role reaches the person's open app", async ({
   await getButton(page, 'Edit person').click();
   await page.getByRole('radio', { name: 'Admin' }).click();
   await getButton(page, 'Save').click();
-  await expect(getButton(employeePage, 'Company Settings')).toBeVisible();
+  await expect(getButton(employeePage, 'Company settings')).toBeVisible();
 });
 
 test('deactivation signs the person out', async ({

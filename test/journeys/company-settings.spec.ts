@@ -30,7 +30,7 @@ test('acceptance check 11: disabling Projects hides its tile, and enabling it re
 
 test('an admin requires a photo and a location', async ({ openApp, organization: { admin } }) => {
   const page = await openApp(admin);
-  await getButton(page, 'Company Settings').click();
+  await getButton(page, 'Company settings').click();
   await getSwitch(page, 'Require a photo').click();
   await getSwitch(page, 'Require location').click();
   await expect

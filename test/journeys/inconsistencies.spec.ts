@@ -92,8 +92,8 @@ test('a manager archives all of one kind with one note', async ({
   await postSelfClock(otherEmployee, 'in', toOctoberInstant(5, '09:00'));
   await createNoShows(server, [employee, colleague]);
   const page = await openApp(admin, { path: 'inconsistencies' });
-  await getButton(page, 'All kinds').click();
-  await selectRadio(page, 'No show');
+  await getButton(page, 'All types').click();
+  await selectRadio(page, 'No-show');
 
   await getButton(page, 'Archive several').click();
   await getButton(page, 'Select all').click();

@@ -40,7 +40,7 @@ test('a balance follows the allowances, working weekdays and adjustments that an
   await getButton(page, 'Save').click();
   await expect(getButton(page, /Eva Pinto.*17 days left/)).toBeVisible();
 
-  await getButton(page, /^Working weekdays/).click();
+  await getButton(page, /^Working days/).click();
   await page.getByRole('checkbox', { name: 'Friday' }).click();
   await getButton(page, 'Save').click();
   await getButton(page, /Eva Pinto.*18 days left/).click();

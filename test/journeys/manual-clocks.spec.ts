@@ -12,7 +12,7 @@ import { listClocks } from '../support/clock-actions';
 import { expect, test } from '../support/fixtures';
 import { listRequests } from '../support/request-actions';
 
-test('Add Clock suggests the missing out, and asks before a pair of over 16 h', async ({
+test('Add clock suggests the missing out, and asks before a pair of over 16 h', async ({
   openApp,
   server,
   organization: { manager, employee },
@@ -36,7 +36,7 @@ test('Add Clock suggests the missing out, and asks before a pair of over 16 h', 
   await expect(getText(page, 'Clock-out at 02:00 added')).toBeVisible();
 });
 
-test('Add Clock refuses a future or skipped time, and asks which repeated time is meant', async ({
+test('Add clock refuses a future or skipped time, and asks which repeated time is meant', async ({
   openApp,
   setTime,
   organization: { manager, employee },
@@ -63,7 +63,7 @@ test('Add Clock refuses a future or skipped time, and asks which repeated time i
   expect((await listClocks(employee))[0].at).toBe('2026-10-25T01:30:00.000Z');
 });
 
-test('an approved correction replaces the wrong clock in My Clocks', async ({
+test('an approved correction replaces the wrong clock in My clocks', async ({
   openApp,
   organization: { manager, employee },
 }) => {

@@ -35,7 +35,7 @@ test('a company is created and run from an empty database with only the screens'
   });
 
   await test.step('a manager and an employee are invited into a team and join', async () => {
-    await getButton(adminPage, /^Make a team/).click();
+    await getButton(adminPage, /^Create a team/).click();
     await createTeam(adminPage, 'Bakery');
     await joinCompany(
       managerPage,
@@ -80,7 +80,7 @@ test('a company is created and run from an empty database with only the screens'
   });
 
   await test.step('the manager uploads a document and the employee sees it', async () => {
-    await getButton(managerPage, 'Employee Documents').click();
+    await getButton(managerPage, 'Employee documents').click();
     await getButton(managerPage, /^Nuno Dias/).click();
     await getButton(managerPage, 'Add document').first().click();
     await attachFile(managerPage, 'PDF', await createPdfFile('contract.pdf'));

@@ -84,9 +84,9 @@ test('an admin filters the audit trail by kind, person and dates', async ({
   }
   await expect(changes).toHaveText(['Pending → Approved', '30 days → 14 days']);
 
-  await changeFilter('All kinds', 'Settings');
+  await changeFilter('All types', 'Settings');
   await expect(changes).toHaveText(['30 days → 14 days']);
-  await changeFilter('Settings', 'All kinds');
+  await changeFilter('Settings', 'All types');
   await changeFilter('Everyone', 'Marta Lopes');
   await expect(changes).toHaveText(['Pending → Approved']);
 

@@ -23,7 +23,7 @@ test('acceptance check 10: a document that expires in 30 days alerts the manager
   organization: { manager, employee },
 }) => {
   const managerPage = await openApp(manager);
-  await getButton(managerPage, 'Employee Documents').click();
+  await getButton(managerPage, 'Employee documents').click();
   await getButton(managerPage, /^Eva Pinto/).click();
   await getButton(managerPage, 'Add document').first().click();
   await attachFile(managerPage, 'PDF', await createPdfFile('Permit.pdf'));

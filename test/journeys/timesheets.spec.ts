@@ -24,7 +24,7 @@ function sumWorkedMinutes(rows, memberName) {
   return Math.round(sumBy(memberRows, (row) => row['Worked hours']) * 60);
 }
 
-test('My Clocks, the timesheet and the PDF agree to the minute for a night worker', async ({
+test('My clocks, the timesheet and the PDF agree to the minute for a night worker', async ({
   openApp,
   server,
   setTime,

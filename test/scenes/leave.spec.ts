@@ -26,6 +26,6 @@ defineScenes([
     name: 'vacation-weekdays',
     persona: 'admin',
     path: 'vacation-settings',
-    prepareScreen: (page) => getButton(page, /^Working weekdays/).click(),
+    prepareScreen: (page) => getButton(page, /^Working days/).click(),
   },
 ]);

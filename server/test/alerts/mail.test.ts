@@ -64,7 +64,7 @@ describe('content', () => {
     expect(listMails()[0].text.split('\n')).toEqual(
       expect.arrayContaining([
         '- New vacation request from Eva Pinto',
-        '- 2 attendance items to review',
+        '- 2 inconsistencies to review',
         'Open Shiftlark: https://hr.example.test/app',
       ]),
     );
@@ -76,7 +76,7 @@ describe('content', () => {
 
     await runMailJobs();
 
-    expect(listMails()[0].subject).toBe('1 alerta sin leer en Shiftlark');
+    expect(listMails()[0].subject).toBe('1 aviso sin leer en Shiftlark');
     expect(listMails()[0].text).toContain('Eva Pinto ha enviado una solicitud de vacaciones');
   });
 

@@ -34,7 +34,7 @@ test('a cursor continues the list', async () => {
 
 test('names are unique without case', async () => {
   const { body } = await admin.api.post('/teams', { name: ' KITCHEN ' });
-  expect(body.fields).toEqual({ name: 'A team with this name already exists.' });
+  expect(body.fields).toEqual({ name: 'A team with this name already exists. Use another name.' });
 });
 
 test('a new name reaches the open apps of its members', async () => {

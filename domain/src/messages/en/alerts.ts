@@ -26,7 +26,7 @@ export const alerts = {
       },
       inconsistencyReply: {
         own: '{{name}} commented on your attendance',
-        team: '{{name}} commented on an attendance item',
+        team: '{{name}} commented on an inconsistency',
       },
       inconsistency: {
         own: '{{kind}}: check your clocks for {{date}}',
@@ -62,7 +62,7 @@ export const alerts = {
       request_new: '{{count}} new requests',
       request_decided: '{{count}} of your requests were decided',
       reply: '{{count}} new comments',
-      inconsistency: '{{count}} attendance items to review',
+      inconsistency: '{{count}} inconsistencies to review',
       doc_expiry: '{{count}} expiry dates to check',
       key_date: '{{count}} upcoming vacations',
     },

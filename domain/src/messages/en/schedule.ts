@@ -3,7 +3,7 @@ export const schedule = {
     shift_overlap: 'This overlaps the shift of {{date}}, {{start}}–{{end}}.',
     shift_break_too_long: 'The break must be shorter than the shift.',
     shift_in_skipped_hour: 'The clocks go forward that day, so this shift would have no duration.',
-    shift_after_leaving: 'This person left the company before this shift.',
+    shift_after_leaving: 'This person left the company before this shift. Choose an earlier date.',
     pattern_empty: 'Add at least one shift to the pattern.',
     pattern_not_a_week: 'A weekly pattern has seven days, from Monday to Sunday.',
     roster_too_large: 'That is more than {{maximum}} shifts. Choose fewer people or dates.',

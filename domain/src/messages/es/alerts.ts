@@ -13,7 +13,7 @@ export const alerts: Translation<typeof source> = {
       justification: 'solicitud de justificación',
       other: 'solicitud',
       correction: 'solicitud de corrección de fichaje',
-      cancellation: 'solicitud de cancelación de permiso',
+      cancellation: 'solicitud de cancelación de ausencia',
     },
     alertTitles: {
       newRequest: {
@@ -30,7 +30,7 @@ export const alerts: Translation<typeof source> = {
       },
       inconsistencyReply: {
         own: '{{name}} ha comentado tus fichajes',
-        team: '{{name}} ha comentado una incidencia de fichaje',
+        team: '{{name}} ha comentado una incidencia',
       },
       inconsistency: {
         own: '{{kind}}: revisa tus fichajes del {{date}}',
@@ -48,12 +48,12 @@ export const alerts: Translation<typeof source> = {
       },
       policy: {
         lead: {
-          own: 'Tu póliza con {{item}} vence el {{date}}',
-          team: 'La póliza de {{name}} con {{item}} vence el {{date}}',
+          own: 'Tu póliza con {{item}} caduca el {{date}}',
+          team: 'La póliza de {{name}} con {{item}} caduca el {{date}}',
         },
         expiry: {
-          own: 'Tu póliza con {{item}} ha llegado a su vencimiento ({{date}})',
-          team: 'La póliza de {{name}} con {{item}} ha llegado a su vencimiento ({{date}})',
+          own: 'Tu póliza con {{item}} ha llegado a su fecha de caducidad ({{date}})',
+          team: 'La póliza de {{name}} con {{item}} ha llegado a su fecha de caducidad ({{date}})',
         },
       },
       vacation: {
@@ -65,8 +65,8 @@ export const alerts: Translation<typeof source> = {
       request_new: '{{count}} solicitudes nuevas',
       request_decided: 'Se han resuelto {{count}} de tus solicitudes',
       reply: '{{count}} comentarios nuevos',
-      inconsistency: '{{count}} incidencias de fichaje por revisar',
-      doc_expiry: '{{count}} vencimientos por revisar',
+      inconsistency: '{{count}} incidencias por revisar',
+      doc_expiry: '{{count}} fechas de caducidad por revisar',
       key_date: '{{count}} periodos de vacaciones empiezan pronto',
     },
   },

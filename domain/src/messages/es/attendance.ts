@@ -38,7 +38,7 @@ export const attendance: Translation<typeof source> = {
       synced_clock: 'resuelta por un fichaje sincronizado',
       manual_clock: 'resuelta por un fichaje manual',
       void: 'resuelta por la anulación de un fichaje',
-      leave: 'resuelta por un permiso aprobado',
+      leave: 'resuelta por una ausencia aprobada',
       roster: 'resuelta por un cambio de horario',
     },
   },

@@ -57,7 +57,7 @@ export const imports: Translation<typeof source> = {
       start: 'Inicio',
       end: 'Fin',
       endDate: 'Fecha de fin',
-      breakMinutes: 'Descanso (minutos)',
+      breakMinutes: 'Pausa (minutos)',
     },
   },
 };

@@ -10,8 +10,8 @@ export const records: Translation<typeof source> = {
   terms: {
     expiryStatuses: {
       valid: 'Vigente',
-      expiring: 'Vence pronto',
-      expired: 'Ha vencido',
+      expiring: 'Caduca pronto',
+      expired: 'Ha caducado',
     },
     allocationStatuses: {
       current: 'En curso',

@@ -30,7 +30,7 @@ export const alerts: Translation<typeof source> = {
       },
       inconsistencyReply: {
         own: '{{name}} comentou o seu registo de ponto',
-        team: '{{name}} comentou uma ocorrência de ponto',
+        team: '{{name}} comentou uma anomalia',
       },
       inconsistency: {
         own: '{{kind}}: verifique o seu ponto de {{date}}',
@@ -65,7 +65,7 @@ export const alerts: Translation<typeof source> = {
       request_new: '{{count}} novos pedidos',
       request_decided: '{{count}} dos seus pedidos foram decididos',
       reply: '{{count}} novos comentários',
-      inconsistency: '{{count}} ocorrências de ponto para rever',
+      inconsistency: '{{count}} anomalias por rever',
       doc_expiry: '{{count}} prazos de validade a verificar',
       key_date: '{{count}} períodos de férias começam em breve',
     },

@@ -52,7 +52,7 @@ export const imports: Translation<typeof source> = {
       email: 'E-mail',
       role: 'Perfil',
       team: 'Equipa',
-      manager: 'Chefia',
+      manager: 'Gestor',
       employeeNumber: 'N.º de colaborador',
       date: 'Data',
       start: 'Início',

@@ -7,7 +7,7 @@ export const requests: Translation<typeof source> = {
     amount_too_precise: 'Use no máximo duas casas decimais, sem separador de milhares.',
     amount_not_positive: 'Introduza um valor superior a 0.',
     amount_too_large: 'O valor não pode ser superior a {{maximum}}.',
-    vacation_overlap: 'Estas datas sobrepõem-se a férias já aprovadas.',
+    vacation_overlap: 'Estas datas sobrepõem-se a férias já aprovadas. Escolha outras datas.',
     absence_not_justifiable: 'Escolha uma ausência sua que não tenha sido retirada.',
     leave_not_cancellable: 'Escolha férias ou uma ausência suas, aprovadas e ainda não canceladas.',
     cancellation_already_pending: 'Já pediu o cancelamento desta ausência.',

@@ -15,7 +15,7 @@ export const alerts = {
   empty: {
     all: {
       title: 'No alerts yet',
-      hint: 'Decisions, replies and key dates will show here.',
+      hint: 'Decisions, replies and key dates appear here.',
     },
     unread: {
       title: 'You are up to date',

@@ -7,8 +7,8 @@ export const audit = {
   author: 'By {{name}} · {{time}}',
   showMore: 'Show {{total}} more',
   filters: {
-    kind: 'Kind of change',
-    allKinds: 'All kinds',
+    kind: 'Type of change',
+    allKinds: 'All types',
     allDates: 'Any date',
   },
   actions: {

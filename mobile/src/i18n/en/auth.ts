@@ -9,7 +9,7 @@ export const auth = {
   code: 'Sign-in code',
   resend: 'Resend code',
   resendIn: 'Resend in {{seconds}} s',
-  codeResent: 'A new code is on its way.',
+  codeResent: 'A new code is on its way',
   changeEmail: 'Change e-mail',
   joinTab: 'Join',
   createTab: 'Create',

@@ -1,5 +1,5 @@
 export const clocks = {
-  myTitle: 'My Clocks',
+  myTitle: 'My clocks',
   subtitle: 'Clocks and hours',
   worked: '{{duration}} worked',
   noClocks: 'No clocks',
@@ -69,11 +69,11 @@ export const clocks = {
     markHints: {
       synced_later:
         'The phone sent it over 2 minutes after it was made, usually for lack of signal.',
-      clock_skew: 'The phone’s time was over 2 minutes off when it was sent.',
-      future_dated: 'Its time is over 2 minutes later than when it was received.',
+      clock_skew: 'The phone’s time was wrong by more than 2 minutes.',
+      future_dated: 'Its time was more than 2 minutes in the future when it arrived.',
       past_deadline: 'It was made long after the work day should have ended.',
     },
-    needsConfirmation: 'Payroll warns of this clock until it is confirmed or voided.',
+    needsConfirmation: 'A manager should confirm or void this clock before payroll.',
     confirm: 'Confirm',
     confirmed: 'Clock confirmed',
     void: 'Void',
@@ -81,7 +81,7 @@ export const clocks = {
     voidMessage: 'It stops counting, and stays in the history with your name and reason.',
     voided: 'Clock voided',
   },
-  emptyHint: 'Each day appears here with its hours after a clock-in on Home.',
+  emptyHint: 'Days with a clock appear here, with their hours.',
   addMissingDay: 'Add a missing day',
   todaySoFar: 'Today so far',
 };

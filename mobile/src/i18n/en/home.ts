@@ -35,7 +35,7 @@ export const home = {
   },
   counts: {
     pendingApprovals: 'To approve',
-    pendingRequests: 'Open requests',
+    pendingRequests: 'Pending requests',
     unreadAlerts: 'Unread alerts',
   },
 };

@@ -1,8 +1,8 @@
 export const inconsistencies = {
   detailTitle: 'Inconsistency',
   openCount: '{{count}} to review',
-  kind: 'Kind',
-  allKinds: 'All kinds',
+  kind: 'Type',
+  allKinds: 'All types',
   open: {
     tab: 'Open',
     empty: 'Nothing to review',

@@ -10,9 +10,9 @@ export const leave = {
   },
   holidays: {
     title: 'Holidays',
-    costHint: 'They cost no vacation day unless rostered',
+    costHint: 'Count as vacation only when rostered',
     add: 'Add holiday',
-    change: 'Change holiday',
+    change: 'Edit holiday',
     name: 'Name',
     saved: 'Holiday saved',
     removed: 'Holiday removed',
@@ -77,10 +77,10 @@ export const leave = {
     removeQuestion: 'Remove this adjustment?',
   },
   weekdays: {
-    title: 'Working weekdays',
+    title: 'Working days',
     label: 'Days',
     message: 'In a week without shifts, each of these costs a vacation day.',
-    saved: 'Working weekdays saved',
+    saved: 'Working days saved',
   },
   settings: {
     subtitle: 'Allowance and balances',

@@ -53,7 +53,7 @@ export const requests = {
     sent: 'Request sent for approval',
   },
   own: {
-    title: 'My Requests',
+    title: 'My requests',
     empty: {
       pending: 'No pending requests',
       approved: 'No approved requests',
@@ -112,7 +112,7 @@ export const requests = {
   },
   bulk: {
     start: 'Approve several',
-    approve: 'Approve {{total}}',
+    approve: 'Approve ({{total}})',
     approved_one: '{{count}} request approved',
     approved_other: '{{count}} requests approved',
     failed_one: '{{count}} request was not approved',

@@ -24,7 +24,7 @@ export const schedule = {
     add: 'Add shift',
     addOn: 'Add shift on {{date}}',
     addAnother: 'Add another',
-    change: 'Change shift',
+    change: 'Edit shift',
     start: 'Start',
     end: 'End',
     break: 'Break (min)',

@@ -58,7 +58,7 @@ export const timesheets = {
   },
   due: '{{duration}} due',
   leave: 'Leave',
-  vacationCount: '{{count}} vacation',
+  vacationCount: '{{count}} on vacation',
   openCount_one: '{{count}} open',
   openCount_other: '{{count}} open',
 };

@@ -39,7 +39,7 @@ export const alerts: Translation<typeof source> = {
     failedTitle: 'Revisa esta solicitud',
     reasonMissing: 'Escribe un motivo para rechazar. La solicitud sigue pendiente.',
     unconfirmed:
-      'Puede que tu decisión no se haya guardado. Comprueba la conexión e inténtalo de nuevo.',
+      'Puede que tu decisión no se haya guardado. Comprueba la conexión y vuelve a intentarlo.',
   },
   preferences: {
     open: 'Preferencias de notificación',
@@ -54,7 +54,7 @@ export const alerts: Translation<typeof source> = {
     emailDescription:
       'Los avisos sin leer tras {{minutes}} minutos se envían a {{email}} en un solo mensaje, sin motivos ni importes.',
     permissionMissing:
-      'Las notificaciones de Shiftlark están desactivadas en este teléfono, así que solo verás mensajes en pantalla mientras esté abierto.',
+      'Las notificaciones de Shiftlark están desactivadas en este móvil, así que solo verás mensajes en pantalla mientras esté abierto.',
     listNote: 'Elijas lo que elijas, todo queda en la lista de Avisos.',
     kinds: {
       request_new: 'Solicitudes por decidir',

@@ -2,8 +2,8 @@ import type { Translation } from '@shiftlark/domain/messages/translation';
 import type { audit as source } from '../en/audit';
 
 export const audit: Translation<typeof source> = {
-  title: 'Registro de auditoría',
-  subtitle: 'Quién cambió qué, y cuándo',
+  title: 'Auditoría',
+  subtitle: 'Quién cambió qué y cuándo',
   emptyTitle: 'Aún no hay cambios',
   emptyHint:
     'Aquí se registran los cambios en ajustes, personas, turnos, fichajes y documentos, y todas las decisiones.',
@@ -45,10 +45,10 @@ export const audit: Translation<typeof source> = {
   },
   fields: {
     active: 'Activo',
-    alertLeadDays: 'Antelación de los avisos',
+    alertLeadDays: 'Avisos anticipados',
     archiveNote: 'Nota',
     at: 'Hora',
-    breakMinutes: 'Descanso',
+    breakMinutes: 'Pausa',
     category: 'Categoría',
     confirmedAt: 'Confirmado',
     coverage: 'Cobertura',

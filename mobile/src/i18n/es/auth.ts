@@ -2,7 +2,7 @@ import type { Translation } from '@shiftlark/domain/messages/translation';
 import type { auth as source } from '../en/auth';
 
 export const auth: Translation<typeof source> = {
-  tagline: 'Ficha. Pide. Aprobado.',
+  tagline: 'Fichajes, solicitudes y horarios.',
   signIn: 'Iniciar sesión',
   signInHint: 'Te enviaremos un código por correo.',
   email: 'Correo electrónico',
@@ -12,7 +12,7 @@ export const auth: Translation<typeof source> = {
   code: 'Código de acceso',
   resend: 'Reenviar código',
   resendIn: 'Reenviar en {{seconds}} s',
-  codeResent: 'Te hemos enviado un código nuevo.',
+  codeResent: 'Te hemos enviado un código nuevo',
   changeEmail: 'Cambiar correo',
   joinTab: 'Unirme',
   createTab: 'Crear',

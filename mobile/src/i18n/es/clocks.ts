@@ -27,9 +27,9 @@ export const clocks: Translation<typeof source> = {
     location_unavailable:
       'Aún no puedes fichar: no se ha encontrado tu ubicación. Comprueba que está activada o acércate a una ventana.',
     not_stored:
-      'No se ha podido guardar el fichaje en este dispositivo. Libera espacio e inténtalo de nuevo.',
+      'No se ha podido guardar el fichaje en este dispositivo. Libera espacio y vuelve a intentarlo.',
     camera_unavailable:
-      'La cámara no se ha iniciado. Cierra otras aplicaciones que la usen e inténtalo de nuevo.',
+      'La cámara no se ha iniciado. Cierra otras aplicaciones que la usen y vuelve a intentarlo.',
     camera_denied:
       'Tu empresa exige una foto en cada fichaje y Shiftlark no tiene permiso para usar la cámara.',
   },
@@ -79,7 +79,7 @@ export const clocks: Translation<typeof source> = {
       future_dated: 'Su hora es más de 2 minutos posterior a la de recepción.',
       past_deadline: 'Se hizo mucho después del final previsto de la jornada.',
     },
-    needsConfirmation: 'La nómina avisa de este fichaje hasta que se confirme o se anule.',
+    needsConfirmation: 'Un responsable debe confirmar o anular este fichaje antes de la nómina.',
     confirm: 'Confirmar',
     confirmed: 'Fichaje confirmado',
     void: 'Anular',
@@ -87,7 +87,7 @@ export const clocks: Translation<typeof source> = {
     voidMessage: 'Deja de contar y queda en el historial con tu nombre y el motivo.',
     voided: 'Fichaje anulado',
   },
-  emptyHint: 'Cada día aparece aquí con sus horas tras fichar la entrada en Inicio.',
+  emptyHint: 'Los días con fichajes aparecen aquí, con sus horas.',
   addMissingDay: 'Añadir un día que falta',
   todaySoFar: 'Hoy hasta ahora',
 };

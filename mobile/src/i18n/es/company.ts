@@ -2,7 +2,7 @@ import type { Translation } from '@shiftlark/domain/messages/translation';
 import type { company as source } from '../en/company';
 
 export const company: Translation<typeof source> = {
-  saved: 'Cambios guardados.',
+  saved: 'Cambios guardados',
   sections: {
     organization: 'Organización',
     clocking: 'Al fichar',
@@ -28,11 +28,11 @@ export const company: Translation<typeof source> = {
       hint: 'Desde un archivo Excel o CSV',
     },
     roster: {
-      title: 'Turnos',
+      title: 'Cuadrante',
       hint: 'Planifica los turnos de todos',
     },
     importRoster: {
-      title: 'Importar turnos',
+      title: 'Importar cuadrante',
       hint: 'Desde un archivo Excel o CSV',
     },
     holidays: {
@@ -52,7 +52,7 @@ export const company: Translation<typeof source> = {
       hint: 'Quién trabaja en qué',
     },
     audit: {
-      title: 'Registro de auditoría',
+      title: 'Auditoría',
       hint: 'Quién cambió qué y cuándo',
     },
   },
@@ -80,7 +80,7 @@ export const company: Translation<typeof source> = {
       requests: 'Ausencias, vacaciones y justificaciones',
       expenses: 'Gastos y dietas',
       schedule: 'Turnos y cuadrantes',
-      insurance: 'Pólizas y su vencimiento',
+      insurance: 'Pólizas y su caducidad',
       projects: 'Asignaciones a proyectos',
       documents: 'Documentos y su caducidad',
     },
@@ -94,7 +94,7 @@ export const company: Translation<typeof source> = {
       schedule:
         'Los turnos se ocultan y no se pueden cambiar. Ya no se señalan retrasos, salidas anticipadas ni faltas.',
       insurance:
-        'Las pólizas se ocultan a todos y no se pueden cambiar. Cesan sus avisos de vencimiento.',
+        'Las pólizas se ocultan a todos y no se pueden cambiar. Cesan sus avisos de caducidad.',
       projects: 'Las asignaciones se ocultan a todos y no se pueden cambiar.',
       documents:
         'Los documentos se ocultan a todos y no se pueden subir ni cambiar. Cesan sus avisos de caducidad.',
@@ -104,10 +104,10 @@ export const company: Translation<typeof source> = {
     title: 'Avisos anticipados',
     message:
       'Se avisa antes de que caduque un documento o una póliza y antes de que empiecen unas vacaciones.',
-    label: 'Días de antelação',
-    hint: 'También se avisa el día del vencimiento.',
-    summary_one: '{{count}} día antes de vencimientos y vacaciones',
-    summary_other: '{{count}} días antes de vencimientos y vacaciones',
+    label: 'Días de antelación',
+    hint: 'También se avisa el día en que caduca.',
+    summary_one: '{{count}} día antes de caducidades y vacaciones',
+    summary_other: '{{count}} días antes de caducidades y vacaciones',
     none: 'Solo el mismo día',
   },
   retentionDays: {
@@ -123,7 +123,7 @@ export const company: Translation<typeof source> = {
   guide: {
     title: 'Configura tu empresa',
     team: 'Crear un equipo',
-    teamHint: 'Sus personas dependen de su responsable',
+    teamHint: 'Sus miembros dependen de su responsable',
     teamCount_one: '{{count}} equipo creado',
     teamCount_other: '{{count}} equipos creados',
     inviteHint: 'Recibirá un código por correo',
@@ -167,30 +167,30 @@ export const company: Translation<typeof source> = {
     successorMessage:
       'Hay personas a cargo de {{name}}. Elige quién será su responsable desde ahora.',
     successor: 'Nuevo responsable',
-    done: '{{name}} ya no tiene acceso.',
+    done: '{{name}} ya no tiene acceso',
   },
   reactivation: {
     action: 'Reactivar',
     title: '¿Reactivar a {{name}}?',
     message:
       'Recupera el acceso, con el rol {{role}}. Si no tiene cuenta, recibe una nueva invitación.',
-    done: '{{name}} ya puede iniciar sesión.',
+    done: '{{name}} ya puede iniciar sesión',
   },
   invites: {
     new: 'Invitar a alguien',
     send: 'Enviar invitación',
-    sent: 'Invitación en camino a {{email}}.',
+    sent: 'Invitación en camino a {{email}}',
     validUntil: 'Sirve una vez, hasta el {{date}}',
     share: 'Compartir invitación',
     copy: 'Copiar invitación',
-    copied: 'Invitación copiada.',
+    copied: 'Invitación copiada',
     shareMessage:
       'Únete a {{companyName}} en Shiftlark. Abre la aplicación o {{appUrl}} e inicia sesión con {{email}}. Después escribe el código {{code}}. Es válido hasta el {{date}}.',
     resend: 'Reenviar',
     revoke: 'Revocar',
     revokeTitle: '¿Revocar esta invitación?',
     revokeMessage: 'El código deja de servir y {{name}} pasa a desactivados.',
-    revoked: 'Invitación revocada.',
+    revoked: 'Invitación revocada',
     expired: 'Caducada',
     expiredMessage: 'Esta invitación ha caducado. Reenvíala para que pueda unirse.',
     accountDeleted: 'Esta persona eliminó su cuenta. Invítala de nuevo o desactívala.',
@@ -201,7 +201,7 @@ export const company: Translation<typeof source> = {
     new: 'Nuevo equipo',
     edit: 'Editar equipo',
     name: 'Nombre del equipo',
-    created: 'Equipo creado.',
+    created: 'Equipo creado',
     noManager: 'Sin responsable',
     managerHint: 'Sin responsable, las solicitudes y los avisos van a los administradores.',
     noManagerHint: 'Elige uno o invita a un responsable a este equipo',
@@ -211,12 +211,12 @@ export const company: Translation<typeof source> = {
     noMembersHint: 'Invita a alguien nuevo o añade a alguien que ya esté en la empresa.',
     add: 'Añadir',
     addTitle: 'Mover a {{team}}',
-    added: '{{name}} ahora está en {{team}}.',
+    added: '{{name}} ahora está en {{team}}',
     invite: 'Invitar',
     delete: 'Eliminar equipo',
     deleteTitle: '¿Eliminar {{team}}?',
     deleteMessage:
-      'Sus personas siguen en la empresa, sin equipo. Quienes dependían de su responsable pasan a depender de los administradores.',
-    deleted: 'Equipo eliminado.',
+      'Sus miembros siguen en la empresa, sin equipo. Quienes dependían de su responsable pasan a depender de los administradores.',
+    deleted: 'Equipo eliminado',
   },
 };

@@ -12,8 +12,8 @@ export const home: Translation<typeof source> = {
     out: 'Salida fichada a las {{time}}',
   },
   since: {
-    in: 'Dentro desde las {{time}}',
-    out: 'Fuera desde las {{time}}',
+    in: 'Entraste a las {{time}}',
+    out: 'Saliste a las {{time}}',
   },
   notClockedIn: 'Aún sin fichar',
   notLoaded: 'Tus fichajes aún no se han cargado',

@@ -13,14 +13,14 @@ export const imports: Translation<typeof source> = {
     open: 'Ver personas',
   },
   shifts: {
-    title: 'Importar turnos',
+    title: 'Importar cuadrante',
     columnsHint:
-      'Una fila por turno, con fecha, inicio y fin, y el correo, número o nombre de la persona. El descanso es opcional.',
+      'Una fila por turno, con fecha, inicio y fin, y el correo, número o nombre de la persona. La pausa es opcional.',
     save_one: 'Importar {{count}} turno',
     save_other: 'Importar {{count, number}} turnos',
     saved_one: '{{count}} turno importado',
     saved_other: '{{count, number}} turnos importados',
-    open: 'Ver los turnos',
+    open: 'Ver el cuadrante',
   },
   chooseFile: 'Elegir un archivo',
   chooseFileHint: 'Excel (XLSX) o CSV. Podrás revisarlo todo antes de guardar.',
@@ -64,7 +64,7 @@ export const imports: Translation<typeof source> = {
   line: 'Línea {{line}}',
   unlisted: 'Y {{number, number}} más en el archivo.',
   noValue: 'ninguno',
-  timesWithBreak: '{{times}}, descanso de {{breakMinutes}} min',
+  timesWithBreak: '{{times}}, pausa de {{breakMinutes}} min',
   fixErrors_one: 'Aún no se puede guardar. Corrige este error en el archivo y elígelo de nuevo.',
   fixErrors_other:
     'Aún no se puede guardar. Corrige estos {{count, number}} errores en el archivo y elígelo de nuevo.',

@@ -3,7 +3,7 @@ import type { leave as source } from '../en/leave';
 
 export const leave: Translation<typeof source> = {
   calendar: {
-    subtitle: 'Quién falta, día a día',
+    subtitle: 'Quién está ausente cada día',
     away: 'Ausentes',
     holiday: 'Festivo',
     showMonth: 'Todo el mes',
@@ -15,10 +15,10 @@ export const leave: Translation<typeof source> = {
     title: 'Festivos',
     costHint: 'Solo descuentan vacaciones si tienen turno',
     add: 'Añadir festivo',
-    change: 'Cambiar festivo',
+    change: 'Editar festivo',
     name: 'Nombre',
     saved: 'Festivo guardado',
-    removed: 'Festivo quitado',
+    removed: 'Se ha quitado el festivo',
     removeQuestion: '¿Quitar este festivo?',
     fill: 'Añadir festivos oficiales',
     fillTitle: 'Festivos oficiales de {{year}}',
@@ -77,7 +77,7 @@ export const leave: Translation<typeof source> = {
     reasonHint: 'Por ejemplo: sobrantes de {{year}}',
     emptyHint: 'Ninguno este año. Sirven para días sobrantes o para quien entró a mitad de año.',
     saved: 'Ajuste guardado',
-    removed: 'Ajuste quitado',
+    removed: 'Se ha quitado el ajuste',
     removeQuestion: '¿Quitar este ajuste?',
   },
   weekdays: {

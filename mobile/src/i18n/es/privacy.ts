@@ -40,7 +40,7 @@ export const privacy: Translation<typeof source> = {
     hint: 'Por si pierdes o compartes un dispositivo',
     title: '¿Cerrar todas las sesiones?',
     message:
-      'Todos los teléfonos y navegadores, incluido este, necesitarán un nuevo código enviado a tu correo.',
+      'Todos los móviles y navegadores, incluido este, necesitarán un nuevo código enviado a tu correo.',
   },
   deletion: {
     action: 'Eliminar cuenta',

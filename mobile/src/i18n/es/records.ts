@@ -2,12 +2,12 @@ import type { Translation } from '@shiftlark/domain/messages/translation';
 import type { records as source } from '../en/records';
 
 export const records: Translation<typeof source> = {
-  expiryDate: 'Fecha de vencimiento',
-  expiryHint: 'La persona y su responsable reciben un aviso antes de que venza.',
-  noExpiry: 'No vence',
-  expiresToday: 'Vence hoy',
-  expiresIn_one: 'Vence en {{count}} día',
-  expiresIn_other: 'Vence en {{count}} días',
+  expiryDate: 'Fecha de caducidad',
+  expiryHint: 'La persona y su responsable reciben un aviso antes de que caduque.',
+  noExpiry: 'No caduca',
+  expiresToday: 'Caduca hoy',
+  expiresIn_one: 'Caduca en {{count}} día',
+  expiresIn_other: 'Caduca en {{count}} días',
   until: 'hasta el {{date}}',
   deleteMessage: '«{{title}}» se quitará de los registros de {{memberName}}. No se puede deshacer.',
   documents: {
@@ -32,13 +32,13 @@ export const records: Translation<typeof source> = {
     byPerson: 'Por persona',
     toRenew: 'Por renovar',
     nothingToRenew: 'Nada que renovar',
-    nothingToRenewHint: 'Aquí verás los documentos vencidos o a punto de vencer.',
+    nothingToRenewHint: 'Aquí verás los documentos caducados o a punto de caducar.',
     count_one: '{{count}} documento',
     count_other: '{{count}} documentos',
-    expiredCount_one: '{{count}} vencido',
-    expiredCount_other: '{{count}} vencidos',
-    expiringCount_one: '{{count}} vence pronto',
-    expiringCount_other: '{{count}} vencen pronto',
+    expiredCount_one: '{{count}} caducado',
+    expiredCount_other: '{{count}} caducados',
+    expiringCount_one: '{{count}} caduca pronto',
+    expiringCount_other: '{{count}} caducan pronto',
   },
   policies: {
     listTitle: 'Seguros',

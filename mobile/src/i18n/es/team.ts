@@ -56,12 +56,12 @@ export const team: Translation<typeof source> = {
     subtitle: 'Queda con tu nombre y el motivo',
     save: 'Guardar fichaje',
     confirmTitle: '¿Guardar este fichaje?',
-    confirm: 'Guardar',
+    confirm: 'Guardar igualmente',
     saved: {
       in: 'Entrada a las {{time}} añadida',
       out: 'Salida a las {{time}} añadida',
     },
-    cancel: 'Revisar',
+    cancel: 'Seguir editando',
   },
   correction: {
     subtitle: 'Cuenta cuando se apruebe',

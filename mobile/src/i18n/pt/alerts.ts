@@ -26,7 +26,7 @@ export const alerts: Translation<typeof source> = {
     },
   },
   notification: 'Notificação',
-  dismiss: 'Dispensar',
+  dismiss: 'Fechar',
   kinds: {
     request_new: 'Pedido por decidir',
     request_decided: 'Pedido decidido',
@@ -38,7 +38,7 @@ export const alerts: Translation<typeof source> = {
   decision: {
     failedTitle: 'Verifique este pedido',
     reasonMissing: 'Escreva um motivo para rejeitar. O pedido continua pendente.',
-    unconfirmed: 'A sua decisão pode não ter sido guardada. Verifique a ligação e tente novamente.',
+    unconfirmed: 'A sua decisão pode não ter sido guardada. Verifique a ligação e tente de novo.',
   },
   preferences: {
     open: 'Preferências de notificação',

@@ -2,8 +2,8 @@ import type { Translation } from '@shiftlark/domain/messages/translation';
 import type { audit as source } from '../en/audit';
 
 export const audit: Translation<typeof source> = {
-  title: 'Registo de auditoria',
-  subtitle: 'Quem alterou o quê, e quando',
+  title: 'Auditoria',
+  subtitle: 'Quem alterou o quê e quando',
   emptyTitle: 'Ainda não há alterações',
   emptyHint:
     'As alterações a definições, pessoas, turnos, registos e documentos ficam aqui, tal como todas as decisões.',
@@ -45,7 +45,7 @@ export const audit: Translation<typeof source> = {
   },
   fields: {
     active: 'Ativo',
-    alertLeadDays: 'Antecedência dos alertas',
+    alertLeadDays: 'Alertas antecipados',
     archiveNote: 'Nota',
     at: 'Hora',
     breakMinutes: 'Pausa',
@@ -77,7 +77,7 @@ export const audit: Translation<typeof source> = {
     reason: 'Motivo',
     rejectReason: 'Motivo',
     retentionDays: 'Selfies e localizações apagadas após',
-    role: 'Função',
+    role: 'Perfil',
     shifts: 'Turnos',
     start: 'Início',
     status: 'Estado',
@@ -90,7 +90,7 @@ export const audit: Translation<typeof source> = {
     vacationAllowanceDays: 'Férias por ano',
     voidedAt: 'Anulado',
     voidReason: 'Motivo',
-    workingWeekdays: 'Dias de trabalho',
+    workingWeekdays: 'Dias úteis',
     year: 'Ano',
   },
 };

@@ -2,7 +2,7 @@ import type { Translation } from '@shiftlark/domain/messages/translation';
 import type { auth as source } from '../en/auth';
 
 export const auth: Translation<typeof source> = {
-  tagline: 'Pique o ponto. Peça. Fica aprovado.',
+  tagline: 'Ponto, pedidos e horários num só lugar.',
   signIn: 'Iniciar sessão',
   signInHint: 'Vamos enviar-lhe um código por e-mail.',
   email: 'Endereço de e-mail',
@@ -12,7 +12,7 @@ export const auth: Translation<typeof source> = {
   code: 'Código de acesso',
   resend: 'Reenviar código',
   resendIn: 'Reenviar em {{seconds}} s',
-  codeResent: 'Enviámos um novo código.',
+  codeResent: 'Enviámos um novo código',
   changeEmail: 'Mudar e-mail',
   joinTab: 'Aderir',
   createTab: 'Criar',

@@ -65,7 +65,7 @@ export const clocks: Translation<typeof source> = {
   },
   detail: {
     title: 'Registo de ponto',
-    workDay: 'Conta para o dia de trabalho',
+    workDay: 'Conta para a jornada',
     location: 'Localização',
     locationErased: 'Apagada após o prazo de conservação',
     source: 'Origem',
@@ -76,10 +76,10 @@ export const clocks: Translation<typeof source> = {
       synced_later: 'O telemóvel enviou-o mais de 2 minutos depois, normalmente por falta de rede.',
       clock_skew: 'A hora do telemóvel tinha mais de 2 minutos de desvio no envio.',
       future_dated: 'A hora do registo é mais de 2 minutos posterior à da receção.',
-      past_deadline: 'Foi feito muito depois do fim previsto do dia de trabalho.',
+      past_deadline: 'Foi feito muito depois do fim previsto da jornada.',
     },
     needsConfirmation:
-      'O processamento salarial avisa deste registo até ser confirmado ou anulado.',
+      'Um gestor deve confirmar ou anular este registo antes dos salários.',
     confirm: 'Confirmar',
     confirmed: 'Registo confirmado',
     void: 'Anular',
@@ -87,7 +87,7 @@ export const clocks: Translation<typeof source> = {
     voidMessage: 'Deixa de contar e fica no histórico com o seu nome e o motivo.',
     voided: 'Registo anulado',
   },
-  emptyHint: 'Cada dia aparece aqui com as suas horas depois de uma entrada registada no Início.',
+  emptyHint: 'Os dias com registos aparecem aqui, com as respetivas horas.',
   addMissingDay: 'Adicionar um dia em falta',
   todaySoFar: 'Hoje até agora',
 };

@@ -39,7 +39,7 @@ export const common: Translation<typeof source> = {
     title: 'Descartar as alterações?',
     message: 'O que introduziu aqui não foi guardado.',
     confirm: 'Descartar',
-    cancel: 'Continuar',
+    cancel: 'Continuar a editar',
   },
   selectAll: 'Marcar tudo',
   cancelSelection: 'Cancelar seleção',

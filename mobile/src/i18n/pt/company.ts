@@ -2,7 +2,7 @@ import type { Translation } from '@shiftlark/domain/messages/translation';
 import type { company as source } from '../en/company';
 
 export const company: Translation<typeof source> = {
-  saved: 'Alterações guardadas.',
+  saved: 'Alterações guardadas',
   sections: {
     organization: 'Organização',
     clocking: 'Registo de ponto',
@@ -13,7 +13,7 @@ export const company: Translation<typeof source> = {
   links: {
     people: {
       title: 'Pessoas',
-      hint: 'Perfis, chefias e saídas',
+      hint: 'Perfis, gestores e saídas',
     },
     teams: {
       title: 'Equipas',
@@ -48,11 +48,11 @@ export const company: Translation<typeof source> = {
       hint: 'A cobertura de cada pessoa',
     },
     projects: {
-      title: 'Alocações a projetos',
+      title: 'Afetações a projetos',
       hint: 'Quem trabalha em quê',
     },
     audit: {
-      title: 'Registo de auditoria',
+      title: 'Auditoria',
       hint: 'Quem alterou o quê e quando',
     },
   },
@@ -82,7 +82,7 @@ export const company: Translation<typeof source> = {
       expenses: 'Despesas e ajudas de custo',
       schedule: 'Turnos e escalas',
       insurance: 'Apólices e a sua validade',
-      projects: 'Alocações a projetos',
+      projects: 'Afetações a projetos',
       documents: 'Documentos e a sua validade',
     },
     effects: {
@@ -96,7 +96,7 @@ export const company: Translation<typeof source> = {
         'Os turnos ficam ocultos e não podem ser alterados. Deixam de ser assinalados atrasos, saídas antecipadas e faltas.',
       insurance:
         'As apólices ficam ocultas para todos e não podem ser alteradas. Os alertas de validade param.',
-      projects: 'As alocações ficam ocultas para todos e não podem ser alteradas.',
+      projects: 'As afetações ficam ocultas para todos e não podem ser alteradas.',
       documents:
         'Os documentos ficam ocultos para todos e não podem ser carregados nem alterados. Os alertas de validade param.',
     },
@@ -124,7 +124,7 @@ export const company: Translation<typeof source> = {
   guide: {
     title: 'Configure a sua empresa',
     team: 'Criar uma equipa',
-    teamHint: 'As pessoas reportam à chefia da equipa',
+    teamHint: 'As pessoas reportam ao gestor da equipa',
     teamCount_one: '{{count}} equipa criada',
     teamCount_other: '{{count}} equipas criadas',
     inviteHint: 'A pessoa recebe um código por e-mail',
@@ -150,8 +150,8 @@ export const company: Translation<typeof source> = {
       admin: 'Vê todas as pessoas e altera as definições da empresa.',
     },
     noTeam: 'Sem equipa',
-    followTeam: 'A chefia da equipa',
-    teamManager: 'Chefia da equipa',
+    followTeam: 'O gestor da equipa',
+    teamManager: 'Gestor da equipa',
     employeeNumberHint: 'Aparece nas exportações para salários.',
     inactive: 'Desativado',
     notJoined: 'Por aderir',
@@ -166,31 +166,31 @@ export const company: Translation<typeof source> = {
     shiftWarning: 'Os seus turnos futuros são apagados de vez.',
     successorTitle: 'Quem fica no lugar?',
     successorMessage: 'Há quem reporte a {{name}}. Escolha quem passa a gerir essas pessoas.',
-    successor: 'Nova chefia',
-    done: '{{name}} já não tem acesso.',
+    successor: 'Novo gestor',
+    done: '{{name}} já não tem acesso',
   },
   reactivation: {
     action: 'Reativar',
     title: 'Reativar {{name}}?',
     message:
       'Volta a ter acesso, com o perfil {{role}}. Se não tiver conta, recebe um novo convite.',
-    done: '{{name}} já pode iniciar sessão.',
+    done: '{{name}} já pode iniciar sessão',
   },
   invites: {
     new: 'Convidar alguém',
     send: 'Enviar convite',
-    sent: 'Convite a caminho de {{email}}.',
+    sent: 'Convite a caminho de {{email}}',
     validUntil: 'Funciona uma vez, até {{date}}',
     share: 'Partilhar convite',
     copy: 'Copiar convite',
-    copied: 'Convite copiado.',
+    copied: 'Convite copiado',
     shareMessage:
       'Junte-se a {{companyName}} no Shiftlark. Abra a aplicação ou {{appUrl}} e inicie sessão com {{email}}. Depois introduza o código {{code}}. É válido até {{date}}.',
     resend: 'Reenviar',
     revoke: 'Revogar',
     revokeTitle: 'Revogar este convite?',
     revokeMessage: 'O código deixa de funcionar e {{name}} passa para os desativados.',
-    revoked: 'Convite revogado.',
+    revoked: 'Convite revogado',
     expired: 'Expirado',
     expiredMessage: 'Este convite expirou. Reenvie-o para que a pessoa possa aderir.',
     accountDeleted: 'Esta pessoa eliminou a conta. Convide-a de novo ou desative-a.',
@@ -201,22 +201,22 @@ export const company: Translation<typeof source> = {
     new: 'Nova equipa',
     edit: 'Editar equipa',
     name: 'Nome da equipa',
-    created: 'Equipa criada.',
-    noManager: 'Sem chefia',
-    managerHint: 'Sem chefia, os pedidos e alertas vão para os administradores.',
+    created: 'Equipa criada',
+    noManager: 'Sem gestor',
+    managerHint: 'Sem gestor, os pedidos e alertas vão para os administradores.',
     noManagerHint: 'Escolha ou convide um gestor para esta equipa',
     emptyTitle: 'Ainda sem equipas',
-    emptyHint: 'A chefia de uma equipa aprova os pedidos e acompanha a assiduidade.',
+    emptyHint: 'O gestor de uma equipa aprova os pedidos e acompanha a assiduidade.',
     noMembersTitle: 'Ainda sem ninguém',
     noMembersHint: 'Convide alguém novo ou adicione quem já está na empresa.',
     add: 'Adicionar',
     addTitle: 'Mover para {{team}}',
-    added: '{{name}} está agora em {{team}}.',
+    added: '{{name}} está agora em {{team}}',
     invite: 'Convidar',
     delete: 'Eliminar equipa',
     deleteTitle: 'Eliminar {{team}}?',
     deleteMessage:
-      'As pessoas ficam na empresa, sem equipa. Quem reportava à chefia da equipa passa a reportar aos administradores.',
-    deleted: 'Equipa eliminada.',
+      'As pessoas ficam na empresa, sem equipa. Quem reportava ao gestor da equipa passa a reportar aos administradores.',
+    deleted: 'Equipa eliminada',
   },
 };

@@ -26,8 +26,8 @@ export const inconsistencies: Translation<typeof source> = {
     location_missing: '{{clock}}, sem localização',
   },
   addClock: {
-    in: 'Registar entrada',
-    out: 'Registar saída',
+    in: 'Adicionar entrada',
+    out: 'Adicionar saída',
     any: 'Adicionar',
   },
   reportAbsence: 'Comunicar ausência',

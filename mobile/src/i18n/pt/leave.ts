@@ -15,7 +15,7 @@ export const leave: Translation<typeof source> = {
     title: 'Feriados',
     costHint: 'Só contam como férias se tiverem turno',
     add: 'Adicionar feriado',
-    change: 'Alterar feriado',
+    change: 'Editar feriado',
     name: 'Nome',
     saved: 'Feriado guardado',
     removed: 'Feriado removido',

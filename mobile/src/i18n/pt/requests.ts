@@ -115,7 +115,7 @@ export const requests: Translation<typeof source> = {
   },
   bulk: {
     start: 'Aprovar vários',
-    approve: 'Aprovar {{total}}',
+    approve: 'Aprovar ({{total}})',
     approved_one: '{{count}} pedido aprovado',
     approved_other: '{{count}} pedidos aprovados',
     failed_one: '{{count}} pedido não foi aprovado',

@@ -27,7 +27,7 @@ export const schedule: Translation<typeof source> = {
     add: 'Adicionar turno',
     addOn: 'Adicionar turno: {{date}}',
     addAnother: 'Outro turno',
-    change: 'Alterar turno',
+    change: 'Editar turno',
     start: 'Início',
     end: 'Fim',
     break: 'Pausa (min)',

@@ -55,12 +55,12 @@ export const team: Translation<typeof source> = {
     subtitle: 'Fica com o seu nome e o motivo',
     save: 'Guardar registo',
     confirmTitle: 'Guardar este registo?',
-    confirm: 'Guardar',
+    confirm: 'Guardar mesmo assim',
     saved: {
       in: 'Entrada às {{time}} adicionada',
       out: 'Saída às {{time}} adicionada',
     },
-    cancel: 'Rever',
+    cancel: 'Continuar a editar',
   },
   correction: {
     subtitle: 'Conta depois de aprovada',

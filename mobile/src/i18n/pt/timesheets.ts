@@ -32,10 +32,10 @@ export const timesheets: Translation<typeof source> = {
     apply: 'Mostrar estas datas',
   },
   warnings: {
-    title: 'A rever antes dos salários ({{count}})',
-    count: '{{count}} a rever',
+    title: 'Por rever antes dos salários ({{count}})',
+    count: '{{count}} por rever',
     undecided: '{{type}} por decidir',
-    none: 'Nada a rever antes dos salários.',
+    none: 'Nada por rever antes dos salários.',
     truncated: 'Estes são os mais antigos. Os restantes aparecem à medida que os resolver.',
   },
   export: {

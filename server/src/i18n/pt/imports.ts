@@ -7,7 +7,7 @@ export const imports: Translation<typeof source> = {
   columnQuestion: 'Que coluna contém «{{field}}»?',
   dateOrderQuestion: 'Em «{{value}}», na linha {{line}}, vem primeiro o dia ou o mês?',
   managerQuestion:
-    'A chefia «{{value}}» corresponde a várias pessoas. A quem se referem a linha {{line}} e as outras linhas dessa equipa?',
+    'O gestor «{{value}}» corresponde a várias pessoas. A quem se referem a linha {{line}} e as outras linhas dessa equipa?',
   sheetNames: {
     people: 'Pessoas',
     shifts: 'Turnos',
