@@ -145,5 +145,7 @@ test('an oversize file is refused without being uploaded', async ({
   const page = await openApp(admin, { path: 'import/people' });
   await page.route('**/imports/people/preview', (route) => route.abort());
   await pickCsvFile(page, ['x'.repeat(MAX_IMPORT_FILE_BYTES + 1)]);
-  await expect(getText(page, 'This file is larger than 15 MB. Choose a smaller one.')).toBeVisible();
+  await expect(
+    getText(page, 'This file is larger than 15 MB. Choose a smaller one.'),
+  ).toBeVisible();
 });

@@ -47,7 +47,9 @@ test('a file over 10 MB is refused, and the form submits once it is removed', as
 }) => {
   const buffer = Buffer.alloc(MAX_FILE_BYTES + 1);
   await attachFile(page, 'PDF', { name: 'Scan.pdf', mimeType: 'application/pdf', buffer });
-  await expect(getText(page, 'This file is larger than 10 MB. Choose a smaller one.')).toBeVisible();
+  await expect(
+    getText(page, 'This file is larger than 10 MB. Choose a smaller one.'),
+  ).toBeVisible();
 
   await getButton(page, 'Remove Scan.pdf').click();
   await submitRequestForm(page);

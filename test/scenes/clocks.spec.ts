@@ -21,6 +21,11 @@ defineScenes([
   { name: 'home', persona: 'employee', hasStates: true },
   { name: 'home-manager', persona: 'manager' },
   {
+    name: 'home-tiles',
+    persona: 'admin',
+    prepareScreen: (page) => getButton(page, 'Projects').focus(),
+  },
+  {
     name: 'home-pending-sync',
     persona: 'employee',
     contextOptions: { permissions: [] },

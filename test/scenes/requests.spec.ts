@@ -12,6 +12,12 @@ defineScenes([
   { name: 'my-requests', persona: 'employee', path: 'requests', hasStates: true },
   { name: 'new-request', persona: 'employee', path: 'requests/new' },
   {
+    name: 'new-request-currency',
+    persona: 'employee',
+    path: 'requests/new?type=expense',
+    prepareScreen: (page) => getButton(page, /^Currency:/).click(),
+  },
+  {
     name: 'new-request-vacation',
     persona: 'employee',
     path: 'requests/new?type=vacation',

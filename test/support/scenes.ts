@@ -1,6 +1,6 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { seedDemoCompany } from '@shiftlark/dev/demo/seed';
-import { saveContactSheet } from './contact-sheet';
+import { saveContactSheet, saveDocsImage } from './contact-sheet';
 import { test as journeyTest, expect } from './fixtures';
 import { captureScreen, captureVariants, waitForRender } from './scene-variants';
 import { START_INSTANT } from './server';
@@ -97,4 +97,14 @@ export function defineScenes(scenes) {
       await saveContactSheet(`${scene.name}.states`, await captureStates(emptyPage));
     });
   }
+}
+
+/** Declares the picture docs/images/<name>.png, which shows `scenes` side by side. */
+export function defineDocsImage(name, scenes) {
+  test(`docs-${name} @screenshots`, async ({ openApp, server, demo }) => {
+    const images = [];
+    for (const scene of scenes)
+      images.push(await captureScreen(await openScene(scene, { openApp, server, demo })));
+    await saveDocsImage(name, images);
+  });
 }

@@ -33,7 +33,8 @@ export const core = {
     file_empty: 'This file is empty. Choose another.',
     file_too_large: 'This file is larger than {{maximum}} MB. Choose a smaller one.',
     file_type_unsupported: 'Only JPEG, PNG and PDF files are accepted.',
-    image_unreadable: 'This picture is damaged, or has more than {{maximum}} megapixels. Choose another.',
+    image_unreadable:
+      'This picture is damaged, or has more than {{maximum}} megapixels. Choose another.',
     upload_not_found: 'This file is no longer available. Add it again.',
   },
   terms: {

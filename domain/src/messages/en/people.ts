@@ -13,7 +13,8 @@ export const people = {
     team_name_taken: 'A team with this name already exists. Use another name.',
     team_not_found: 'This team no longer exists. Choose another.',
     manager_not_eligible: 'Choose an active person with the Manager or Admin role.',
-    reporting_loop: 'This would make someone report to themselves, directly or through others. Choose another manager.',
+    reporting_loop:
+      'This would make someone report to themselves, directly or through others. Choose another manager.',
     member_has_reports: 'People still report to this person. Give them another manager first.',
     last_admin: 'The company needs an admin. First give that role to someone else who has joined.',
     whole_or_half_days: 'Use whole or half days.',

@@ -4,7 +4,8 @@ export const requests = {
     amount_too_precise: 'Use at most two decimals, and no thousands separator.',
     amount_not_positive: 'Enter an amount greater than 0.',
     amount_too_large: 'The amount cannot be more than {{maximum}}.',
-    vacation_overlap: 'These dates overlap a vacation that is already approved. Choose other dates.',
+    vacation_overlap:
+      'These dates overlap a vacation that is already approved. Choose other dates.',
     absence_not_justifiable: 'Choose one of your own absences that was not withdrawn.',
     leave_not_cancellable: 'Choose your own approved leave that is not cancelled yet.',
     cancellation_already_pending: 'You have already asked to cancel this leave.',

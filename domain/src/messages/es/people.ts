@@ -16,7 +16,8 @@ export const people: Translation<typeof source> = {
     team_name_taken: 'Ya existe un equipo con este nombre. Usa otro.',
     team_not_found: 'Este equipo ya no existe. Elige otro.',
     manager_not_eligible: 'Elige a una persona activa con el rol Responsable o Administrador.',
-    reporting_loop: 'Así alguien dependería de sí mismo, directamente o a través de otros. Elige otro responsable.',
+    reporting_loop:
+      'Así alguien dependería de sí mismo, directamente o a través de otros. Elige otro responsable.',
     member_has_reports: 'Aún hay personas a su cargo. Asígnales primero otro responsable.',
     last_admin:
       'La empresa necesita un administrador. Da primero ese rol a otra persona que ya se haya unido.',

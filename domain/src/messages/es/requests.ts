@@ -7,7 +7,8 @@ export const requests: Translation<typeof source> = {
     amount_too_precise: 'Usa como máximo dos decimales, sin separador de miles.',
     amount_not_positive: 'Escribe un importe mayor que 0.',
     amount_too_large: 'El importe no puede superar {{maximum}}.',
-    vacation_overlap: 'Estas fechas se solapan con unas vacaciones ya aprobadas. Elige otras fechas.',
+    vacation_overlap:
+      'Estas fechas se solapan con unas vacaciones ya aprobadas. Elige otras fechas.',
     absence_not_justifiable: 'Elige una ausencia tuya que no se haya retirado.',
     leave_not_cancellable: 'Elige una ausencia o unas vacaciones tuyas, aprobadas y sin cancelar.',
     cancellation_already_pending: 'Ya has pedido cancelar esta ausencia.',

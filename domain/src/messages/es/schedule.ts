@@ -6,7 +6,8 @@ export const schedule: Translation<typeof source> = {
     shift_overlap: 'Se solapa con el turno del {{date}}, {{start}}–{{end}}.',
     shift_break_too_long: 'La pausa debe ser más corta que el turno.',
     shift_in_skipped_hour: 'Ese día se adelanta la hora, así que este turno no tendría duración.',
-    shift_after_leaving: 'Esta persona dejó la empresa antes de este turno. Elige una fecha anterior.',
+    shift_after_leaving:
+      'Esta persona dejó la empresa antes de este turno. Elige una fecha anterior.',
     pattern_empty: 'Añade al menos un turno al patrón.',
     pattern_not_a_week: 'Un patrón semanal tiene siete días, de lunes a domingo.',
     roster_too_large: 'Son más de {{maximum}} turnos. Elige menos personas o menos fechas.',

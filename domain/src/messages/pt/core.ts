@@ -36,7 +36,8 @@ export const core: Translation<typeof source> = {
     file_empty: 'Este ficheiro está vazio. Escolha outro.',
     file_too_large: 'Este ficheiro tem mais de {{maximum}} MB. Escolha um mais pequeno.',
     file_type_unsupported: 'Só são aceites ficheiros JPEG, PNG e PDF.',
-    image_unreadable: 'Esta imagem está danificada ou tem mais de {{maximum}} megapíxeis. Escolha outra.',
+    image_unreadable:
+      'Esta imagem está danificada ou tem mais de {{maximum}} megapíxeis. Escolha outra.',
     upload_not_found: 'Este ficheiro já não está disponível. Adicione-o de novo.',
   },
   terms: {

@@ -6,7 +6,8 @@ export const schedule: Translation<typeof source> = {
     shift_overlap: 'Sobrepõe-se ao turno de {{date}}, {{start}}–{{end}}.',
     shift_break_too_long: 'A pausa tem de ser mais curta do que o turno.',
     shift_in_skipped_hour: 'Nesse dia a hora adianta, pelo que este turno não teria duração.',
-    shift_after_leaving: 'Esta pessoa saiu da empresa antes deste turno. Escolha uma data anterior.',
+    shift_after_leaving:
+      'Esta pessoa saiu da empresa antes deste turno. Escolha uma data anterior.',
     pattern_empty: 'Adicione pelo menos um turno ao padrão.',
     pattern_not_a_week: 'Um padrão semanal tem sete dias, de segunda a domingo.',
     roster_too_large: 'São mais de {{maximum}} turnos. Escolha menos pessoas ou menos datas.',

@@ -13,7 +13,7 @@ interface FixClocksButtonProps {
   date?: LocalDate;
 }
 
-/** Opens Add Clock for a supervisor, and a correction request for anyone else. */
+/** Opens Add clock for a supervisor, and a correction request for anyone else. */
 export function FixClocksButton({ memberId, clocks, date }: FixClocksButtonProps): ReactNode {
   const { t } = useTranslation();
   const isOwn = useMembership().member.id === memberId;
