@@ -1,7 +1,8 @@
 import { once } from 'node:events';
 import { request as createHttpRequest } from 'node:http';
+import { measureLoadedScripts, SCRIPT_BUDGET_BYTES } from '@shiftlark/dev/script-size';
 import { startTemporaryServices } from '@shiftlark/dev/temporary-server';
-import { signIn } from '../support/actions';
+import { getButton, signIn } from '../support/actions';
 import { expect } from '../support/fixtures';
 import { SERVER_BUILD_DIRECTORY, test } from '../support/release-server';
 import { isToolingSource, listBundledSources } from '../support/source-maps';
@@ -22,6 +23,17 @@ test('a member signs in to the built browser app', async ({
   const page = await openApp(undefined, { serverUrl: url });
   await signIn(page, server, organization.employee.email);
   await expect(page.getByRole('tab', { name: 'Profile' })).toBeVisible();
+});
+
+test('the scripts that Home loads stay within their size budget', async ({ startBuiltServer, openApp, organization }) => {
+  const { url } = await startBuiltServer();
+  const page = await openApp(organization.employee, { serverUrl: url });
+  await expect(getButton(page, 'Clock In')).toBeVisible();
+
+  const byteCount = await measureLoadedScripts(page);
+
+  expect(byteCount).toBeGreaterThan(0);
+  expect(byteCount).toBeLessThanOrEqual(SCRIPT_BUDGET_BYTES);
 });
 
 test('scripts are served precompressed and immutable', async ({ startBuiltServer }) => {

@@ -1,0 +1,20 @@
+import { gzipSync } from 'node:zlib';
+
+/** The most JavaScript, gzipped, that the browser app may load before it shows Home. */
+export const SCRIPT_BUDGET_BYTES = 800_000;
+
+/** The part of a Playwright page that is needed here. */
+interface BrowserPage {
+  evaluate(pageFunction: () => string[]): Promise<string[]>;
+}
+
+/** The gzipped size, in bytes, of every script that `page` has loaded. */
+export async function measureLoadedScripts(page: BrowserPage): Promise<number> {
+  const urls = await page.evaluate(() => performance.getEntriesByType('resource').map(({ name }) => name));
+  let byteCount = 0;
+  for (const url of urls.filter((resourceUrl) => resourceUrl.endsWith('.js'))) {
+    const response = await fetch(url);
+    byteCount += gzipSync(await response.arrayBuffer()).length;
+  }
+  return byteCount;
+}
