@@ -60,5 +60,9 @@ export const {
   useCreateCompanyMutation,
   useAcceptInviteMutation,
   useSetLanguageMutation,
-  useGetBadgeCountsQuery,
 } = accountApi;
+
+/** Undefined until loaded. A refetch renders the caller again only if a count has changed. */
+export function useBadgeCounts(): BadgeCounts | undefined {
+  return accountApi.useGetBadgeCountsQuery(undefined, { selectFromResult: ({ data }) => ({ data }) }).data;
+}

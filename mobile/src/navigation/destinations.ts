@@ -1,7 +1,7 @@
 import type { BadgeCounts } from '@shiftlark/domain/schemas/account';
 import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useGetBadgeCountsQuery } from '../api/account';
+import { useBadgeCounts } from '../api/account';
 import type { IconName } from '../components/Icon';
 import type { en } from '../i18n/en';
 import type { HueName } from '../theme/hues';
@@ -54,7 +54,7 @@ export interface Destination extends DestinationEntry {
 export function useDestinations(): Destination[] {
   const { t } = useTranslation();
   const { tabs, stack } = useContext(AvailableScreensContext);
-  const { data: counts } = useGetBadgeCountsQuery();
+  const counts = useBadgeCounts();
 
   return DESTINATIONS.flatMap((entry) => {
     const screen = [...tabs, ...stack].find(({ name }) => name === entry.name);

@@ -1,4 +1,5 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
+import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 import type { Profile, SignInResult } from '@shiftlark/domain/schemas/account';
 import type { Company } from '@shiftlark/domain/schemas/company';
 
@@ -23,7 +24,9 @@ export const sessionSlice = createSlice({
     }),
     profileReceived(state, { payload }: PayloadAction<Profile>) {
       // An answer can arrive after its account has signed out.
-      if (state.profile?.email === payload.email) state.profile = payload;
+      if (state.profile?.email !== payload.email) return;
+      // Every screen reads the member and the company, so unchanged ones keep their identity.
+      state.profile = copyWithStructuralSharing(original(state.profile), payload);
     },
     companyReceived(state, { payload }: PayloadAction<Company>) {
       if (state.profile?.company?.id === payload.id) state.profile.company = payload;

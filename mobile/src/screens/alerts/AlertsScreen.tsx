@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useGetBadgeCountsQuery } from '../../api/account';
+import { useBadgeCounts } from '../../api/account';
 import { useListAlertsInfiniteQuery } from '../../api/alerts';
 import { Screen } from '../../components/layout/Screen';
 import { PagedList } from '../../components/lists/PagedList';
@@ -15,7 +15,7 @@ export function AlertsScreen(): ReactNode {
   const { t } = useTranslation();
   const [filter, setFilter] = useState<'all' | 'unread'>('all');
   const query = useListAlertsInfiniteQuery({ unread: filter === 'unread' });
-  const unreadCount = useGetBadgeCountsQuery().data?.unreadAlerts ?? 0;
+  const unreadCount = useBadgeCounts()?.unreadAlerts ?? 0;
   const actions = useAlertActions();
   const formatHint = useAlertHint();
 

@@ -2,7 +2,7 @@ import { formatAlertTitle } from '@shiftlark/domain/alerts/titles';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useListAlertsInfiniteQuery } from '../../api/alerts';
-import { useGetBadgeCountsQuery } from '../../api/account';
+import { useBadgeCounts } from '../../api/account';
 import { RowGroup } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { usePagedItems } from '../../components/lists/PagedList';
@@ -20,7 +20,7 @@ export function HomeAlerts(): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const alerts = usePagedItems(useListAlertsInfiniteQuery({ unread: true, limit: MAX_ROW_COUNT }));
-  const unreadCount = useGetBadgeCountsQuery().data?.unreadAlerts;
+  const unreadCount = useBadgeCounts()?.unreadAlerts;
   const { openAlert } = useAlertActions();
   const formatHint = useAlertHint();
 

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useGetBadgeCountsQuery } from '../../api/account';
+import { useBadgeCounts } from '../../api/account';
 import type { Stat } from '../../components/layout/StatStrip';
 import { useCanOpenScreen } from '../../navigation/available-screens';
 import { switchToScreen } from '../../navigation/navigate';
@@ -13,7 +13,7 @@ const COUNTS = [
 /** Header figures for what awaits the member, the most urgent first. */
 export function useCountStats(): Stat[] {
   const { t } = useTranslation();
-  const { data: counts } = useGetBadgeCountsQuery();
+  const counts = useBadgeCounts();
   const canOpenScreen = useCanOpenScreen();
   return COUNTS.filter(({ screen }) => canOpenScreen(screen)).map(({ name, screen }) => ({
     label: t(`home.counts.${name}`),

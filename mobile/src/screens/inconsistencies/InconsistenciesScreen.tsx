@@ -7,7 +7,7 @@ import {
 import type { ListedInconsistency } from '@shiftlark/domain/schemas/inconsistencies';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useGetBadgeCountsQuery } from '../../api/account';
+import { useBadgeCounts } from '../../api/account';
 import { useListInconsistenciesInfiniteQuery } from '../../api/inconsistencies';
 import { FilterChip } from '../../components/FilterChip';
 import { FilterBar } from '../../components/layout/FilterBar';
@@ -32,7 +32,7 @@ export function InconsistenciesScreen({
   const [memberId, setMemberId] = useState(route.params?.memberId);
   const [kind, setKind] = useState<InconsistencyKind>();
   const [itemsToArchive, setItemsToArchive] = useState<ListedInconsistency[]>();
-  const openCount = useGetBadgeCountsQuery().data?.openInconsistencies;
+  const openCount = useBadgeCounts()?.openInconsistencies;
   // Viewers see their own items only when they filter by themselves.
   const query = useListInconsistenciesInfiniteQuery({
     status,

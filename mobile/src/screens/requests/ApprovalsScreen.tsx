@@ -2,7 +2,7 @@ import { listEnabledRequestTypes } from '@shiftlark/domain/access';
 import type { RequestRecord } from '@shiftlark/domain/schemas/requests';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useGetBadgeCountsQuery } from '../../api/account';
+import { useBadgeCounts } from '../../api/account';
 import { useListRequestsInfiniteQuery } from '../../api/requests';
 import { Screen } from '../../components/layout/Screen';
 import { PagedList, usePagedItems } from '../../components/lists/PagedList';
@@ -27,7 +27,7 @@ export function ApprovalsScreen(): ReactNode {
   const [tab, setTab] = useState<(typeof TABS)[number]>('pending');
   const [filter, setFilter] = useState<ApprovalFilter>({});
   const [requestToReject, setRequestToReject] = useState<RequestRecord>();
-  const pendingCount = useGetBadgeCountsQuery().data?.pendingApprovals;
+  const pendingCount = useBadgeCounts()?.pendingApprovals;
   const query = useListRequestsInfiniteQuery({
     ...filter,
     view: 'approvals',
