@@ -2,6 +2,7 @@ import { RESOURCES, type Resource } from '@shiftlark/domain/realtime';
 import { SECOND_MS } from '@shiftlark/domain/time/units';
 import { useEffect } from 'react';
 import { baseApi } from '../api/base';
+import { createInvalidationThrottle } from '../api/invalidation-throttle';
 import { socket } from '../services/socket';
 import { useAppDispatch } from '../store/hooks';
 
@@ -17,6 +18,11 @@ export function useRealtime(token: string): void {
     function refetchResources(resources: Resource[]): void {
       dispatch(baseApi.util.invalidateTags(resources));
     }
+    const { invalidateResources, cancelTimer } = createInvalidationThrottle(refetchResources);
+    function handleAlerts(): void {
+      invalidateResources(['alerts']);
+    }
+    // Also on the first connection: a change between a query's answer and that moment sends no event.
     function refetchEverything(): void {
       refetchResources([...RESOURCES]);
     }
@@ -30,7 +36,8 @@ export function useRealtime(token: string): void {
 
     socket.auth = { token };
     socket
-      .on('changed', refetchResources)
+      .on('changed', invalidateResources)
+      .on('alerts', handleAlerts)
       .on('connect', refetchEverything)
       .on('resync', refetchEverything)
       .on('connect_error', handleConnectionLoss)
@@ -39,8 +46,10 @@ export function useRealtime(token: string): void {
 
     return () => {
       clearTimeout(reconnectTimer);
+      cancelTimer();
       socket
-        .off('changed', refetchResources)
+        .off('changed', invalidateResources)
+        .off('alerts', handleAlerts)
         .off('connect', refetchEverything)
         .off('resync', refetchEverything)
         .off('connect_error', handleConnectionLoss)

@@ -2,7 +2,6 @@ import type { AlertRecord } from '@shiftlark/domain/schemas/alerts';
 import { SECOND_MS } from '@shiftlark/domain/time/units';
 import { useEffect } from 'react';
 import { useGetNotificationPreferencesQuery, useSetPushTokenMutation } from '../../api/alerts';
-import { baseApi } from '../../api/base';
 import { usePushGateway } from '../../hooks/usePushGateway';
 import type { PushGateway } from '../../services/notifications/push-gateway';
 import { requestNotificationPermission } from '../../services/notifications/system';
@@ -43,7 +42,6 @@ export function useAlertDelivery(): void {
 
   useEffect(() => {
     function handleSocketAlerts(alerts: AlertRecord[]): void {
-      dispatch(baseApi.util.invalidateTags(['alerts']));
       setTimeout(() => dispatch(deliverAlerts(alerts, 'banner')), gateway ? GATEWAY_TIMEOUT_MS : 0);
     }
     socket.on('alerts', handleSocketAlerts);
