@@ -4,6 +4,7 @@ import { es } from 'date-fns/locale/es';
 import { pt } from 'date-fns/locale/pt';
 import { parseISO } from 'date-fns/parseISO';
 import { LOCALE_BY_LANGUAGE, type Language } from './enums';
+import { memoize } from './memoize';
 import { getYear } from './time/dates';
 import type { DateRange, Instant, LocalDate, LocalTime } from './time/units';
 import { toLocalDate, toLocalTime } from './time/zones';
@@ -29,12 +30,19 @@ const DATE_PATTERNS = {
 };
 export type DateStyle = keyof typeof DATE_PATTERNS;
 
+/** Cached because a grid formats the same dates for each of its rows. */
+const getDateFormatter = memoize((language: Language) =>
+  memoize((style: DateStyle) =>
+    memoize((date: LocalDate) => format(parseISO(date), DATE_PATTERNS[style], { locale: DATE_LOCALES[language] })),
+  ),
+);
+
 export function formatDate(
   date: LocalDate,
   language: Language,
   style: DateStyle = 'medium',
 ): string {
-  return format(parseISO(date), DATE_PATTERNS[style], { locale: DATE_LOCALES[language] });
+  return getDateFormatter(language)(style)(date);
 }
 
 /** For the start of a line: Portuguese and Spanish write names such as months in lower case. */
@@ -94,17 +102,17 @@ export function formatDifference(seconds: number, formatSeconds = formatDuration
   return (Math.round(seconds / 60) > 0 ? '+' : '') + formatSeconds(seconds);
 }
 
+// Cached because constructing a format takes far longer than using it.
+const getNumberFormat = memoize((language: Language) => new Intl.NumberFormat(LOCALE_BY_LANGUAGE[language], { maximumFractionDigits: 2 }));
+const getMoneyFormat = memoize((language: Language) =>
+  memoize((currency: string) => new Intl.NumberFormat(LOCALE_BY_LANGUAGE[language], { style: 'currency', currency, minimumFractionDigits: 2 })),
+);
+
 export function formatNumber(value: number, language: Language): string {
-  return new Intl.NumberFormat(LOCALE_BY_LANGUAGE[language], { maximumFractionDigits: 2 }).format(
-    value,
-  );
+  return getNumberFormat(language).format(value);
 }
 
 /** Always shows two decimals, the precision of `amount`, so that no currency rounds it. */
 export function formatMoney(amount: string, currency: string, language: Language): string {
-  return new Intl.NumberFormat(LOCALE_BY_LANGUAGE[language], {
-    style: 'currency',
-    currency,
-    minimumFractionDigits: 2,
-  }).format(Number(amount));
+  return getMoneyFormat(language)(currency).format(Number(amount));
 }

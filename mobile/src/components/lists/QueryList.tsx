@@ -8,6 +8,9 @@ import { Column } from '../layout/Stack';
 import { useRefreshControl } from '../layout/useRefreshControl';
 import { Skeleton } from '../Skeleton';
 
+/** About one phone screen of cards at first, then batches that are short enough not to stall a scroll. */
+const RENDER_BATCH_PROPS = { initialNumToRender: 6, maxToRenderPerBatch: 2, updateCellsBatchingPeriod: 16, windowSize: 5 };
+
 export interface ListProps<Item> {
   renderItem: (item: Item, index: number) => ReactElement;
   /** Defaults to the item's `id`. */
@@ -68,7 +71,7 @@ export function QueryList<Item>({
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
       tabIndex={0}
-      windowSize={7}
+      {...RENDER_BATCH_PROPS}
       {...listProps}
     />
   );
