@@ -96,3 +96,13 @@ test('leaving a filled form asks first', async ({ formPage: page }) => {
   await getButton(page, 'Discard').click();
   await expect(getText(page, 'Hello, Eva')).toBeVisible();
 });
+
+test('a calendar that fails to download can be retried', async ({ openApp, organization }) => {
+  const page = await openApp(organization.employee);
+  await page.route('**/MonthGrid-*.js', (route) => route.abort(), { times: 1 });
+  await getButton(page, 'Ask for vacation').click();
+
+  await getButton(page, 'Retry').click();
+
+  await expect(page.getByRole('checkbox', { name: '19 October' })).toBeVisible();
+});

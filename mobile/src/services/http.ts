@@ -47,6 +47,11 @@ function parseFailure({ status, text }: TextResponse): Failure {
   return { ...body, status };
 }
 
+export async function createConnectionFailure(): Promise<Failure> {
+  const code = (await isOffline()) ? 'offline' : 'unreachable';
+  return { code, message: i18n.t(`common.${code}`) };
+}
+
 /** Turns a timeout, a network error or a foreign answer into a failure without a status. */
 async function runWithTimeout<Data>(
   timeoutMs: number,
@@ -57,8 +62,7 @@ async function runWithTimeout<Data>(
   try {
     return await operation(controller.signal);
   } catch {
-    const code = (await isOffline()) ? 'offline' : 'unreachable';
-    return { error: { code, message: i18n.t(`common.${code}`) } };
+    return { error: await createConnectionFailure() };
   } finally {
     clearTimeout(timer);
   }

@@ -7,24 +7,18 @@ import {
   type BucketUnit,
 } from '@shiftlark/domain/timesheets/periods';
 import { sumHours } from '@shiftlark/domain/timesheets/totals';
-import { lazy, Suspense, useState, type ComponentType, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { ErrorBanner } from '../../components/Banner';
 import { Row } from '../../components/layout/Stack';
 import { useLanguage } from '../../hooks/useLanguage';
+import { createLazyModuleHook } from '../../hooks/useLazyModule';
 import { radii, spacing } from '../../theme/metrics';
 import { useHue, useTheme } from '../../theme/theme';
-import type { StackedBarsProps } from './StackedBars';
 
-// Loaded on first use, which keeps it out of the browser's first download.
-const StackedBars = lazy<ComponentType<StackedBarsProps>>(() =>
-  import('./StackedBars').then(
-    (module) => ({ default: module.StackedBars }),
-    // The figures beside the chart stay usable if that download fails.
-    () => ({ default: () => null }),
-  ),
-);
+const useChartModule = createLazyModuleHook(() => import('./StackedBars'));
 
 const CHART_HEIGHT = 180;
 const DATE_STYLE_BY_UNIT: Record<BucketUnit, DateStyle> = {
@@ -38,6 +32,7 @@ export function HoursChart({ days, period }: { days: DayHours[]; period: DateRan
   const { t } = useTranslation();
   const language = useLanguage();
   const { colors } = useTheme();
+  const { moduleExports, failure, retryImport } = useChartModule();
   const [width, setWidth] = useState(0);
   const unit = getBucketUnit(period);
   const buckets = listHoursBuckets(days, period);
@@ -55,16 +50,12 @@ export function HoursChart({ days, period }: { days: DayHours[]; period: DateRan
     .map(
       (bucket) => `${formatDateRange(bucket, language)}: ${formatDuration(bucket.workedSeconds)}`,
     );
-  const spinner = <ActivityIndicator aria-label={t('common.loading')} color={colors.muted} />;
 
   return (
     <>
       <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)} style={styles.chart}>
-        <Suspense fallback={spinner}>
-          {width === 0 ? (
-            spinner
-          ) : (
-            <StackedBars
+        <ErrorBanner error={failure} onRetry={retryImport} />
+{moduleExports && width > 0 ? (<moduleExports.StackedBars
               buckets={buckets}
               series={series}
               dateStyle={DATE_STYLE_BY_UNIT[unit]}
@@ -72,8 +63,7 @@ export function HoursChart({ days, period }: { days: DayHours[]; period: DateRan
               height={CHART_HEIGHT}
               accessibilityLabel={[t(`timesheets.chartLabels.${unit}`), ...workedTexts].join('. ')}
             />
-          )}
-        </Suspense>
+          ) : (!failure && <ActivityIndicator aria-label={t('common.loading')} color={colors.muted} />)}
       </View>
       <Row gap="xs" isWrapping>
         {series.map(({ yKey, label, color }) => (

@@ -8,7 +8,7 @@ import { useLanguage } from '../../hooks/useLanguage';
 import { useTheme } from '../../theme/theme';
 import { typography } from '../../theme/typography';
 
-export interface StackedBarsProps {
+interface StackedBarsProps {
   buckets: HoursBucket[];
   series: { yKey: keyof Hours; color: string }[];
   dateStyle: DateStyle;
