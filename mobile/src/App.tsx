@@ -3,6 +3,7 @@ import { useFonts } from 'expo-font';
 import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 import { ICON_FONT_ASSETS } from './components/Icon';
@@ -56,7 +57,9 @@ export function App({ pushGateway }: AppProps): ReactNode {
     void loadStore().then(setStore);
   }, []);
 
-  if (!store || !(areFontsLoaded || fontError)) return null;
+  // A browser has to download the fonts, and swaps them in by itself. A phone needs them first.
+  const canRenderText = areFontsLoaded || fontError || Platform.OS === 'web';
+  if (!store || !canRenderText) return null;
   return (
     <RootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>

@@ -2,13 +2,14 @@ import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold';
+import { FontDisplay } from 'expo-font';
 import { StyleSheet } from 'react-native';
 
 export const FONT_ASSETS = {
-  Inter_400Regular,
-  Inter_600SemiBold,
-  Inter_700Bold,
-  Inter_800ExtraBold,
+  Inter_400Regular: { uri: Inter_400Regular, display: FontDisplay.SWAP },
+  Inter_600SemiBold: { uri: Inter_600SemiBold, display: FontDisplay.SWAP },
+  Inter_700Bold: { uri: Inter_700Bold, display: FontDisplay.SWAP },
+  Inter_800ExtraBold: { uri: Inter_800ExtraBold, display: FontDisplay.SWAP },
 };
 
 // Each weight is its own family: Android ignores `fontWeight` on a font that is loaded at run time.
