@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import type { Colors } from '../theme/palettes';
-import { useTheme } from '../theme/theme';
+import { createThemedStyles } from '../theme/theme';
 import { typography, type TextVariant } from '../theme/typography';
 
 const MAX_FONT_SCALE = 2;
@@ -22,13 +22,13 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps): ReactNode {
-  const { colors } = useTheme();
+  const colorStyles = useColorStyles();
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
         typography[variant],
-        { color: colors[color] },
+        colorStyles[color],
         isCentered && styles.centered,
         isTabular && styles.tabular,
         style,
@@ -37,6 +37,10 @@ export function AppText({
     />
   );
 }
+
+const useColorStyles = createThemedStyles(({ colors }) =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);
 
 const styles = StyleSheet.create({
   centered: { textAlign: 'center' },

@@ -11,7 +11,7 @@ interface StackProps extends ViewProps {
 export function Column({ gap, isFlexible, style, ...viewProps }: StackProps): ReactNode {
   return (
     <View
-      style={[gap && { gap: spacing[gap] }, isFlexible && layoutStyles.flexible, style]}
+      style={[gap && gapStyles[gap], isFlexible && layoutStyles.flexible, style]}
       {...viewProps}
     />
   );
@@ -32,6 +32,10 @@ export function Row({
     />
   );
 }
+
+const gapStyles = StyleSheet.create(
+  Object.fromEntries(Object.entries(spacing).map(([name, gap]) => [name, { gap }])),
+);
 
 export const layoutStyles = StyleSheet.create({
   flexible: { flex: 1 },
