@@ -10,7 +10,9 @@ interface BrowserPage {
 
 /** The gzipped size, in bytes, of every script that `page` has loaded. */
 export async function measureLoadedScripts(page: BrowserPage): Promise<number> {
-  const urls = await page.evaluate(() => performance.getEntriesByType('resource').map(({ name }) => name));
+  const urls = await page.evaluate(() =>
+    performance.getEntriesByType('resource').map(({ name }) => name),
+  );
   let byteCount = 0;
   for (const url of urls.filter((resourceUrl) => resourceUrl.endsWith('.js'))) {
     const response = await fetch(url);

@@ -33,7 +33,9 @@ export type DateStyle = keyof typeof DATE_PATTERNS;
 /** Cached because a grid formats the same dates for each of its rows. */
 const getDateFormatter = memoize((language: Language) =>
   memoize((style: DateStyle) =>
-    memoize((date: LocalDate) => format(parseISO(date), DATE_PATTERNS[style], { locale: DATE_LOCALES[language] })),
+    memoize((date: LocalDate) =>
+      format(parseISO(date), DATE_PATTERNS[style], { locale: DATE_LOCALES[language] }),
+    ),
   ),
 );
 
@@ -103,9 +105,19 @@ export function formatDifference(seconds: number, formatSeconds = formatDuration
 }
 
 // Cached because constructing a format takes far longer than using it.
-const getNumberFormat = memoize((language: Language) => new Intl.NumberFormat(LOCALE_BY_LANGUAGE[language], { maximumFractionDigits: 2 }));
+const getNumberFormat = memoize(
+  (language: Language) =>
+    new Intl.NumberFormat(LOCALE_BY_LANGUAGE[language], { maximumFractionDigits: 2 }),
+);
 const getMoneyFormat = memoize((language: Language) =>
-  memoize((currency: string) => new Intl.NumberFormat(LOCALE_BY_LANGUAGE[language], { style: 'currency', currency, minimumFractionDigits: 2 })),
+  memoize(
+    (currency: string) =>
+      new Intl.NumberFormat(LOCALE_BY_LANGUAGE[language], {
+        style: 'currency',
+        currency,
+        minimumFractionDigits: 2,
+      }),
+  ),
 );
 
 export function formatNumber(value: number, language: Language): string {

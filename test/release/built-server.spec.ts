@@ -25,7 +25,11 @@ test('a member signs in to the built browser app', async ({
   await expect(page.getByRole('tab', { name: 'Profile' })).toBeVisible();
 });
 
-test('the scripts that Home loads stay within their size budget', async ({ startBuiltServer, openApp, organization }) => {
+test('the scripts that Home loads stay within their size budget', async ({
+  startBuiltServer,
+  openApp,
+  organization,
+}) => {
   const { url } = await startBuiltServer();
   const page = await openApp(organization.employee, { serverUrl: url });
   await expect(getButton(page, 'Clock In')).toBeVisible();

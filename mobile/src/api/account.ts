@@ -64,5 +64,7 @@ export const {
 
 /** Undefined until loaded. A refetch renders the caller again only if a count has changed. */
 export function useBadgeCounts(): BadgeCounts | undefined {
-  return accountApi.useGetBadgeCountsQuery(undefined, { selectFromResult: ({ data }) => ({ data }) }).data;
+  return accountApi.useGetBadgeCountsQuery(undefined, {
+    selectFromResult: ({ data }) => ({ data }),
+  }).data;
 }

@@ -12,7 +12,9 @@ interface InvalidationThrottle {
  * Passes a resource's first change to `onInvalidate` at once, and its further changes once at the end
  * of each interval. At a change of shift, a manager's app can receive twenty changes a second.
  */
-export function createInvalidationThrottle(onInvalidate: (resources: Resource[]) => void): InvalidationThrottle {
+export function createInvalidationThrottle(
+  onInvalidate: (resources: Resource[]) => void,
+): InvalidationThrottle {
   const recentResources = new Set<Resource>();
   const deferredResources = new Set<Resource>();
   let timer: ReturnType<typeof setTimeout> | undefined;

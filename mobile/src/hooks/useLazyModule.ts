@@ -13,7 +13,9 @@ interface LazyModule<Exports> {
  * Returns a hook that imports a module on first use, which keeps the module out of the browser's first
  * download. Unlike with `React.lazy`, a failed download does not throw and can be retried.
  */
-export function createLazyModuleHook<Exports>(importModule: () => Promise<Exports>): () => LazyModule<Exports> {
+export function createLazyModuleHook<Exports>(
+  importModule: () => Promise<Exports>,
+): () => LazyModule<Exports> {
   let cachedExports: Exports | undefined;
 
   async function loadExports(): Promise<Exports> {

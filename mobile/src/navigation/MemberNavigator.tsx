@@ -8,7 +8,14 @@ import {
   type NavigationState,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { memo, useContext, useMemo, type ComponentType, type ReactElement, type ReactNode } from 'react';
+import {
+  memo,
+  useContext,
+  useMemo,
+  type ComponentType,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { Column, layoutStyles } from '../components/layout/Stack';
 import { useIsWideWindow } from '../hooks/useIsWideWindow';
 import { useMembership } from '../hooks/useMembership';
@@ -95,7 +102,11 @@ function WindowLayout({
 }
 
 /** `children` render above every screen, and can navigate. */
-export const MemberNavigator = memo(function MemberNavigator({ children }: { children?: ReactNode }): ReactNode {
+export const MemberNavigator = memo(function MemberNavigator({
+  children,
+}: {
+  children?: ReactNode;
+}): ReactNode {
   const membership = useMembership();
   const { scheme, colors } = useTheme();
   const screens = useMemo(() => selectAvailableScreens(SCREENS, membership), [membership]);

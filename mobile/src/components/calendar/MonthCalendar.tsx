@@ -33,7 +33,14 @@ export function MonthCalendar({ month, onMonthChange, renderDay }: MonthCalendar
       />
       <ErrorBanner error={failure} onRetry={retryImport} />
       {moduleExports && <moduleExports.MonthGrid month={month} renderDay={renderDay} />}
-      {!moduleExports && !failure && <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.placeholder} />}
+      {!moduleExports && !failure && (
+        <View
+          accessible
+          role="progressbar"
+          aria-label={t('common.loading')}
+          style={styles.placeholder}
+        />
+      )}
     </Column>
   );
 }

@@ -42,7 +42,13 @@ function WeekdayHeader({ current }: { current: LocalDate }): ReactNode {
   );
 }
 
-export function MonthGrid({ month, renderDay }: { month: LocalDate; renderDay: RenderDay }): ReactNode {
+export function MonthGrid({
+  month,
+  renderDay,
+}: {
+  month: LocalDate;
+  renderDay: RenderDay;
+}): ReactNode {
   return (
     <RenderDayContext value={renderDay}>
       <MemoizedCalendar

@@ -9,7 +9,12 @@ import { useRefreshControl } from '../layout/useRefreshControl';
 import { Skeleton } from '../Skeleton';
 
 /** About one phone screen of cards at first, then batches that are short enough not to stall a scroll. */
-const RENDER_BATCH_PROPS = { initialNumToRender: 6, maxToRenderPerBatch: 2, updateCellsBatchingPeriod: 16, windowSize: 5 };
+const RENDER_BATCH_PROPS = {
+  initialNumToRender: 6,
+  maxToRenderPerBatch: 2,
+  updateCellsBatchingPeriod: 16,
+  windowSize: 5,
+};
 
 export interface ListProps<Item> {
   renderItem: (item: Item, index: number) => ReactElement;

@@ -2,7 +2,7 @@ import { MEMBER_STATES, type MemberState } from '@shiftlark/domain/attendance/me
 import { isOverdue, sortByState } from '@shiftlark/domain/attendance/team-status';
 import { memoize } from '@shiftlark/domain/memoize';
 import { normalizeSearchText } from '@shiftlark/domain/search';
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { Screen } from '../../components/layout/Screen';
@@ -38,12 +38,14 @@ export function TeamDashboardScreen(): ReactNode {
   const [search, setSearch] = useState('');
   const [normalizeName] = useState(() => memoize(normalizeSearchText));
 
-  const searchText = normalizeSearchText(search);
+  // Deferred, so that a tap or a keystroke shows before the list's new rows are rendered.
+  const searchText = useDeferredValue(normalizeSearchText(search));
+  const listedState = useDeferredValue(selectedState);
   const teamItems = items?.filter((item) => !teamId || item.teamId === teamId);
   const visibleItems = teamItems
-    ?.filter((item) => !selectedState || item.state === selectedState)
+    ?.filter((item) => !listedState || item.state === listedState)
     .filter((item) => !searchText || normalizeName(item.displayName).includes(searchText));
-  const isFiltered = Boolean(selectedState || teamId || searchText);
+  const isFiltered = Boolean(listedState || teamId || searchText);
 
   function getSummary(): string {
     if (!teamItems) return t('common.today');

@@ -55,15 +55,18 @@ export function HoursChart({ days, period }: { days: DayHours[]; period: DateRan
     <>
       <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)} style={styles.chart}>
         <ErrorBanner error={failure} onRetry={retryImport} />
-{moduleExports && width > 0 ? (<moduleExports.StackedBars
-              buckets={buckets}
-              series={series}
-              dateStyle={DATE_STYLE_BY_UNIT[unit]}
-              width={width}
-              height={CHART_HEIGHT}
-              accessibilityLabel={[t(`timesheets.chartLabels.${unit}`), ...workedTexts].join('. ')}
-            />
-          ) : (!failure && <ActivityIndicator aria-label={t('common.loading')} color={colors.muted} />)}
+        {moduleExports && width > 0 ? (
+          <moduleExports.StackedBars
+            buckets={buckets}
+            series={series}
+            dateStyle={DATE_STYLE_BY_UNIT[unit]}
+            width={width}
+            height={CHART_HEIGHT}
+            accessibilityLabel={[t(`timesheets.chartLabels.${unit}`), ...workedTexts].join('. ')}
+          />
+        ) : (
+          !failure && <ActivityIndicator aria-label={t('common.loading')} color={colors.muted} />
+        )}
       </View>
       <Row gap="xs" isWrapping>
         {series.map(({ yKey, label, color }) => (
