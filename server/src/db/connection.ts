@@ -3,6 +3,7 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+const KEEP_ALIVE_DELAY_MS = 10_000;
 
 /** Runs queries on the pool or, inside a transaction, on that transaction's connection. */
 export type Database = NodePgDatabase;
@@ -12,6 +13,9 @@ export function createPool(databaseUrl: string, size: number, log: Logger): pg.P
     connectionString: databaseUrl,
     max: size,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // Without probes, a query to a host that has become unreachable would wait forever.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
   });
   // An `error` event without a listener ends the process. Checked-out clients emit their own.
   const logError = (error: Error): void => log.warn({ err: error }, 'database connection lost');
