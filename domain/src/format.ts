@@ -18,6 +18,8 @@ const DATE_PATTERNS = {
   dayMonth: 'd MMM',
   /** Tue, 6 Oct */
   weekdayDayMonth: 'EEE, d MMM',
+  /** Tuesday, 6 Oct */
+  weekdayLongDayMonth: 'EEEE, d MMM',
   /** Tuesday, 6 October 2026 */
   full: 'PPPP',
   /** October 2026 */

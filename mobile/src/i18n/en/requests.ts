@@ -119,7 +119,7 @@ export const requests = {
     failed_other: '{{count}} requests were not approved',
   },
   home: {
-    pending: 'Pending requests',
+    pending: 'My pending requests',
     sickReason: 'Sick',
     quickActions: {
       absence: 'Report\nsick',

@@ -122,7 +122,7 @@ export const requests: Translation<typeof source> = {
     failed_other: 'No se han aprobado {{count}} solicitudes',
   },
   home: {
-    pending: 'Solicitudes pendientes',
+    pending: 'Mis solicitudes pendientes',
     sickReason: 'Enfermedad',
     quickActions: {
       absence: 'Avisar de\nbaja',

@@ -122,7 +122,7 @@ export const requests: Translation<typeof source> = {
     failed_other: '{{count}} pedidos não foram aprovados',
   },
   home: {
-    pending: 'Pedidos pendentes',
+    pending: 'Os meus pedidos pendentes',
     sickReason: 'Doença',
     quickActions: {
       absence: 'Estou\ndoente',

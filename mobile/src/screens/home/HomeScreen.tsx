@@ -56,7 +56,7 @@ function HomeLayout({
   return (
     <Screen
       title={t('home.greeting', { name: member.displayName.split(' ')[0] })}
-      subtitle={`${capitalize(formatDate(today, language, 'weekdayDayMonth'))} · ${company.name}`}
+      subtitle={`${capitalize(formatDate(today, language, 'weekdayLongDayMonth'))} · ${company.name}`}
       isWide={hasTwoColumns}
       leading={<BrandMark size={44} />}
       stats={stats.length > 0 ? stats : undefined}

@@ -10,19 +10,27 @@ import { useDestinations, type Destination } from '../../navigation/destinations
 import { switchToScreen } from '../../navigation/navigate';
 import { radii, spacing } from '../../theme/metrics';
 
-/** At the default text size. */
+// Both widths are for the default text size.
 const MIN_THREE_COLUMN_WIDTH = 354;
+const MAX_LABEL_WIDTH = 100;
+
 const HALF_GAP = spacing.md / 2;
 
 function Tile({ destination }: { destination: Destination }): ReactNode {
   const { name, icon, hue, label, accessibleName, count } = destination;
+  const { fontScale } = useWindowDimensions();
   return (
     <Card accessibleName={accessibleName} onPress={() => switchToScreen(name)} style={styles.tile}>
       <View>
         <IconWell icon={icon} hue={hue} size={52} radius={radii.card} />
         <CountBadge count={count} style={styles.badge} />
       </View>
-      <AppText variant="caption" color="label" isCentered>
+      <AppText
+        variant="caption"
+        color="label"
+        isCentered
+        style={{ maxWidth: MAX_LABEL_WIDTH * fontScale }}
+      >
         {label}
       </AppText>
     </Card>
@@ -34,10 +42,7 @@ export function TileLauncher({ section }: { section: 'management' | 'personal' }
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
   const cellWidth = width / fontScale < MIN_THREE_COLUMN_WIDTH ? '50%' : '33.33%';
-  // Team is always a tab, and without it a manager's tiles fit in two rows.
-  const destinations = useDestinations().filter(
-    (destination) => destination.section === section && destination.name !== 'TeamDashboard',
-  );
+  const destinations = useDestinations().filter((destination) => destination.section === section);
   if (destinations.length === 0) return null;
 
   return (

@@ -1,5 +1,11 @@
 import type { Language, RequestStatus, RequestType } from '@shiftlark/domain/enums';
-import { formatDate, formatDateRange, formatDateTime, formatMoney } from '@shiftlark/domain/format';
+import {
+  capitalize,
+  formatDate,
+  formatDateRange,
+  formatDateTime,
+  formatMoney,
+} from '@shiftlark/domain/format';
 import { getRequestRange } from '@shiftlark/domain/requests';
 import type { RequestRecord } from '@shiftlark/domain/schemas/requests';
 import type { IconName } from '../../components/Icon';
@@ -69,6 +75,6 @@ export function useRequestSummary(request: RequestRecord): string {
   const range = getRequestRange(request);
   const dates = formatDateRange(range, language);
   return range.from === range.to
-    ? `${formatDate(range.from, language, 'weekday')}, ${dates}`
+    ? `${capitalize(formatDate(range.from, language, 'weekday'))}, ${dates}`
     : dates;
 }
