@@ -66,6 +66,8 @@ const config: ExpoConfig = {
         locationAlwaysAndWhenInUsePermission: false,
       },
     ],
+    // Adds the drawable that Android shows for a notification in the status bar.
+    ['expo-asset', { assets: ['./assets/notification_icon.png'] }],
     ['expo-localization', { supportedLocales: ['en', 'pt', 'es'] }],
     [
       'expo-build-properties',

@@ -135,6 +135,7 @@ export async function showSystemNotification(notification: AlertNotification): P
     ios: { sound: 'default', ...(hasActions && { categoryId: DECISION_CATEGORY_ID }) },
     android: {
       channelId: CHANNEL_ID,
+      smallIcon: 'notification_icon',
       pressAction: { id: 'default' },
       style: { type: AndroidStyle.BIGTEXT, text: body },
       onlyAlertOnce: !errorMessage,
