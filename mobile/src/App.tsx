@@ -6,6 +6,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
+import { CrashBoundary } from './components/CrashBoundary';
 import { ICON_FONT_ASSETS } from './components/Icon';
 import { RootView } from './components/layout/RootView';
 import { ToastHost } from './components/ToastHost';
@@ -41,9 +42,11 @@ function AppContent({ pushGateway }: AppProps): ReactNode {
     <ThemeProvider appearance={appearance}>
       <StatusBar style="light" />
       <PushGatewayContext value={pushGateway}>
-        <SessionGate>
-          <NotificationHost />
-        </SessionGate>
+        <CrashBoundary>
+          <SessionGate>
+            <NotificationHost />
+          </SessionGate>
+        </CrashBoundary>
       </PushGatewayContext>
       <ToastHost />
     </ThemeProvider>

@@ -16,6 +16,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
+import { CrashBoundary } from '../components/CrashBoundary';
 import { Column, layoutStyles } from '../components/layout/Stack';
 import { useIsWideWindow } from '../hooks/useIsWideWindow';
 import { useMembership } from '../hooks/useMembership';
@@ -46,7 +47,11 @@ function toRouteConfig({ name, component, hue }: NamedScreen): RouteConfig {
     name,
     // `ScreenDefinitions` has already matched each component's props to its name.
     component: component as ComponentType,
-    layout: ({ children }) => <HueContext value={hue}>{children}</HueContext>,
+    layout: ({ children }) => (
+      <HueContext value={hue}>
+        <CrashBoundary isScreen>{children}</CrashBoundary>
+      </HueContext>
+    ),
   };
 }
 

@@ -1,4 +1,5 @@
 import { useMemo, type ReactNode } from 'react';
+import { CrashBoundary } from '../components/CrashBoundary';
 import { useClockSync } from '../hooks/useClockSync';
 import { MembershipContext } from '../hooks/useMembership';
 import { useProfileSync } from '../hooks/useProfileSync';
@@ -27,7 +28,10 @@ function SignedInApp({
   if (!membership) return <JoinCompanyScreen email={email} />;
   return (
     <MembershipContext key={membership.member.id} value={membership}>
-      <MemberNavigator>{children}</MemberNavigator>
+      {/* Keeps `useClockSync` mounted after a render error. */}
+      <CrashBoundary>
+        <MemberNavigator>{children}</MemberNavigator>
+      </CrashBoundary>
     </MembershipContext>
   );
 }

@@ -49,4 +49,6 @@ export const common = {
   thisMonth: 'This month',
   peopleCount_one: '{{count}} person',
   peopleCount_other: '{{count}} people',
+  crashTitle: 'This screen could not be shown',
+  crashHint: 'Your saved clocks are safe. Try again.',
 };

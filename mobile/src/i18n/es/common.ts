@@ -53,4 +53,6 @@ export const common: Translation<typeof source> = {
   thisMonth: 'Este mes',
   peopleCount_one: '{{count}} persona',
   peopleCount_other: '{{count}} personas',
+  crashTitle: 'No se ha podido mostrar esta pantalla',
+  crashHint: 'Tus fichajes guardados están a salvo. Vuelve a intentarlo.',
 };

@@ -52,4 +52,6 @@ export const common: Translation<typeof source> = {
   thisMonth: 'Este mês',
   peopleCount_one: '{{count}} pessoa',
   peopleCount_other: '{{count}} pessoas',
+  crashTitle: 'Não foi possível mostrar este ecrã',
+  crashHint: 'Os seus registos guardados estão a salvo. Tente de novo.',
 };
