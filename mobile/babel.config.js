@@ -1,5 +1,9 @@
 module.exports = {
   presets: ['babel-preset-expo'],
-  // Bundles only the Paper components in use.
-  env: { production: { plugins: ['react-native-paper/babel'] } },
+  env: {
+    // Bundles only the Paper components in use.
+    production: { plugins: ['react-native-paper/babel'] },
+    // Jest runs CommonJS, in which `import()` is unavailable.
+    test: { plugins: ['@babel/plugin-transform-dynamic-import'] },
+  },
 };
