@@ -2,15 +2,14 @@ import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import swagger from '@fastify/swagger';
-import { validateInput } from '@shiftlark/domain/schemas/issues';
 import { fastify, LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
-import { jsonSchemaTransform, serializerCompiler } from 'fastify-type-provider-zod';
-import type { z } from 'zod';
+import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import type { Context } from '../core/context';
-import { ApiError, createNotFoundError } from '../core/errors';
+import { createNotFoundError } from '../core/errors';
 import { sendError } from './error-handler';
 import { registerRoutes } from './register-routes';
 import type { Route } from './route';
+import { compileSerializer, compileValidator } from './schema-compilers';
 import { loadTlsOptions } from './tls';
 
 const MAX_JSON_BYTES = 1024 * 1024;
@@ -53,12 +52,8 @@ export async function createApp(context: Context, routes: Route[]): Promise<Fast
     (request, body, done) => (body ? parseJson(request, body, done) : done(null)),
   );
 
-  app.setValidatorCompiler<z.ZodType>(({ schema }) => (input) => {
-    const result = validateInput(schema, input);
-    if (result.success) return { value: result.data };
-    return { error: new ApiError(422, 'validation_failed', undefined, result.fieldErrors) };
-  });
-  app.setSerializerCompiler(serializerCompiler);
+  app.setValidatorCompiler(compileValidator);
+  app.setSerializerCompiler(compileSerializer);
   app.setErrorHandler(sendError);
   app.setNotFoundHandler((request, reply) => sendError(createNotFoundError(), request, reply));
 
