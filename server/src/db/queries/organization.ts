@@ -1,4 +1,5 @@
 import { splitIntoChunks } from '@shiftlark/domain/collections';
+import { ROLES } from '@shiftlark/domain/enums';
 import type {
   Organization,
   OrganizationChange,
@@ -7,7 +8,7 @@ import type {
 } from '@shiftlark/domain/organization/types';
 import { normalizeSearchText } from '@shiftlark/domain/search';
 import type { Instant } from '@shiftlark/domain/time/units';
-import { and, eq, ne, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, or, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../connection';
 import { equalsAny, insertInBulk } from '../sql';
 import { members, teams } from '../tables/members';
@@ -78,7 +79,11 @@ export async function selectAffectedOrganization(
   const teamIds = [...teamUpdates, ...unmanagedTeams].map(({ id }) => id).concat(deletedTeamIds);
 
   const isAffected = or(
-    ne(members.role, 'employee'),
+    // Unlike `<>`, a list of roles can use the index, as every other alternative does.
+    equalsAny(
+      members.role,
+      ROLES.filter((role) => role !== 'employee'),
+    ),
     equalsAny(members.id, updatedMemberIds),
     equalsAny(members.managerId, updatedMemberIds),
     equalsAny(members.teamId, teamIds),

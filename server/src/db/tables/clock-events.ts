@@ -32,6 +32,22 @@ export const clockEvents = pgTable(
     confirmedBy: uuid(),
     confirmedAt: instant(),
   },
-  (table) => [index().on(table.memberId, table.at)],
+  (table) => [
+    // Each of a member's clocks is on another page of the table, so the index also holds the
+    // columns that dashboards, timesheets and the nightly job read in bulk.
+    index('clock_events_timeline').on(
+      table.memberId,
+      table.at.desc().nullsFirst(),
+      table.type,
+      table.id,
+      table.timezone,
+      table.source,
+      table.isLocationMissing,
+      table.sentAt,
+      table.createdAt,
+      table.voidedAt,
+      table.confirmedAt,
+    ),
+  ],
 );
 export type ClockEventRow = typeof clockEvents.$inferSelect;

@@ -60,6 +60,7 @@ export const members = pgTable(
     uniqueIndex().on(table.email, table.companyId),
     index().on(table.companyId, table.searchName, table.id),
     index().on(table.companyId, table.role),
+    index().on(table.employeeNumber),
     index().on(table.authUserId),
     index().on(table.managerId),
     index().on(table.teamId),

@@ -22,7 +22,7 @@ export const documents = pgTable(
       .unique()
       .references(() => files.path),
   },
-  (table) => [index().on(table.memberId, table.expiresOn)],
+  (table) => [index().on(table.memberId, table.expiresOn), index().on(table.expiresOn, table.id)],
 );
 export type DocumentRow = typeof documents.$inferSelect;
 
@@ -35,7 +35,7 @@ export const policies = pgTable(
     coverage: text().notNull(),
     expiresOn: date().notNull(),
   },
-  (table) => [index().on(table.memberId, table.expiresOn)],
+  (table) => [index().on(table.memberId, table.expiresOn), index().on(table.expiresOn, table.id)],
 );
 export type PolicyRow = typeof policies.$inferSelect;
 

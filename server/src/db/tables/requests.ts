@@ -40,6 +40,7 @@ export const requests = pgTable(
   },
   (table) => [
     index().on(table.memberId, table.status, table.endDate),
+    index().on(table.endDate),
     index().on(table.statusChangedAt, table.id),
     index('requests_pending')
       .on(table.statusChangedAt, table.id)

@@ -16,6 +16,17 @@ export const shifts = pgTable(
     /** The company's zone when the shift was made, so that a later change re-dates nothing. */
     timezone: text().notNull(),
   },
-  (table) => [index().on(table.memberId, table.date)],
+  (table) => [
+    // It has every column, so that reading a roster visits none of the table's scattered pages.
+    index('shifts_roster').on(
+      table.memberId,
+      table.date,
+      table.start,
+      table.end,
+      table.id,
+      table.breakMinutes,
+      table.timezone,
+    ),
+  ],
 );
 export type ShiftRow = typeof shifts.$inferSelect;
