@@ -56,6 +56,7 @@ export async function openRuntime(dependencies: Dependencies): Promise<Runtime> 
     context,
     realtime,
     async close() {
+      dependencies.mailer.close();
       await realtime.close();
       await pool.end();
     },

@@ -19,6 +19,7 @@ export interface Mail {
 
 export interface Mailer {
   sendMail(mail: Mail): Promise<void>;
+  close(): void;
 }
 
 export function createSmtpMailer(settings: Settings): Mailer {
@@ -27,6 +28,10 @@ export function createSmtpMailer(settings: Settings): Mailer {
   if (!isLoopbackHost(url.hostname)) url.searchParams.set('requireTLS', 'true');
   const transport = createTransport({
     url: url.href,
+    // Connecting and greeting take longer than sending, and an import sends thousands of mails.
+    pool: true,
+    // A failed job is retried anyway, and a person who asked for a code is waiting.
+    maxRequeues: 1,
     connectionTimeout: SMTP_TIMEOUT_MS,
     greetingTimeout: SMTP_TIMEOUT_MS,
     socketTimeout: SMTP_TIMEOUT_MS,
@@ -35,6 +40,7 @@ export function createSmtpMailer(settings: Settings): Mailer {
     async sendMail(mail) {
       await transport.sendMail({ from: settings.MAIL_FROM, ...mail });
     },
+    close: () => transport.close(),
   };
 }
 
