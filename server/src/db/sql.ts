@@ -27,6 +27,15 @@ export function buildLocalDateCondition(
   );
 }
 
+/**
+ * An array parameter of a prepared query. The subquery hides its length from the planner, which
+ * would otherwise prefer a new plan for each execution to the stored one.
+ */
+export function createArrayPlaceholder(name: string, itemType: 'uuid' | 'date'): SQL {
+  const arrayType = sql.raw(`${itemType}[]`);
+  return sql`(select ${sql.placeholder(name)}::${arrayType})::${arrayType}`;
+}
+
 /** An `instant` column as text in the API's format, for rows that bypass the column's decoder. */
 export function formatInstant(column: PgColumn): SQL {
   return sql`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;

@@ -28,15 +28,12 @@ export async function insertAlerts(
   rows: (NewAlertRow & { id: string })[],
 ): Promise<Set<string>> {
   await insertInBulk(db, alerts, rows, sql`on conflict do nothing`);
+  const ids = rows.map((row) => row.id);
+  if (rows.every((row) => !row.idempotencyKey)) return new Set(ids);
   const insertedRows = await db
     .select({ id: alerts.id })
     .from(alerts)
-    .where(
-      equalsAny(
-        alerts.id,
-        rows.map((row) => row.id),
-      ),
-    );
+    .where(equalsAny(alerts.id, ids));
   return new Set(insertedRows.map((row) => row.id));
 }
 

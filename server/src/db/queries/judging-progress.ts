@@ -1,8 +1,7 @@
-import { getEnclosingRange } from '@shiftlark/domain/time/ranges';
 import type { DateRange, LocalDate } from '@shiftlark/domain/time/units';
 import { and, between, eq, lte, sql } from 'drizzle-orm';
 import { definePreparedQuery, type Database } from '../connection';
-import { insertInBulk } from '../sql';
+import { createArrayPlaceholder, insertInBulk } from '../sql';
 import { inconsistencies } from '../tables/inconsistencies';
 import { judgingCursors, pendingWorkDays, rosterExemptDates } from '../tables/judging-progress';
 import { members, type MemberRow } from '../tables/members';
@@ -65,52 +64,56 @@ export async function upsertJudgingCursor(
 }
 
 const prepareInvalidation = definePreparedQuery((db) => {
+  const ranges = sql`
+    unnest(
+      ${createArrayPlaceholder('memberIds', 'uuid')},
+      ${createArrayPlaceholder('fromDates', 'date')},
+      ${createArrayPlaceholder('toDates', 'date')}
+    ) as ranges (member_id, from_date, to_date)`;
   const insertion = db.$with('insertion').as(
     db
       .insert(pendingWorkDays)
       .select(
         sql`
           select member_id, from_date + generate_series(0, least(to_date, ${sql.placeholder('latestDate')}) - from_date)
-          from unnest(
-            ${sql.placeholder('memberIds')}::uuid[],
-            ${sql.placeholder('fromDates')}::date[],
-            ${sql.placeholder('toDates')}::date[]
-          ) as ranges (member_id, from_date, to_date)`,
+          from ${ranges}`,
       )
       .onConflictDoNothing(),
   );
   const { id, memberId, date, kind } = inconsistencies;
+  // `offset 0` keeps this one index lookup for each range, whatever the table's statistics are.
+  const openItems = sql`
+    ${ranges}, lateral (
+      select * from ${inconsistencies}
+      where ${IS_OPEN} and ${memberId} = ranges.member_id and ${date} between from_date and to_date
+      offset 0
+    ) as ${inconsistencies}`;
   return db
     .with(insertion)
-    .select({ id, memberId, date, kind })
-    .from(inconsistencies)
-    .where(
-      and(
-        IS_OPEN,
-        sql`${memberId} = any(${sql.placeholder('memberIds')})`,
-        between(date, sql.placeholder('from'), sql.placeholder('to')),
-      ),
-    )
+    .selectDistinct({
+      id: sql<string>`${id}`,
+      memberId: sql<string>`ranges.member_id`,
+      date: sql<LocalDate>`${date}`,
+      kind: sql<InconsistencyKeys['kind']>`${kind}`,
+    })
+    .from(openItems)
     .prepare('invalidate_work_days');
 });
 
 /**
- * Makes the days of `ranges` up to `latestDate` pending, and returns their members' inconsistencies
- * that are open within the span of all `ranges`. It is one statement because every clock runs it.
+ * Makes the days of `ranges` up to `latestDate` pending, and returns the inconsistencies that are open
+ * within `ranges`. It is one statement because every clock runs it.
  */
 export async function invalidateWorkDays(
   db: Database,
   ranges: readonly MemberRange[],
   latestDate: LocalDate,
 ): Promise<InconsistencyKeys[]> {
-  const fromDates = ranges.map(({ range }) => range.from);
-  const toDates = ranges.map(({ range }) => range.to);
   return prepareInvalidation(db).execute({
     memberIds: ranges.map(({ member }) => member.id),
-    fromDates,
-    toDates,
+    fromDates: ranges.map(({ range }) => range.from),
+    toDates: ranges.map(({ range }) => range.to),
     latestDate,
-    ...getEnclosingRange([...fromDates, ...toDates]),
   });
 }
 

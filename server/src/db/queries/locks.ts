@@ -1,5 +1,6 @@
 import { eq, sql } from 'drizzle-orm';
 import { definePreparedQuery, type Database } from '../connection';
+import { createArrayPlaceholder } from '../sql';
 import { companies } from '../tables/companies';
 import { members } from '../tables/members';
 
@@ -10,7 +11,7 @@ const prepareMemberLock = definePreparedQuery((db) =>
   db
     .select({ id: members.id })
     .from(members)
-    .where(sql`${members.id} = any(${sql.placeholder('memberIds')})`)
+    .where(sql`${members.id} = any(${createArrayPlaceholder('memberIds', 'uuid')})`)
     // A consistent order prevents deadlocks between bulk writers.
     .orderBy(members.id)
     .for('no key update')

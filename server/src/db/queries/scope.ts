@@ -1,6 +1,6 @@
-import { and, eq, isNotNull, ne, sql, type SQL } from 'drizzle-orm';
-import type { Database } from '../connection';
-import { equalsAny } from '../sql';
+import { and, eq, isNotNull, ne, or, sql, type SQL } from 'drizzle-orm';
+import { definePreparedQuery, type Database } from '../connection';
+import { createArrayPlaceholder, equalsAny } from '../sql';
 import { members, type MemberRow } from '../tables/members';
 
 /**
@@ -37,20 +37,28 @@ export async function selectScopedMembers(
     .where(and(equalsAny(members.id, memberIds), buildScopeCondition(viewer)));
 }
 
+const prepareSupervisorLookup = definePreparedQuery((db) =>
+  db
+    .select({ id: members.id, role: members.role })
+    .from(members)
+    .where(
+      and(
+        or(
+          sql`(${members.companyId} = ${sql.placeholder('companyId')} and ${members.role} = 'admin')`,
+          sql`${members.id} = any(${createArrayPlaceholder('managerIds', 'uuid')})`,
+        ),
+        members.active,
+        isNotNull(members.authUserId),
+      ),
+    )
+    .prepare('select_active_supervisors'),
+);
+
 /** The company's admins, and those of `managerIds`, who are active and able to sign in. */
 export async function selectActiveSupervisors(
   db: Database,
   companyId: string,
   managerIds: readonly string[],
 ): Promise<Pick<MemberRow, 'id' | 'role'>[]> {
-  return db
-    .select({ id: members.id, role: members.role })
-    .from(members)
-    .where(
-      and(
-        sql`((${members.companyId} = ${companyId} and ${members.role} = 'admin') or ${equalsAny(members.id, managerIds)})`,
-        members.active,
-        isNotNull(members.authUserId),
-      ),
-    );
+  return prepareSupervisorLookup(db).execute({ companyId, managerIds });
 }

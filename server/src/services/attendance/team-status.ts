@@ -11,7 +11,7 @@ export async function getTeamStatus(
   const now = context.clock.getTime();
   const rows = await selectStatusRows(context.db, member, getCurrentDate(context, company));
   return {
-    items: rows.map((row) => Object.assign(row, getMemberStatus(row, company, now))),
+    items: rows.map((row) => Object.assign(getMemberStatus(row, company, now), row)),
     nextCursor: null,
     asOf: toInstant(now),
   };
