@@ -323,7 +323,7 @@ CREATE INDEX "audit_entries_company_id_at_id_index" ON "audit_entries" USING btr
 CREATE INDEX "audit_entries_company_id_entity_type_at_index" ON "audit_entries" USING btree ("company_id","entity_type","at");--> statement-breakpoint
 CREATE INDEX "audit_entries_actor_id_index" ON "audit_entries" USING btree ("actor_id");--> statement-breakpoint
 CREATE INDEX "audit_entries_member_id_index" ON "audit_entries" USING btree ("member_id");--> statement-breakpoint
-CREATE INDEX "clock_events_member_id_at_index" ON "clock_events" USING btree ("member_id","at");--> statement-breakpoint
+CREATE INDEX "clock_events_timeline" ON "clock_events" USING btree ("member_id","at" DESC NULLS FIRST,"type","id","timezone","source","is_location_missing","sent_at","created_at","voided_at","confirmed_at");--> statement-breakpoint
 CREATE INDEX "comments_target_id_at_id_index" ON "comments" USING btree ("target_id","at","id");--> statement-breakpoint
 CREATE INDEX "files_owner_id_index" ON "files" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "files_uploaded_at_index" ON "files" USING btree ("uploaded_at") WHERE "files"."owner_id" is null;--> statement-breakpoint
@@ -336,16 +336,20 @@ CREATE UNIQUE INDEX "members_one_active_membership" ON "members" USING btree ("a
 CREATE UNIQUE INDEX "members_email_company_id_index" ON "members" USING btree ("email","company_id");--> statement-breakpoint
 CREATE INDEX "members_company_id_search_name_id_index" ON "members" USING btree ("company_id","search_name","id");--> statement-breakpoint
 CREATE INDEX "members_company_id_role_index" ON "members" USING btree ("company_id","role");--> statement-breakpoint
+CREATE INDEX "members_employee_number_index" ON "members" USING btree ("employee_number");--> statement-breakpoint
 CREATE INDEX "members_auth_user_id_index" ON "members" USING btree ("auth_user_id");--> statement-breakpoint
 CREATE INDEX "members_manager_id_index" ON "members" USING btree ("manager_id");--> statement-breakpoint
 CREATE INDEX "members_team_id_index" ON "members" USING btree ("team_id");--> statement-breakpoint
 CREATE INDEX "teams_company_id_index" ON "teams" USING btree ("company_id");--> statement-breakpoint
 CREATE INDEX "allocations_member_id_from_index" ON "allocations" USING btree ("member_id","from");--> statement-breakpoint
 CREATE INDEX "documents_member_id_expires_on_index" ON "documents" USING btree ("member_id","expires_on");--> statement-breakpoint
+CREATE INDEX "documents_expires_on_id_index" ON "documents" USING btree ("expires_on","id");--> statement-breakpoint
 CREATE INDEX "policies_member_id_expires_on_index" ON "policies" USING btree ("member_id","expires_on");--> statement-breakpoint
+CREATE INDEX "policies_expires_on_id_index" ON "policies" USING btree ("expires_on","id");--> statement-breakpoint
 CREATE INDEX "requests_member_id_status_end_date_index" ON "requests" USING btree ("member_id","status","end_date");--> statement-breakpoint
+CREATE INDEX "requests_end_date_index" ON "requests" USING btree ("end_date");--> statement-breakpoint
 CREATE INDEX "requests_status_changed_at_id_index" ON "requests" USING btree ("status_changed_at","id");--> statement-breakpoint
 CREATE INDEX "requests_pending" ON "requests" USING btree ("status_changed_at","id") WHERE "requests"."status" = 'pending';--> statement-breakpoint
 CREATE INDEX "requests_linked_request_id_index" ON "requests" USING btree ("linked_request_id");--> statement-breakpoint
-CREATE INDEX "shifts_member_id_date_index" ON "shifts" USING btree ("member_id","date");--> statement-breakpoint
+CREATE INDEX "shifts_roster" ON "shifts" USING btree ("member_id","date","start_time","end_time","id","break_minutes","timezone");--> statement-breakpoint
 CREATE INDEX "vacation_adjustments_member_id_year_index" ON "vacation_adjustments" USING btree ("member_id","year");
