@@ -4,7 +4,6 @@ import {
   DefaultTheme,
   getFocusedRouteNameFromRoute,
   NavigationContainer,
-  type LinkingOptions,
   type NavigationState,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
@@ -21,17 +20,19 @@ import { Column, layoutStyles } from '../components/layout/Stack';
 import { useIsWideWindow } from '../hooks/useIsWideWindow';
 import { useMembership } from '../hooks/useMembership';
 import { HueContext, useTheme } from '../theme/theme';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import {
   AvailableScreensContext,
   selectAvailableScreens,
-  type AvailableScreens,
   type NamedScreen,
 } from './available-screens';
-import { navigationRef, TABS_ROUTE_NAME, type RootParams } from './navigate';
+import { buildLinkingOptions } from './linking';
+import { MountLimit, StackRoutesContext } from './MountLimit';
+import { navigationRef, TABS_ROUTE_NAME } from './navigate';
 import { SCREENS } from './screens';
 import { SideRail } from './SideRail';
 import { TabBar } from './TabBar';
+import { useRemovedScreenNotice } from './useRemovedScreenNotice';
 
 const Stack = createNativeStackNavigator();
 const Tabs = createBottomTabNavigator();
@@ -49,23 +50,11 @@ function toRouteConfig({ name, component, hue }: NamedScreen): RouteConfig {
     component: component as ComponentType,
     layout: ({ children }) => (
       <HueContext value={hue}>
-        <CrashBoundary isScreen>{children}</CrashBoundary>
+        <MountLimit>
+          <CrashBoundary isScreen>{children}</CrashBoundary>
+        </MountLimit>
       </HueContext>
     ),
-  };
-}
-
-function buildLinkingOptions({ tabs, stack }: AvailableScreens): LinkingOptions<RootParams> {
-  const mapPaths = (screens: NamedScreen[]): Record<string, string> =>
-    Object.fromEntries(screens.map(({ name, path }) => [name, path]));
-  return {
-    prefixes: ['shiftlark://'],
-    config: {
-      path: 'app',
-      // A screen that is opened by its address still has Home behind it.
-      initialRouteName: TABS_ROUTE_NAME,
-      screens: { [TABS_ROUTE_NAME]: { screens: mapPaths(tabs) }, ...mapPaths(stack) },
-    },
   };
 }
 
@@ -74,7 +63,8 @@ function TabNavigator(): ReactNode {
   const isWideWindow = useIsWideWindow();
   return (
     <Tabs.Navigator
-      backBehavior="history"
+      // A browser's Back retraces every step, and Android's skips repeated tabs.
+      backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'history'}
       screenOptions={{ headerShown: false }}
       tabBar={(props) => !isWideWindow && <TabBar {...props} />}
     >
@@ -100,7 +90,7 @@ function WindowLayout({
     <View style={[layoutStyles.flexible, styles.window]}>
       {isWideWindow && <SideRail openRouteNames={openRouteNames} />}
       <Column role="main" isFlexible>
-        {children}
+        <StackRoutesContext value={state.routes}>{children}</StackRoutesContext>
       </Column>
     </View>
   );
@@ -116,6 +106,7 @@ export const MemberNavigator = memo(function MemberNavigator({
   const { scheme, colors } = useTheme();
   const screens = useMemo(() => selectAvailableScreens(SCREENS, membership), [membership]);
   const linking = useMemo(() => buildLinkingOptions(screens), [screens]);
+  useRemovedScreenNotice(screens);
 
   return (
     <AvailableScreensContext value={screens}>

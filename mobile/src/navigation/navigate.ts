@@ -24,16 +24,18 @@ function isStackScreen(name: ScreenName): boolean {
   return navigationRef.getRootState()?.routeNames.includes(name) ?? false;
 }
 
+function isCurrentRoute(name: ScreenName, params?: object): boolean {
+  const route = navigationRef.getCurrentRoute();
+  return route?.name === name && JSON.stringify(route.params) === JSON.stringify(params);
+}
+
 function openTab(name: ScreenName, params?: object): void {
   navigationRef.dispatch(StackActions.popTo(TABS_ROUTE_NAME, { screen: name, params }));
 }
 
 /** Pushes a screen, or switches to it if it is one of this member's tabs. */
 export function openScreen(...[name, params]: ScreenTarget): void {
-  const currentRoute = navigationRef.getCurrentRoute();
-  const isRepeatedTap =
-    currentRoute?.name === name && JSON.stringify(currentRoute.params) === JSON.stringify(params);
-  if (isRepeatedTap) return;
+  if (isCurrentRoute(name, params)) return;
   if (isStackScreen(name)) navigationRef.dispatch(StackActions.push(name, params));
   else openTab(name, params);
 }
@@ -43,10 +45,10 @@ export function returnToScreen(...[name, params]: ScreenTarget): void {
   navigationRef.dispatch(StackActions.popTo(name, params));
 }
 
-/** Opens a top-level screen and closes the pushed ones, so that the side rail builds no history. */
+/** Opens a top-level screen above the open ones, so that the browser's Back returns to them. */
 export function switchToScreen(name: ScreenName): void {
-  if (!isStackScreen(name)) return openTab(name);
-  // A dispatch callback would get the focused navigator's state, which on Home is the tabs'.
-  const tabRoutes = navigationRef.getRootState()?.routes.slice(0, 1) ?? [];
-  navigationRef.dispatch({ type: 'RESET', payload: { routes: [...tabRoutes, { name }] } });
+  if (isCurrentRoute(name)) return;
+  if (isStackScreen(name)) navigationRef.dispatch(StackActions.push(name));
+  else if (navigationRef.getRootState()?.routes.at(-1)?.name === TABS_ROUTE_NAME) openTab(name);
+  else navigationRef.dispatch(StackActions.push(TABS_ROUTE_NAME, { screen: name }));
 }

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDocumentTitle } from '../../hooks/useDocumentTitle';
 import { radii, sizes, spacing } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
 import { ContentWidthContext, useContentWidthStyle } from './content-width';
@@ -38,6 +39,7 @@ function Footer({
 export function Screen({ children, footer, isWide, ...headerProps }: ScreenProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  useDocumentTitle(headerProps.title);
   // On a tab, the tab bar already clears the home indicator.
   const bottomInset = useNavigation().getState()?.type === 'tab' ? 0 : insets.bottom;
 

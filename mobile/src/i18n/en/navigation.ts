@@ -25,4 +25,11 @@ export const navigation = {
     Alerts: 'Alerts',
     Profile: 'Profile',
   },
+  notFound: {
+    title: 'Page not available',
+    heading: 'This link cannot be opened',
+    hint: 'It is incomplete, meant for another role, or for a feature that your company has turned off.',
+    goHome: 'Go to Home',
+  },
+  screenRemoved: 'That screen closed because an admin changed your access.',
 };

@@ -28,4 +28,11 @@ export const navigation: Translation<typeof source> = {
     Alerts: 'Avisos',
     Profile: 'Perfil',
   },
+  notFound: {
+    title: 'Página no disponible',
+    heading: 'No se puede abrir este enlace',
+    hint: 'Está incompleto, es para otro rol o lleva a una función que tu empresa ha desactivado.',
+    goHome: 'Ir a Inicio',
+  },
+  screenRemoved: 'La pantalla se cerró porque un administrador cambió tu acceso.',
 };

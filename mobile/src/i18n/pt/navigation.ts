@@ -28,4 +28,11 @@ export const navigation: Translation<typeof source> = {
     Alerts: 'Alertas',
     Profile: 'Perfil',
   },
+  notFound: {
+    title: 'Página indisponível',
+    heading: 'Não é possível abrir esta ligação',
+    hint: 'Está incompleta, destina-se a outra função ou é de uma funcionalidade que a sua empresa desativou.',
+    goHome: 'Ir para o Início',
+  },
+  screenRemoved: 'O ecrã fechou porque um administrador alterou o seu acesso.',
 };

@@ -1,13 +1,16 @@
 import { HomeScreen } from '../../screens/home/HomeScreen';
 import { ProfileScreen } from '../../screens/profile/ProfileScreen';
+import { NotFoundScreen } from '../NotFoundScreen';
 import type { ScreenDefinitions } from '../screen-definition';
 
 export type AccountScreenParams = {
   Home: undefined;
   Profile: undefined;
+  NotFound: undefined;
 };
 
 export const accountScreens: ScreenDefinitions<AccountScreenParams> = {
   Home: { component: HomeScreen, path: '', hue: 'clocks' },
   Profile: { component: ProfileScreen, path: 'profile', hue: 'profile' },
+  NotFound: { component: NotFoundScreen, path: '*', hue: 'brand' },
 };
