@@ -9,9 +9,11 @@ export function useDocumentTitle(title: string): void {
   useFocusEffect(
     useCallback(() => {
       if (Platform.OS !== 'web') return undefined;
-      document.title = `${title} · ${appName}`;
+      const documentTitle = `${title} · ${appName}`;
+      document.title = documentTitle;
       return () => {
-        document.title = appName;
+        // A pushed screen sets its title before this one loses focus.
+        if (document.title === documentTitle) document.title = appName;
       };
     }, [appName, title]),
   );

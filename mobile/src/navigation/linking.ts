@@ -1,4 +1,5 @@
 import { findFocusedRoute, getStateFromPath, type LinkingOptions } from '@react-navigation/native';
+import { BASE_PATH } from '../services/address';
 import type { AvailableScreens, NamedScreen } from './available-screens';
 import { TABS_ROUTE_NAME, type RootParams } from './navigate';
 
@@ -20,7 +21,7 @@ export function buildLinkingOptions({ tabs, stack }: AvailableScreens): LinkingO
   return {
     prefixes: ['shiftlark://'],
     config: {
-      path: 'app',
+      path: BASE_PATH,
       // A screen that is opened by its address still has Home behind it.
       initialRouteName: TABS_ROUTE_NAME,
       screens: { [TABS_ROUTE_NAME]: { screens: mapPaths(tabs) }, ...mapPaths(stack) },

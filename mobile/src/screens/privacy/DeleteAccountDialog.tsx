@@ -4,7 +4,8 @@ import { useDeleteAccountMutation } from '../../api/privacy';
 import { ConfirmDialog } from '../../components/overlays/ConfirmDialog';
 import { showToast } from '../../services/feedback';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectProfile, sessionEnded } from '../../store/session';
+import { selectProfile } from '../../store/session';
+import { leaveSession } from '../../store/sign-out';
 import { useUnsentClocksWarning } from '../profile/useUnsentClocksWarning';
 
 /** Works without a membership too. */
@@ -17,7 +18,7 @@ export function DeleteAccountDialog({ onClose }: { onClose: () => void }): React
 
   async function handleConfirm(): Promise<void> {
     await deleteAccount().unwrap();
-    dispatch(sessionEnded());
+    dispatch(leaveSession);
     showToast(t('privacy.deletion.done'));
   }
 

@@ -1,4 +1,5 @@
 import { skipToken } from '@reduxjs/toolkit/query';
+import { listEnabledRequestTypes } from '@shiftlark/domain/access';
 import type { NewRequest } from '@shiftlark/domain/schemas/new-request';
 import { useEffect, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -11,6 +12,7 @@ import { ChipField } from '../../components/forms/ChipField';
 import { FormCard, FormScreen } from '../../components/forms/FormScreen';
 import { TextField } from '../../components/forms/TextField';
 import { QueryPlaceholder } from '../../components/QueryPlaceholder';
+import { useMembership } from '../../hooks/useMembership';
 import type { ScreenComponentProps } from '../../navigation/screen-definition';
 import { useScreenExit } from '../../navigation/useScreenExit';
 import { showToast } from '../../services/feedback';
@@ -41,6 +43,8 @@ export function NewRequestScreen({ route }: ScreenComponentProps<'NewRequest'>):
   const { form, selectableTypes, fixedLeaveId } = useRequestForm(route.params);
   const { control, clearErrors, resetField } = form;
   const type = useWatch({ control, name: 'type' });
+  // The type's module can be turned off while the form is open.
+  const isTypeEnabled = listEnabledRequestTypes(useMembership().company).includes(type);
 
   // Choosing a type is not unsaved input, and the previous type's errors no longer apply.
   useEffect(() => {
@@ -64,6 +68,7 @@ export function NewRequestScreen({ route }: ScreenComponentProps<'NewRequest'>):
       submitIcon="paper-plane"
       summary={type === 'vacation' && <VacationCostPreview form={form} />}
     >
+      {!isTypeEnabled && <Banner tone="danger" message={t('errors.module_disabled')} />}
       {fixedLeaveId ? <LinkedLeave id={fixedLeaveId} /> : null}
       {type === 'cancellation' && (
         <Banner tone="info" message={t('requests.form.cancellationHint')} />
