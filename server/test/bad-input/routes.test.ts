@@ -63,7 +63,9 @@ describe.each(routesWithInput)('$method $url', (route) => {
 
   if (!route.body && !route.isMultipart) return;
   const contentType = route.isMultipart ? 'multipart/form-data; boundary=x' : 'application/json';
-  test.each(Object.entries(route.isMultipart ? BAD_MULTIPART_BODIES : BAD_JSON_BODIES))(
+  const isBodyOptional = route.body?.safeParse(undefined).success;
+  const badBodies = Object.entries(route.isMultipart ? BAD_MULTIPART_BODIES : BAD_JSON_BODIES);
+  test.each(badBodies.filter(([, body]) => body !== '' || !isBodyOptional))(
     '%s is refused with its cause',
     async (_, body) => {
       expect(await sendRawBody(route, contentType, body)).toMatchObject({
