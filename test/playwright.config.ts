@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { getLaunchOptions } from '@shiftlark/dev/chromium';
 
@@ -10,7 +11,7 @@ export default defineConfig({
   ],
   fullyParallel: true,
   forbidOnly: true,
-  workers: 2,
+  workers: Math.min(availableParallelism(), 4),
   reporter: 'list',
   timeout: 120_000,
   expect: { timeout: 15_000 },

@@ -98,9 +98,10 @@ describe('authority', () => {
 
   test('admins are alerted in place of a manager who has not joined', async () => {
     const other = await createOrganization(server);
-    const invitedManager = await createSignedInMember(server, other.company, {
+    const { body: invitedManager } = await other.admin.api.post('/invites', {
+      email: 'nuno@example.test',
+      displayName: 'Nuno Dias',
       role: 'manager',
-      authUserId: null,
     });
     const report = { ...other.employee, managerId: invitedManager.id };
     const getSupervisorIds = await loadSupervisors(server.context, other.company.id, [report]);

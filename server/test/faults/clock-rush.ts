@@ -58,7 +58,7 @@ export async function runClockRush(
 }
 
 /** The clocks of `members` as `serverUrl` lists them, each with its member. */
-export async function listRushClocks({ members }, serverUrl) {
+async function listRushClocks({ members }, serverUrl) {
   const clocks = [];
   for (const { token } of members) {
     const member = { api: createApiClient(serverUrl, token) };
