@@ -71,6 +71,8 @@ export const memberAllowanceSchema = z.object({
 export type MemberAllowance = z.infer<typeof memberAllowanceSchema>;
 
 export const newVacationAdjustmentSchema = z.object({
+  /** Made by the client, so that a retry adds nothing. */
+  id: idSchema.optional(),
   memberId: idSchema,
   year: yearSchema,
   /** Negative to deduct days. */

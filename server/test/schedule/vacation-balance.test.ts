@@ -112,6 +112,13 @@ describe('allowances and adjustments', () => {
     ]);
   });
 
+  test('a retried adjustment counts once', async () => {
+    const id = crypto.randomUUID();
+    await postAdjustment({ id });
+    expect((await postAdjustment({ id })).status).toBe(201);
+    expect((await getBalance()).totals.leftDays).toBe(25);
+  });
+
   test('a removed adjustment no longer counts', async () => {
     const { body } = await postAdjustment();
     await admin.api.delete(`/vacation-adjustments/${body.id}`);

@@ -5,9 +5,12 @@ import { extractText } from 'unpdf';
 /** The rows of a payroll export, as objects keyed by heading, with dates as `YYYY-MM-DD`. */
 export async function parsePayrollRows(body, format) {
   if (format === 'csv') {
-    const dynamicTyping = (heading) => !['First in', 'Last out'].includes(heading);
-    return papaparse.parse(String(body), { header: true, skipEmptyLines: true, dynamicTyping })
-      .data;
+    const isTypedColumn = (heading) => !['First in', 'Last out'].includes(heading);
+    return papaparse.parse(String(body), {
+      header: true,
+      skipEmptyLines: true,
+      dynamicTyping: isTypedColumn,
+    }).data;
   }
   const [headings, ...rows] = await readSheet(body);
   const toValue = (cell) => (cell instanceof Date ? cell.toISOString().slice(0, 10) : cell);

@@ -6,7 +6,7 @@ import type {
 import type { Instant } from '@shiftlark/domain/time/units';
 import { and, eq, getTableColumns, gte, inArray, isNotNull, or } from 'drizzle-orm';
 import type { Database } from '../connection';
-import { equalsAny, getOnlyRow } from '../sql';
+import { equalsAny } from '../sql';
 import { members, type MemberRow } from '../tables/members';
 import { vacationAdjustments, type VacationAdjustmentRow } from '../tables/vacations';
 import { selectFilteredMemberPage } from './roster';
@@ -49,11 +49,17 @@ export async function selectVacationAdjustments(
     .orderBy(vacationAdjustments.createdAt, vacationAdjustments.id);
 }
 
+/** Returns undefined if `row.id` is taken. */
 export async function insertVacationAdjustment(
   db: Database,
-  row: Omit<VacationAdjustmentRow, 'id'>,
-): Promise<VacationAdjustmentRow> {
-  return getOnlyRow(await db.insert(vacationAdjustments).values(row).returning());
+  row: typeof vacationAdjustments.$inferInsert,
+): Promise<VacationAdjustmentRow | undefined> {
+  const [insertedRow] = await db
+    .insert(vacationAdjustments)
+    .values(row)
+    .onConflictDoNothing()
+    .returning();
+  return insertedRow;
 }
 
 /** Deletes the adjustment if it is in the viewer's scope, and returns it. */

@@ -75,6 +75,11 @@ export async function createVacationAdjustment(
   return runInTransaction(context, async (context) => {
     const member = await lockScopedMember(context, actor, adjustment.memberId);
     const existing = await selectVacationAdjustments(context.db, [member.id], adjustment.year);
+    const retriedAdjustment = existing.find(
+      ({ id, days, reason }) =>
+        id === adjustment.id && days === adjustment.days && reason === adjustment.reason,
+    );
+    if (retriedAdjustment) return retriedAdjustment;
     if (existing.length >= MAX_ADJUSTMENTS_PER_YEAR) {
       throw new ApiError(422, 'too_many_vacation_adjustments', {
         maximum: MAX_ADJUSTMENTS_PER_YEAR,
@@ -85,6 +90,7 @@ export async function createVacationAdjustment(
       createdBy: actor.member.id,
       createdAt: getCurrentInstant(context),
     });
+    if (!row) throw new ApiError(409, 'record_already_saved');
     await recordBalanceChange(context, actor, member, { entityId: row.id, after: toSnapshot(row) });
     return { ...row, createdByName: actor.member.displayName };
   });

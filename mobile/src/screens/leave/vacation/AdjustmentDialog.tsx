@@ -3,7 +3,8 @@ import {
   type NewVacationAdjustment,
   type VacationBalance,
 } from '@shiftlark/domain/schemas/vacation-balance';
-import type { ReactNode } from 'react';
+import { randomUUID } from 'expo-crypto';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCreateVacationAdjustmentMutation } from '../../../api/vacation-balances';
 import { ChipField } from '../../../components/forms/ChipField';
@@ -22,7 +23,9 @@ export function AdjustmentDialog({
 }): ReactNode {
   const { t } = useTranslation();
   const [createAdjustment] = useCreateVacationAdjustmentMutation();
+  const [id] = useState(() => randomUUID());
   const form = useSchemaForm(vacationAdjustmentDraftSchema, {
+    id,
     memberId,
     year,
     direction: 'add',
