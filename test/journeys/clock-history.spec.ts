@@ -46,9 +46,9 @@ test('a manager confirms a clock from a phone whose time was off', async ({
   const sentAt = '2026-10-06T08:30:00+01:00';
   const clock = await postSelfClock(employee, 'in', '2026-10-06T08:30', { sentAt });
   const page = await openApp(manager, { path: `clocks/${clock.id}` });
-  await expect(getText(page, 'Payroll warns of this clock')).toBeVisible();
+  await expect(getText(page, 'confirm or void this clock')).toBeVisible();
   await getButton(page, 'Confirm').click();
 
   await expect(getText(page, 'Confirmed by Marta Lopes')).toBeVisible();
-  await expect(getText(page, 'Payroll warns of this clock')).toHaveCount(0);
+  await expect(getText(page, 'confirm or void this clock')).toHaveCount(0);
 });
