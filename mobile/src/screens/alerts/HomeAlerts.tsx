@@ -1,5 +1,5 @@
 import { formatAlertTitle } from '@shiftlark/domain/alerts/titles';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useListAlertsInfiniteQuery } from '../../api/alerts';
 import { useBadgeCounts } from '../../api/account';
@@ -16,7 +16,7 @@ import { useAlertHint } from './useAlertHint';
 const MAX_ROW_COUNT = 2;
 
 /** Home's section of the latest unread alerts. Renders nothing while there are none. */
-export function HomeAlerts(): ReactNode {
+export const HomeAlerts = memo(function HomeAlerts(): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const alerts = usePagedItems(useListAlertsInfiniteQuery({ unread: true, limit: MAX_ROW_COUNT }));
@@ -43,4 +43,4 @@ export function HomeAlerts(): ReactNode {
       </RowGroup>
     </Section>
   );
-}
+});

@@ -1,5 +1,5 @@
 import { hasRole } from '@shiftlark/domain/access';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGetCompanyCountsQuery } from '../../api/company';
 import { RowGroup } from '../../components/Card';
@@ -9,7 +9,7 @@ import { useMembership } from '../../hooks/useMembership';
 import { openScreen } from '../../navigation/navigate';
 
 /** The first steps, on Home, for the admin of a company that has nobody else. */
-export function SetupGuide(): ReactNode {
+export const SetupGuide = memo(function SetupGuide(): ReactNode {
   const { t } = useTranslation();
   const { member } = useMembership();
   const { currentData: counts } = useGetCompanyCountsQuery(undefined, {
@@ -49,4 +49,4 @@ export function SetupGuide(): ReactNode {
       </RowGroup>
     </Section>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -16,8 +16,7 @@ const MAX_LABEL_WIDTH = 100;
 
 const HALF_GAP = spacing.md / 2;
 
-function Tile({ destination }: { destination: Destination }): ReactNode {
-  const { name, icon, hue, label, accessibleName, count } = destination;
+const Tile = memo(function Tile({ name, icon, hue, label, accessibleName, count }: Destination): ReactNode {
   const { fontScale } = useWindowDimensions();
   return (
     <Card accessibleName={accessibleName} onPress={() => switchToScreen(name)} style={styles.tile}>
@@ -35,10 +34,10 @@ function Tile({ destination }: { destination: Destination }): ReactNode {
       </AppText>
     </Card>
   );
-}
+});
 
 /** Renders nothing if the member can open no screen of `section`. */
-export function TileLauncher({ section }: { section: 'management' | 'personal' }): ReactNode {
+export const TileLauncher = memo(function TileLauncher({ section }: { section: 'management' | 'personal' }): ReactNode {
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
   const cellWidth = width / fontScale < MIN_THREE_COLUMN_WIDTH ? '50%' : '33.33%';
@@ -50,13 +49,13 @@ export function TileLauncher({ section }: { section: 'management' | 'personal' }
       <View style={styles.grid}>
         {destinations.map((destination) => (
           <View key={destination.name} style={[styles.cell, { width: cellWidth }]}>
-            <Tile destination={destination} />
+            <Tile {...destination} />
           </View>
         ))}
       </View>
     </Section>
   );
-}
+});
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -HALF_GAP },

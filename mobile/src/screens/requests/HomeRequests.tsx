@@ -1,6 +1,6 @@
 import { listEnabledRequestTypes } from '@shiftlark/domain/access';
 import type { RequestType } from '@shiftlark/domain/enums';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useListRequestsInfiniteQuery } from '../../api/requests';
 import { usePagedItems } from '../../components/lists/PagedList';
@@ -34,8 +34,8 @@ function PendingRequests({ enabledTypes }: { enabledTypes: RequestType[] }): Rea
 }
 
 /** Home's section of the latest pending requests, for the modules that are on. */
-export function HomeRequests(): ReactNode {
+export const HomeRequests = memo(function HomeRequests(): ReactNode {
   const enabledTypes = listEnabledRequestTypes(useMembership().company);
   if (enabledTypes.length === 0) return null;
   return <PendingRequests enabledTypes={enabledTypes} />;
-}
+});

@@ -1,5 +1,5 @@
 import { listEnabledRequestTypes } from '@shiftlark/domain/access';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
@@ -14,7 +14,7 @@ import { ICON_BY_REQUEST_TYPE } from './request-format';
 const QUICK_REQUEST_TYPES = ['absence', 'justification', 'vacation', 'expense'] as const;
 
 /** Home's shortcuts to the most common requests, for the modules that are on. */
-export function QuickRequests(): ReactNode {
+export const QuickRequests = memo(function QuickRequests(): ReactNode {
   const { t } = useTranslation();
   const enabledTypes = listEnabledRequestTypes(useMembership().company);
   const sickDayParams = { date: useToday(), reason: t('requests.home.sickReason') };
@@ -36,7 +36,7 @@ export function QuickRequests(): ReactNode {
       </Card>
     </HueContext>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: {
