@@ -4,3 +4,11 @@ export interface QueryState<Data> {
   error?: unknown;
   refetch: () => unknown;
 }
+
+/**
+ * For a query hook's `selectFromResult`. By default a hook also renders its screen at the start and the
+ * end of every fetch, which is costly for a large screen.
+ */
+export function selectQueryState<Data>({ currentData, error }: Omit<QueryState<Data>, 'refetch'>): Omit<QueryState<Data>, 'refetch'> {
+  return { currentData, error };
+}

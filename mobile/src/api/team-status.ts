@@ -6,6 +6,9 @@ import { current } from '@reduxjs/toolkit';
 import { socket } from '../services/socket';
 import type { AppDispatch } from '../store/store';
 import { baseApi } from './base';
+import { createEventThrottle } from './event-throttle';
+
+const UPDATE_INTERVAL_MS = 500;
 
 type PublishedClock = RealtimePayloads['clocks'];
 
@@ -53,7 +56,7 @@ export const { useGetTeamStatusQuery } = teamStatusApi;
 
 /** Applies published clocks to the cached team status, until the returned function is called. */
 export function subscribeToClocks(dispatch: AppDispatch): () => void {
-  return addClockListener((clocks) =>
+  function updateItems(clocks: PublishedClock[]): void {
     dispatch(
       teamStatusApi.util.updateQueryData('getTeamStatus', undefined, (draft) => {
         // `current` avoids creating a draft proxy for each of thousands of items.
@@ -62,6 +65,12 @@ export function subscribeToClocks(dispatch: AppDispatch): () => void {
           if (item !== items[index]) draft.items[index] = item;
         });
       }),
-    ),
-  );
+    );
+  }
+  const throttle = createEventThrottle(updateItems, { intervalMs: UPDATE_INTERVAL_MS });
+  const removeListener = addClockListener(throttle.addPayloads);
+  return () => {
+    removeListener();
+    throttle.cancelTimer();
+  };
 }

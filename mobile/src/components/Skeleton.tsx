@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { radii } from '../theme/metrics';
@@ -7,7 +7,7 @@ import { Card } from './Card';
 import { Column, Row } from './layout/Stack';
 
 /** Holds the layout still while rows load. */
-export function Skeleton({ rowCount = 4 }: { rowCount?: number }): ReactNode {
+export const Skeleton = memo(function Skeleton({ rowCount = 4 }: { rowCount?: number }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
@@ -25,7 +25,7 @@ export function Skeleton({ rowCount = 4 }: { rowCount?: number }): ReactNode {
       ))}
     </Column>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ colors }) => ({
   block: { backgroundColor: colors.sunken, borderRadius: radii.input },

@@ -2,11 +2,12 @@ import { RESOURCES, type Resource } from '@shiftlark/domain/realtime';
 import { SECOND_MS } from '@shiftlark/domain/time/units';
 import { useEffect } from 'react';
 import { baseApi } from '../api/base';
-import { createInvalidationThrottle } from '../api/invalidation-throttle';
+import { createEventThrottle } from '../api/event-throttle';
 import { socket } from '../services/socket';
 import { useAppDispatch } from '../store/hooks';
 
 const RECONNECT_DELAY_MS = 5 * SECOND_MS;
+const REFETCH_INTERVAL_MS = 2 * SECOND_MS;
 
 /** Keeps the socket connected for `token`, and refetches the data that its events make stale. */
 export function useRealtime(token: string): void {
@@ -18,9 +19,9 @@ export function useRealtime(token: string): void {
     function refetchResources(resources: Resource[]): void {
       dispatch(baseApi.util.invalidateTags(resources));
     }
-    const { invalidateResources, cancelTimer } = createInvalidationThrottle(refetchResources);
+    const throttle = createEventThrottle(refetchResources, { intervalMs: REFETCH_INTERVAL_MS, getKey: (resource) => resource });
     function handleAlerts(): void {
-      invalidateResources(['alerts']);
+      throttle.addPayloads(['alerts']);
     }
     // Also on the first connection: a change between a query's answer and that moment sends no event.
     function refetchEverything(): void {
@@ -36,7 +37,7 @@ export function useRealtime(token: string): void {
 
     socket.auth = { token };
     socket
-      .on('changed', invalidateResources)
+      .on('changed', throttle.addPayloads)
       .on('alerts', handleAlerts)
       .on('connect', refetchEverything)
       .on('resync', refetchEverything)
@@ -46,9 +47,9 @@ export function useRealtime(token: string): void {
 
     return () => {
       clearTimeout(reconnectTimer);
-      cancelTimer();
+      throttle.cancelTimer();
       socket
-        .off('changed', invalidateResources)
+        .off('changed', throttle.addPayloads)
         .off('alerts', handleAlerts)
         .off('connect', refetchEverything)
         .off('resync', refetchEverything)

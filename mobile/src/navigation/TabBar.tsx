@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../components/AppText';
 import { CountBadge } from '../components/CountBadge';
@@ -7,31 +7,23 @@ import { Icon, type IconName } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
 import { radii, sizes } from '../theme/metrics';
 import { createThemedStyles, useTheme } from '../theme/theme';
-import { useDestinations } from './destinations';
+import { useDestinations, type Destination } from './destinations';
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+interface TabProps extends Destination {
+  isActive: boolean;
+  onSelect: (name: string) => void;
+}
+
+const Tab = memo(function Tab({ name, icon, label, accessibleName, count, isActive, onSelect }: TabProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
-  const tabs = useDestinations().filter((destination) => destination.isTab);
-
-  return (
-    <View
-      role="tablist"
-      style={[
-        styles.bar,
-        { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right },
-      ]}
-    >
-      {tabs.map(({ name, icon, label, accessibleName, count }) => {
-        const isActive = state.routes[state.index]?.name === name;
-        const color = isActive ? 'link' : 'muted';
-        return (
-          <Touchable
+  const color = isActive ? 'link' : 'muted';
+  return (          <Touchable
             key={name}
             role="tab"
             aria-label={accessibleName}
             aria-selected={isActive}
-            onPress={() => navigation.navigate(name)}
+            onPress={() => onSelect(name)}
             style={styles.tab}
           >
             <Icon
@@ -51,9 +43,22 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
               {label}
             </AppText>
             <View style={[styles.underline, isActive && { backgroundColor: colors.link }]} />
-          </Touchable>
-        );
-      })}
+          </Touchable>);
+});
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  const styles = useStyles();
+  const tabs = useDestinations().filter((destination) => destination.isTab);
+
+  return (
+    <View
+      role="tablist"
+      style={[
+        styles.bar,
+        { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right },
+      ]}
+    >
+{tabs.map((tab) => <Tab key={tab.name} {...tab} isActive={state.routes[state.index]?.name === tab.name} onSelect={navigation.navigate} />)}
     </View>
   );
 }

@@ -31,7 +31,7 @@ export interface ListProps<Item> {
 }
 
 interface QueryListProps<Item>
-  extends ListProps<Item>, Pick<FlatListProps<Item>, 'onEndReached' | 'ListFooterComponent'> {
+  extends ListProps<Item>, Pick<FlatListProps<Item>, 'onEndReached' | 'ListFooterComponent' | 'initialNumToRender'> {
   query: QueryState<unknown>;
   /** Undefined until loaded. */
   items: readonly Item[] | undefined;

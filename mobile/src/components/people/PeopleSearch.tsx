@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { SearchBox } from '../forms/SearchBox';
 import { Column, Row } from '../layout/Stack';
@@ -12,7 +12,7 @@ interface PeopleSearchProps {
 }
 
 /** A search box with the team filter beside it, or below it where both do not fit. */
-export function PeopleSearch({
+export const PeopleSearch = memo(function PeopleSearch({
   search,
   teamId,
   onSearchChange,
@@ -26,6 +26,6 @@ export function PeopleSearch({
       <TeamFilter teamId={teamId} onChange={onTeamChange} />
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({ search: { flexGrow: 1, flexBasis: 128 } });

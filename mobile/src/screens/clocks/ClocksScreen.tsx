@@ -95,6 +95,7 @@ function ClocksScreen({ memberId, title, linkedDate }: ClocksScreenProps): React
         items={attendance.days || attendance.query.error ? weeks : undefined}
         getKey={(week) => week.range.from}
         renderItem={renderWeek}
+        initialNumToRender={1}
         empty={{ icon: 'time', title: t('clocks.emptyTitle'), hint: t('clocks.emptyHint') }}
         ListFooterComponent={
           attendance.days && <FixClocksButton memberId={memberId} clocks={attendance.clocks} />

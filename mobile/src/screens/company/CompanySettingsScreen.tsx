@@ -2,6 +2,7 @@ import { isModuleEnabled } from '@shiftlark/domain/access';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGetCompanyCountsQuery } from '../../api/company';
+import { selectQueryState } from '../../api/query-state';
 import { ErrorBanner } from '../../components/Banner';
 import { RowGroup } from '../../components/Card';
 import { Screen } from '../../components/layout/Screen';
@@ -18,7 +19,7 @@ import { useOptimisticCompany } from './useOptimisticCompany';
 export function CompanySettingsScreen(): ReactNode {
   const { t } = useTranslation();
   const { company, changeSettings } = useOptimisticCompany();
-  const { data: counts, error, refetch } = useGetCompanyCountsQuery();
+  const { currentData: counts, error, refetch } = useGetCompanyCountsQuery(undefined, { selectFromResult: selectQueryState });
 
   return (
     <Screen

@@ -2,7 +2,7 @@ import { formatDate } from '@shiftlark/domain/format';
 import type { TeamWeek } from '@shiftlark/domain/schemas/roster-week';
 import { getWeekRange, listDates } from '@shiftlark/domain/time/dates';
 import type { LocalDate } from '@shiftlark/domain/time/units';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GridText } from '../../../components/calendar/GridText';
@@ -62,7 +62,7 @@ interface RosterDayHeaderProps {
 }
 
 /** The roster's column headings: each date, and how many people work on it. */
-export function RosterDayHeader({ monday, teamWeek, isWide }: RosterDayHeaderProps): ReactNode {
+export const RosterDayHeader = memo(function RosterDayHeader({ monday, teamWeek, isWide }: RosterDayHeaderProps): ReactNode {
   return (
     <View style={[gridStyles.columns, gridStyles.inset]}>
       {isWide && <View style={gridStyles.nameColumn} />}
@@ -71,7 +71,7 @@ export function RosterDayHeader({ monday, teamWeek, isWide }: RosterDayHeaderPro
       ))}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   day: { flex: 1, alignItems: 'center', paddingVertical: spacing.xs, borderRadius: radii.input },

@@ -1,5 +1,5 @@
 import type { LocalDate } from '@shiftlark/domain/time/units';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
@@ -13,7 +13,7 @@ const TOOLS = [
 ] as const;
 
 /** Opens each bulk change on the week that starts on `monday`. */
-export function RosterTools({ monday, isWide }: { monday: LocalDate; isWide: boolean }): ReactNode {
+export const RosterTools = memo(function RosterTools({ monday, isWide }: { monday: LocalDate; isWide: boolean }): ReactNode {
   const { t } = useTranslation();
   return (
     <Row gap="sm" isWrapping style={styles.tools}>
@@ -29,7 +29,7 @@ export function RosterTools({ monday, isWide }: { monday: LocalDate; isWide: boo
       ))}
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tools: { justifyContent: 'flex-end' },
