@@ -5,14 +5,12 @@ export const SCRIPT_BUDGET_BYTES = 800_000;
 
 /** The part of a Playwright page that is needed here. */
 interface BrowserPage {
-  evaluate(pageFunction: () => string[]): Promise<string[]>;
+  requests(): Promise<{ url(): string }[]>;
 }
 
 /** The gzipped size, in bytes, of every script that `page` has loaded. */
 export async function measureLoadedScripts(page: BrowserPage): Promise<number> {
-  const urls = await page.evaluate(() =>
-    performance.getEntriesByType('resource').map(({ name }) => name),
-  );
+  const urls = (await page.requests()).map((request) => request.url());
   let byteCount = 0;
   for (const url of urls.filter((resourceUrl) => resourceUrl.endsWith('.js'))) {
     const response = await fetch(url);
