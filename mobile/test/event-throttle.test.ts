@@ -5,7 +5,10 @@ jest.useFakeTimers();
 /** A throttle that has just passed on the payload `alerts`. */
 function createActiveThrottle(options) {
   const batches = [];
-  const throttle = createEventThrottle((payloads) => batches.push(payloads), { intervalMs: 2000, ...options });
+  const throttle = createEventThrottle((payloads) => batches.push(payloads), {
+    intervalMs: 2000,
+    ...options,
+  });
   throttle.addPayloads(['alerts']);
   return { ...throttle, batches };
 }

@@ -9,6 +9,9 @@ export interface QueryState<Data> {
  * For a query hook's `selectFromResult`. By default a hook also renders its screen at the start and the
  * end of every fetch, which is costly for a large screen.
  */
-export function selectQueryState<Data>({ currentData, error }: Omit<QueryState<Data>, 'refetch'>): Omit<QueryState<Data>, 'refetch'> {
+export function selectQueryState<Data>({
+  currentData,
+  error,
+}: Omit<QueryState<Data>, 'refetch'>): Omit<QueryState<Data>, 'refetch'> {
   return { currentData, error };
 }

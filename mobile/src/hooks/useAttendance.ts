@@ -5,6 +5,7 @@ import { addDays, getMonthRange, isDateInRange } from '@shiftlark/domain/time/da
 import { extendToWholeWeeks } from '@shiftlark/domain/time/ranges';
 import type { LocalDate } from '@shiftlark/domain/time/units';
 import { useEffect, useMemo } from 'react';
+import { shallowEqual } from 'react-redux';
 import { selectQueryState, type QueryState } from '../api/query-state';
 import { useListWorkDaysQuery } from '../api/work-days';
 import type { ClockEntry } from '../services/clocks/clock-entry';
@@ -39,15 +40,26 @@ export function useAttendance(memberId: string, date: LocalDate): Attendance {
   const isRecent = isDateInRange(useToday(), month) && isOwn;
   const range = expandRange(extendToWholeWeeks(month));
   const to = isRecent ? addDays(month.to, LOOKAHEAD_DAY_COUNT) : range.to;
-  const query = useListWorkDaysQuery({ memberId, from: range.from, to }, { selectFromResult: selectQueryState });
+  const query = useListWorkDaysQuery(
+    { memberId, from: range.from, to },
+    { selectFromResult: selectQueryState },
+  );
   const fetchedDays = query.currentData;
 
   useEffect(() => {
     if (isRecent && fetchedDays) dispatch(recentWorkDaysReceived({ memberId, days: fetchedDays }));
   }, [dispatch, isRecent, memberId, fetchedDays]);
 
-  const latestDays = useAppSelector((state) => fetchedDays ?? (isRecent ? selectRecentWorkDays(state, memberId) : undefined));
-  const { clocks: queuedClocks, syncedClocks, isLoaded } = useAppSelector(selectClockQueue);
+  const latestDays = useAppSelector(
+    (state) => fetchedDays ?? (isRecent ? selectRecentWorkDays(state, memberId) : undefined),
+  );
+  // Each sync reloads the queue, which is usually still empty.
+  const queuedClocks = useAppSelector((state) => selectClockQueue(state).clocks, shallowEqual);
+  const syncedClocks = useAppSelector(
+    (state) => selectClockQueue(state).syncedClocks,
+    shallowEqual,
+  );
+  const isLoaded = useAppSelector((state) => selectClockQueue(state).isLoaded);
   // Without the queue, the days alone could show the state before a pending clock.
   const days = isLoaded ? latestDays : undefined;
   const merged = useMemo(() => {

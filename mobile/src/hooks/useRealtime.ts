@@ -19,7 +19,10 @@ export function useRealtime(token: string): void {
     function refetchResources(resources: Resource[]): void {
       dispatch(baseApi.util.invalidateTags(resources));
     }
-    const throttle = createEventThrottle(refetchResources, { intervalMs: REFETCH_INTERVAL_MS, getKey: (resource) => resource });
+    const throttle = createEventThrottle(refetchResources, {
+      intervalMs: REFETCH_INTERVAL_MS,
+      getKey: (resource) => resource,
+    });
     function handleAlerts(): void {
       throttle.addPayloads(['alerts']);
     }

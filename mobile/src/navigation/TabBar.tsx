@@ -14,36 +14,46 @@ interface TabProps extends Destination {
   onSelect: (name: string) => void;
 }
 
-const Tab = memo(function Tab({ name, icon, label, accessibleName, count, isActive, onSelect }: TabProps): ReactNode {
+const Tab = memo(function Tab({
+  name,
+  icon,
+  label,
+  accessibleName,
+  count,
+  isActive,
+  onSelect,
+}: TabProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
   const color = isActive ? 'link' : 'muted';
-  return (          <Touchable
-            key={name}
-            role="tab"
-            aria-label={accessibleName}
-            aria-selected={isActive}
-            onPress={() => onSelect(name)}
-            style={styles.tab}
-          >
-            <Icon
-              name={isActive ? icon : (`${icon}-outline` as IconName)}
-              size={24}
-              color={colors[color]}
-            />
-            <CountBadge count={count} style={styles.badge} />
-            <AppText
-              variant="tiny"
-              color={color}
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.15}
-              isCentered
-              style={styles.label}
-            >
-              {label}
-            </AppText>
-            <View style={[styles.underline, isActive && { backgroundColor: colors.link }]} />
-          </Touchable>);
+  return (
+    <Touchable
+      key={name}
+      role="tab"
+      aria-label={accessibleName}
+      aria-selected={isActive}
+      onPress={() => onSelect(name)}
+      style={styles.tab}
+    >
+      <Icon
+        name={isActive ? icon : (`${icon}-outline` as IconName)}
+        size={24}
+        color={colors[color]}
+      />
+      <CountBadge count={count} style={styles.badge} />
+      <AppText
+        variant="tiny"
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.15}
+        isCentered
+        style={styles.label}
+      >
+        {label}
+      </AppText>
+      <View style={[styles.underline, isActive && { backgroundColor: colors.link }]} />
+    </Touchable>
+  );
 });
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
@@ -58,7 +68,14 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
         { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right },
       ]}
     >
-{tabs.map((tab) => <Tab key={tab.name} {...tab} isActive={state.routes[state.index]?.name === tab.name} onSelect={navigation.navigate} />)}
+      {tabs.map((tab) => (
+        <Tab
+          key={tab.name}
+          {...tab}
+          isActive={state.routes[state.index]?.name === tab.name}
+          onSelect={navigation.navigate}
+        />
+      ))}
     </View>
   );
 }

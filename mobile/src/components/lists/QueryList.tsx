@@ -31,7 +31,9 @@ export interface ListProps<Item> {
 }
 
 interface QueryListProps<Item>
-  extends ListProps<Item>, Pick<FlatListProps<Item>, 'onEndReached' | 'ListFooterComponent' | 'initialNumToRender'> {
+  extends
+    ListProps<Item>,
+    Pick<FlatListProps<Item>, 'onEndReached' | 'ListFooterComponent' | 'initialNumToRender'> {
   query: QueryState<unknown>;
   /** Undefined until loaded. */
   items: readonly Item[] | undefined;

@@ -19,7 +19,11 @@ import { useOptimisticCompany } from './useOptimisticCompany';
 export function CompanySettingsScreen(): ReactNode {
   const { t } = useTranslation();
   const { company, changeSettings } = useOptimisticCompany();
-  const { currentData: counts, error, refetch } = useGetCompanyCountsQuery(undefined, { selectFromResult: selectQueryState });
+  const {
+    currentData: counts,
+    error,
+    refetch,
+  } = useGetCompanyCountsQuery(undefined, { selectFromResult: selectQueryState });
 
   return (
     <Screen

@@ -16,7 +16,14 @@ const MAX_LABEL_WIDTH = 100;
 
 const HALF_GAP = spacing.md / 2;
 
-const Tile = memo(function Tile({ name, icon, hue, label, accessibleName, count }: Destination): ReactNode {
+const Tile = memo(function Tile({
+  name,
+  icon,
+  hue,
+  label,
+  accessibleName,
+  count,
+}: Destination): ReactNode {
   const { fontScale } = useWindowDimensions();
   return (
     <Card accessibleName={accessibleName} onPress={() => switchToScreen(name)} style={styles.tile}>
@@ -37,7 +44,11 @@ const Tile = memo(function Tile({ name, icon, hue, label, accessibleName, count 
 });
 
 /** Renders nothing if the member can open no screen of `section`. */
-export const TileLauncher = memo(function TileLauncher({ section }: { section: 'management' | 'personal' }): ReactNode {
+export const TileLauncher = memo(function TileLauncher({
+  section,
+}: {
+  section: 'management' | 'personal';
+}): ReactNode {
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
   const cellWidth = width / fontScale < MIN_THREE_COLUMN_WIDTH ? '50%' : '33.33%';

@@ -62,7 +62,11 @@ interface RosterDayHeaderProps {
 }
 
 /** The roster's column headings: each date, and how many people work on it. */
-export const RosterDayHeader = memo(function RosterDayHeader({ monday, teamWeek, isWide }: RosterDayHeaderProps): ReactNode {
+export const RosterDayHeader = memo(function RosterDayHeader({
+  monday,
+  teamWeek,
+  isWide,
+}: RosterDayHeaderProps): ReactNode {
   return (
     <View style={[gridStyles.columns, gridStyles.inset]}>
       {isWide && <View style={gridStyles.nameColumn} />}

@@ -13,7 +13,13 @@ const TOOLS = [
 ] as const;
 
 /** Opens each bulk change on the week that starts on `monday`. */
-export const RosterTools = memo(function RosterTools({ monday, isWide }: { monday: LocalDate; isWide: boolean }): ReactNode {
+export const RosterTools = memo(function RosterTools({
+  monday,
+  isWide,
+}: {
+  monday: LocalDate;
+  isWide: boolean;
+}): ReactNode {
   const { t } = useTranslation();
   return (
     <Row gap="sm" isWrapping style={styles.tools}>
