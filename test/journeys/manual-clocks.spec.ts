@@ -10,7 +10,7 @@ import {
 } from '../support/attendance-actions';
 import { listClocks } from '../support/clock-actions';
 import { expect, test } from '../support/fixtures';
-import { listRequests } from '../support/request-actions';
+import { listRequests, seedRequest } from '../support/request-actions';
 
 test('Add clock suggests the missing out, and asks before a pair of over 16 h', async ({
   openApp,
@@ -83,6 +83,23 @@ test('an approved correction replaces the wrong clock in My clocks', async ({
   await getButton(page, 'Back').click();
   await page.getByRole('tab', { name: 'Clocks' }).click();
   await expect(getButton(page, /17:30/).first()).toContainText('8 h 30');
+});
+
+test("a correction shows its decider the night's clocks and the hours that it would count", async ({
+  openApp,
+  organization: { manager, employee },
+}) => {
+  await postSelfClock(employee, 'in', toOctoberInstant(4, '22:00'));
+  const id = await seedRequest(employee, {
+    type: 'correction',
+    clockType: 'out',
+    clockAt: toOctoberInstant(5, '06:30'),
+    reason: 'Forgot',
+  });
+  const page = await openApp(manager, { path: `requests/${id}` });
+
+  await expect(getText(page, 'Counts 8 h 30 min since 22:00.')).toBeVisible();
+  await expect(getButton(page, /In at 22:00/)).toBeVisible();
 });
 
 test('an employee asks to remove a clock', async ({ openApp, organization: { employee } }) => {

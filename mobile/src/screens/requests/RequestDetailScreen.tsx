@@ -15,6 +15,7 @@ import { Section } from '../../components/Section';
 import { TimezoneNote } from '../../components/TimezoneNote';
 import { useLanguage } from '../../hooks/useLanguage';
 import type { ScreenComponentProps } from '../../navigation/screen-definition';
+import { CorrectionPreview } from './CorrectionPreview';
 import { TONE_BY_REQUEST_STATUS } from './request-format';
 import { RequestOverview } from './RequestOverview';
 import { RequestRow } from './RequestRow';
@@ -86,6 +87,7 @@ export function RequestDetailScreen({ route }: ScreenComponentProps<'RequestDeta
       {(request) => (
         <>
           <RequestOverview request={request} />
+          {request.type === 'correction' && request.canDecide && <CorrectionPreview request={request} />}
           <TimezoneNote />
           {request.attachments.length > 0 && (
             <Section title={t('requests.attachments')}>
