@@ -67,7 +67,6 @@ test('a queued clock waits for its owner while the next person uses the phone', 
   await unblockApi();
 
   await signIn(page, server, colleague.email);
-  await openTab(page, 'Home');
   await getButton(page, 'Clock In').click();
   await expect.poll(() => listClocks(colleague)).toHaveLength(1);
   expect(await listClocks(employee, manager)).toEqual([]);

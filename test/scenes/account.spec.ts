@@ -21,6 +21,7 @@ defineScenes([
       await getButton(page, 'Create company').click();
     },
   },
+  { name: 'not-found', persona: 'employee', path: 'no/such/screen' },
   { name: 'profile', persona: 'employee', path: 'profile' },
   {
     name: 'profile-language',
