@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useDocumentTitle } from '../../hooks/useDocumentTitle';
 import { radii, sizes, spacing } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
 import { ContentWidthContext, useContentWidthStyle } from './content-width';
+import { DocumentTitle } from './DocumentTitle';
 import { Header, type HeaderProps } from './Header';
 import { Column } from './Stack';
 
@@ -39,13 +39,13 @@ function Footer({
 export function Screen({ children, footer, isWide, ...headerProps }: ScreenProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  useDocumentTitle(headerProps.title);
   // On a tab, the tab bar already clears the home indicator.
   const bottomInset = useNavigation().getState()?.type === 'tab' ? 0 : insets.bottom;
 
   return (
     <ContentWidthContext value={isWide ? sizes.wideContent : sizes.content}>
       <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+        {Platform.OS === 'web' && <DocumentTitle title={headerProps.title} />}
         <Header {...headerProps} />
         <View
           style={[

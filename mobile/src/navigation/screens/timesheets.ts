@@ -4,7 +4,7 @@ import { TimesheetsScreen } from '../../screens/timesheets/TimesheetsScreen';
 import type { ScreenDefinitions } from '../screen-definition';
 
 export type TimesheetScreenParams = {
-  Timesheets: undefined;
+  Timesheets: { from?: string; to?: string } | undefined;
   MemberTimesheet: { memberId: string; from?: string; to?: string };
 };
 

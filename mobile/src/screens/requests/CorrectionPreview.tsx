@@ -18,17 +18,25 @@ export function CorrectionPreview({ request }: { request: RequestRecord }): Reac
   const now = useNow();
   const calendarDate = request.startDate ?? undefined;
   const removedClockId = request.wrongClockId ?? undefined;
-  const query = useNearbyWorkDays(memberId, at ? toLocalDate(Date.parse(at), timezone) : calendarDate);
+  const query = useNearbyWorkDays(
+    memberId,
+    at ? toLocalDate(Date.parse(at), timezone) : calendarDate,
+  );
   const days = query.currentData;
   const timeline = days && buildWorkDaysTimeline(days, { removedClockId });
   const preview =
     timeline && type && at ? previewManualClock(timeline, { type, at, timezone }, now) : undefined;
-  const removedClockDay = days?.find(({ events }) => events.some(({ id }) => id === removedClockId));
+  const removedClockDay = days?.find(({ events }) =>
+    events.some(({ id }) => id === removedClockId),
+  );
 
   return (
     <>
       <PairingNote preview={preview} />
-      <PreviewedWorkDay query={query} date={preview?.date ?? removedClockDay?.date ?? calendarDate} />
+      <PreviewedWorkDay
+        query={query}
+        date={preview?.date ?? removedClockDay?.date ?? calendarDate}
+      />
     </>
   );
 }

@@ -87,7 +87,9 @@ export function RequestDetailScreen({ route }: ScreenComponentProps<'RequestDeta
       {(request) => (
         <>
           <RequestOverview request={request} />
-          {request.type === 'correction' && request.canDecide && <CorrectionPreview request={request} />}
+          {request.type === 'correction' && request.canDecide && (
+            <CorrectionPreview request={request} />
+          )}
           <TimezoneNote />
           {request.attachments.length > 0 && (
             <Section title={t('requests.attachments')}>

@@ -1,10 +1,7 @@
 import { formatDate } from '@shiftlark/domain/format';
-import {
-  timesheetPeriodSchema,
-  type TimesheetDayRecord,
-} from '@shiftlark/domain/schemas/timesheets';
+import type { TimesheetDayRecord } from '@shiftlark/domain/schemas/timesheets';
 import { getMonthRange } from '@shiftlark/domain/time/dates';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGetTimesheetQuery } from '../../api/timesheets';
 import { QueryList } from '../../components/lists/QueryList';
@@ -20,6 +17,7 @@ import { LeaverPill } from './TimesheetCard';
 import { TimesheetDayCard } from './TimesheetDayCard';
 import { TimesheetFrame } from './TimesheetFrame';
 import { TotalsCard } from './TotalsCard';
+import { usePeriodParams } from './usePeriodParams';
 
 export function MemberTimesheetScreen({
   route,
@@ -29,10 +27,7 @@ export function MemberTimesheetScreen({
   const today = useToday();
   const { memberId } = route.params;
   const memberName = useMemberName(memberId) ?? '';
-  // The params can come from a typed address, so an invalid period is ignored.
-  const [period, setPeriod] = useState(
-    () => timesheetPeriodSchema.safeParse(route.params).data ?? getMonthRange(today),
-  );
+  const [period, setPeriod] = usePeriodParams(route.params);
   const filter = { ...period, memberId };
   const query = useGetTimesheetQuery(filter);
   const timesheet = query.currentData;

@@ -1,4 +1,3 @@
-import { getMonthRange } from '@shiftlark/domain/time/dates';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -12,18 +11,19 @@ import { Section } from '../../components/Section';
 import { Skeleton } from '../../components/Skeleton';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useIsWideWindow } from '../../hooks/useIsWideWindow';
-import { useToday } from '../../hooks/useNow';
+import type { ScreenComponentProps } from '../../navigation/screen-definition';
 import { PayrollWarnings } from './PayrollWarnings';
 import { PeriodBar } from './PeriodBar';
 import { TimesheetCard } from './TimesheetCard';
 import { TimesheetFrame } from './TimesheetFrame';
 import { TimesheetTableHeader, TimesheetTableRow } from './TimesheetTable';
 import { TotalsCard } from './TotalsCard';
+import { usePeriodParams } from './usePeriodParams';
 
-export function TimesheetsScreen(): ReactNode {
+export function TimesheetsScreen({ route }: ScreenComponentProps<'Timesheets'>): ReactNode {
   const { t } = useTranslation();
   const isWide = useIsWideWindow();
-  const [period, setPeriod] = useState(getMonthRange(useToday()));
+  const [period, setPeriod] = usePeriodParams(route.params);
   const [teamId, setTeamId] = useState<string>();
   const [search, setSearch] = useState('');
   const teamName = useTeamOptions().find(({ value }) => value === teamId)?.label;
