@@ -16,6 +16,8 @@ import { sessionEnded } from '../src/store/session';
 import { loadStore } from '../src/store/store';
 import { readStoredQueue } from '../src/services/clocks/queue-storage';
 import {
+  createErrorResponse,
+  createResponse,
   createSignedInStore,
   createTemporaryPhoto,
   listPostedClocks,
@@ -83,6 +85,17 @@ test('a synced clock is never missing from a render, although each refetch is st
   expect(await listStoredClocks()).toEqual([]);
   expect(listWorkDaysMock).toHaveBeenCalledTimes(2);
   expect(clockCounts.slice(clockCounts.indexOf(1))).not.toContain(0);
+  expect(screen.getByText('In since 09:00')).toBeOnTheScreen();
+});
+
+test("after a duplicate is dropped, the card shows the server's clock", async () => {
+  const serverClock = { id: 'other', type: 'in', at: START_INSTANT, timezone: 'Europe/Lisbon' };
+  await renderClockCard();
+  postClockMock.mockResolvedValue(createErrorResponse(409, 'duplicate_clock'));
+  listWorkDaysMock.mockResolvedValue(
+    createResponse(200, { items: [{ events: [serverClock], shifts: [] }] }),
+  );
+  await pressButton('Clock In');
   expect(screen.getByText('In since 09:00')).toBeOnTheScreen();
 });
 

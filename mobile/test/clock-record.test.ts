@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as Location from 'expo-location';
+import { Platform } from 'react-native';
 import { recordClock } from '../src/store/clock-queue/record';
 import { syncClockQueue } from '../src/store/clock-queue/sync';
 import { loadStore } from '../src/store/store';
@@ -24,6 +25,13 @@ async function recordClockIn(companyValues) {
 }
 
 beforeEach(resetMocks);
+
+test('Android asks for GPS, which works without a network', async () => {
+  await recordClockIn();
+  expect(Location.getCurrentPositionAsync.mock.lastCall[0].accuracy).toBe(
+    Platform.OS === 'android' ? Location.Accuracy.High : Location.Accuracy.Balanced,
+  );
+});
 
 describe('storage', () => {
   test('a failed write rejects, and nothing is posted', async () => {

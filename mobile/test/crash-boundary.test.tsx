@@ -1,6 +1,7 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 import { CrashBoundary } from '../src/components/CrashBoundary';
+import '../src/i18n/i18n';
 
 jest.mock('../src/components/Icon', () => ({ Icon: () => null }));
 jest.useFakeTimers();

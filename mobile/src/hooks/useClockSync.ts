@@ -1,9 +1,9 @@
 import type { RealtimePayloads } from '@shiftlark/domain/realtime';
 import { MINUTE_MS, SECOND_MS } from '@shiftlark/domain/time/units';
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 import { baseApi } from '../api/base';
 import { QUEUE_PREFIX } from '../services/clocks/queue-storage';
+import { addForegroundListener } from '../services/foreground';
 import { addNetworkListener } from '../services/network';
 import { socket } from '../services/socket';
 import { addStorageListener } from '../services/storage';
@@ -67,9 +67,7 @@ export function useClockSync(memberId: string | undefined): void {
     // Home needs the queue at once, and a sync may have to wait for an earlier one.
     void dispatch(loadClockQueue());
     startSync();
-    const appStateSubscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') startSync();
-    });
+    const removeForegroundListener = addForegroundListener(startSync);
     const removeNetworkListener = addNetworkListener((isOnline) => {
       if (isOnline) startSync();
     });
@@ -79,7 +77,7 @@ export function useClockSync(memberId: string | undefined): void {
     socket.on('connect', startSync).on('clocks', handleNewClocks);
 
     return () => {
-      appStateSubscription.remove();
+      removeForegroundListener();
       removeNetworkListener();
       removeStorageListener();
       socket.off('connect', startSync).off('clocks', handleNewClocks);

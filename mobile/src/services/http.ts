@@ -48,8 +48,8 @@ function parseFailure({ status, text }: TextResponse): Failure {
 }
 
 export async function createConnectionFailure(): Promise<Failure> {
-  const code = (await isOffline()) ? 'offline' : 'unreachable';
-  return { code, message: i18n.t(`common.${code}`) };
+  if (await isOffline()) return { code: 'offline', message: i18n.t('common.offline') };
+  return { code: 'unreachable', message: i18n.t('common.unreachable') };
 }
 
 /** Turns a timeout, a network error or a foreign answer into a failure without a status. */

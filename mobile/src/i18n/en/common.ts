@@ -12,7 +12,6 @@ export const common = {
   clearField: 'Clear {{label}}',
   optionalLabel: '{{label}} (optional)',
   loading: 'Loading',
-  all: 'All',
   seeAll: 'See all',
   today: 'Today',
   previous: 'Previous',

@@ -15,7 +15,6 @@ export const common: Translation<typeof source> = {
   clearField: 'Borrar {{label}}',
   optionalLabel: '{{label}} (opcional)',
   loading: 'Cargando',
-  all: 'Todos',
   seeAll: 'Ver todo',
   today: 'Hoy',
   previous: 'Anterior',

@@ -15,7 +15,6 @@ export const common: Translation<typeof source> = {
   clearField: 'Limpar {{label}}',
   optionalLabel: '{{label}} (opcional)',
   loading: 'A carregar',
-  all: 'Todos',
   seeAll: 'Ver tudo',
   today: 'Hoje',
   previous: 'Anterior',

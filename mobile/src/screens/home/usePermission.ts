@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useState } from 'react';
-import { AppState } from 'react-native';
+import { addForegroundListener } from '../../services/foreground';
 
 type PermissionCheck = () => Promise<boolean>;
 
@@ -15,12 +15,10 @@ export function usePermission(
     void check().then(setIsGranted);
   }, []);
 
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') updatePermission(hasPermission);
-    });
-    return () => subscription.remove();
-  }, [hasPermission, updatePermission]);
+  useEffect(
+    () => addForegroundListener(() => updatePermission(hasPermission)),
+    [hasPermission, updatePermission],
+  );
 
   return [isGranted, updatePermission];
 }

@@ -54,7 +54,9 @@ export function RecordListScreen<Item extends MemberRecord>({
         empty={{
           icon,
           title: t(`records.${resource}.emptyTitle`),
-          hint: t(`records.${resource}.${addAction ? 'emptyEditorHint' : 'emptyHint'}`),
+          hint: t(
+            addAction ? `records.${resource}.emptyEditorHint` : `records.${resource}.emptyHint`,
+          ),
           action: addAction,
         }}
       />

@@ -28,7 +28,7 @@ export const RosterTools = memo(function RosterTools({
           key={name}
           {...buttonProps}
           size="small"
-          label={t(`schedule.${name}.${isWide ? 'title' : 'shortTitle'}`)}
+          label={t(isWide ? `schedule.${name}.title` : `schedule.${name}.shortTitle`)}
           onPress={() => openScreen(screen, { date: monday })}
           style={!isWide && styles.stretched}
         />
