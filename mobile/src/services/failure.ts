@@ -33,3 +33,8 @@ export function isRetryable({ status }: Failure): boolean {
 export function getFailureMessage(failure: Failure): string {
   return Object.values(failure.fields ?? {})[0] ?? failure.message;
 }
+
+/** Cached data stays visible through a network error, but not once it is deleted or out of scope. */
+export function isNotFound(error: unknown): boolean {
+  return isFailure(error) && error.status === 404;
+}

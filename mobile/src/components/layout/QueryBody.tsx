@@ -1,7 +1,7 @@
 import type { ReactNode, Ref } from 'react';
 import { ScrollView } from 'react-native';
 import type { QueryState } from '../../api/query-state';
-import { toFailure } from '../../services/failure';
+import { isNotFound } from '../../services/failure';
 import { ErrorBanner } from '../Banner';
 import { Skeleton } from '../Skeleton';
 import { ScrollBody } from './ScrollBody';
@@ -16,9 +16,7 @@ export function QueryBody<Data>({
   query: QueryState<Data>;
   children: (data: Data) => ReactNode;
 }): ReactNode {
-  // Cached data stays visible through a network error, but not once its record is gone.
-  const isGone = query.error !== undefined && toFailure(query.error).status === 404;
-  const data = isGone ? undefined : query.currentData;
+  const data = isNotFound(query.error) ? undefined : query.currentData;
   return (
     <ScrollBody ref={ref} onRefresh={query.refetch}>
       <ErrorBanner error={query.error} onRetry={query.refetch} />

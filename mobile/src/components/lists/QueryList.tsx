@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { FlatList, type FlatListProps } from 'react-native';
 import type { QueryState } from '../../api/query-state';
+import { isNotFound } from '../../services/failure';
 import { ErrorBanner } from '../Banner';
 import { EmptyState, NoMatches, type EmptyStateProps } from '../EmptyState';
 import { useScrollContentStyle } from '../layout/content-width';
@@ -53,6 +54,7 @@ export function QueryList<Item>({
 }: QueryListProps<Item>): ReactNode {
   const contentStyle = useScrollContentStyle();
   const refreshControl = useRefreshControl(query.refetch);
+  const isGone = isNotFound(query.error);
 
   function renderPlaceholder(): ReactElement | null {
     if (query.error) return null;
@@ -62,14 +64,14 @@ export function QueryList<Item>({
 
   return (
     <FlatList
-      data={items}
+      data={isGone ? undefined : items}
       renderItem={({ item, index }) => renderItem(item, index)}
       keyExtractor={getKey}
       ListHeaderComponent={
         header || query.error ? (
           <Column gap="md">
             <ErrorBanner error={query.error} onRetry={query.refetch} />
-            {header}
+            {!isGone && header}
           </Column>
         ) : null
       }

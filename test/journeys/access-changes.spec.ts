@@ -1,4 +1,5 @@
-import { getText } from '../support/actions';
+import { getButton, getText } from '../support/actions';
+import { postSelfClock, toOctoberInstant } from '../support/attendance-actions';
 import { expect, test } from '../support/fixtures';
 
 const REMOVAL_NOTICE = 'That screen closed because an admin changed your access.';
@@ -37,4 +38,17 @@ test('an open expense form says that its module was turned off', async ({
   await admin.api.patch('/company', { modules: ['requests'] });
 
   await expect(getText(page, 'Your company has turned this feature off.')).toBeVisible();
+});
+
+test("a person's open clocks are hidden from a manager who no longer has them", async ({
+  openApp,
+  organization: { admin, manager, employee, otherTeam },
+}) => {
+  await postSelfClock(employee, 'in', toOctoberInstant(5, '09:00'));
+  const page = await openApp(manager, { path: `members/${employee.id}/clocks` });
+  await expect(getButton(page, /5 October/)).toBeVisible();
+  await admin.api.patch(`/members/${employee.id}`, { teamId: otherTeam.id });
+
+  await expect(getText(page, 'This item no longer exists, or you cannot see it.')).toBeVisible();
+  await expect(getButton(page, /5 October/)).toBeHidden();
 });
