@@ -58,9 +58,12 @@ export default defineConfig(
     rules: { '@typescript-eslint/no-floating-promises': 'error' },
   },
   {
-    // Metro loads its configuration as CommonJS.
-    files: ['*/metro.config.*'],
-    languageOptions: { globals: { __dirname: 'readonly' } },
+    // Metro and Jest load their configuration as CommonJS.
+    files: ['*/metro.config.*', 'test/native/*.cjs'],
+    languageOptions: {
+      sourceType: 'commonjs',
+      globals: { __dirname: 'readonly', process: 'readonly' },
+    },
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
 
