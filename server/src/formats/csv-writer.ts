@@ -23,7 +23,8 @@ function quoteText(text: string): string {
 function formatCell(cell: TableCell, decimalSeparator: string): string {
   if (cell === null) return '';
   if (typeof cell === 'number') {
-    return Number.isInteger(cell) ? String(cell) : String(cell).replace('.', decimalSeparator);
+    const text = String(cell);
+    return decimalSeparator === '.' || Number.isInteger(cell) ? text : text.replace('.', decimalSeparator);
   }
   // The apostrophe keeps a spreadsheet from evaluating the text.
   if (FORMULA_START.test(cell)) return quoteText(`'${cell}`);
@@ -32,16 +33,9 @@ function formatCell(cell: TableCell, decimalSeparator: string): string {
 
 function formatRows(rows: TableRow[], language: Language): string {
   const { field, decimal } = SEPARATORS[language];
-  let text = '';
-  for (const row of rows) {
-    let separator = '';
-    for (const cell of row) {
-      text += separator + formatCell(cell, decimal);
-      separator = field;
-    }
-    text += LINE_BREAK;
-  }
-  return text;
+  return rows
+    .map((row) => row.map((cell) => formatCell(cell, decimal)).join(field) + LINE_BREAK)
+    .join('');
 }
 
 async function* generateCsv(table: Table, language: Language): AsyncGenerator<string> {
