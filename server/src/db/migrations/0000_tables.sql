@@ -321,8 +321,8 @@ CREATE INDEX "alerts_unread_mail" ON "alerts" USING btree ("mail_queued_at") WHE
 CREATE UNIQUE INDEX "alerts_member_id_idempotency_key_index" ON "alerts" USING btree ("member_id","idempotency_key");--> statement-breakpoint
 CREATE INDEX "audit_entries_company_id_at_id_index" ON "audit_entries" USING btree ("company_id","at","id");--> statement-breakpoint
 CREATE INDEX "audit_entries_company_id_entity_type_at_index" ON "audit_entries" USING btree ("company_id","entity_type","at");--> statement-breakpoint
-CREATE INDEX "audit_entries_actor_id_index" ON "audit_entries" USING btree ("actor_id");--> statement-breakpoint
-CREATE INDEX "audit_entries_member_id_index" ON "audit_entries" USING btree ("member_id");--> statement-breakpoint
+CREATE INDEX "audit_entries_actor_id_at_id_index" ON "audit_entries" USING btree ("actor_id","at","id");--> statement-breakpoint
+CREATE INDEX "audit_entries_member_id_at_id_index" ON "audit_entries" USING btree ("member_id","at","id");--> statement-breakpoint
 CREATE INDEX "clock_events_timeline" ON "clock_events" USING btree ("member_id","at" DESC NULLS FIRST,"type","id","timezone","source","is_location_missing","sent_at","created_at","voided_at","confirmed_at");--> statement-breakpoint
 CREATE INDEX "comments_target_id_at_id_index" ON "comments" USING btree ("target_id","at","id");--> statement-breakpoint
 CREATE INDEX "files_owner_id_index" ON "files" USING btree ("owner_id");--> statement-breakpoint
@@ -342,6 +342,7 @@ CREATE INDEX "members_manager_id_index" ON "members" USING btree ("manager_id");
 CREATE INDEX "members_team_id_index" ON "members" USING btree ("team_id");--> statement-breakpoint
 CREATE INDEX "teams_company_id_index" ON "teams" USING btree ("company_id");--> statement-breakpoint
 CREATE INDEX "allocations_member_id_from_index" ON "allocations" USING btree ("member_id","from");--> statement-breakpoint
+CREATE INDEX "allocations_by_end" ON "allocations" USING btree (coalesce("to", '2199-12-31'),"id");--> statement-breakpoint
 CREATE INDEX "documents_member_id_expires_on_index" ON "documents" USING btree ("member_id","expires_on");--> statement-breakpoint
 CREATE INDEX "documents_expires_on_id_index" ON "documents" USING btree ("expires_on","id");--> statement-breakpoint
 CREATE INDEX "policies_member_id_expires_on_index" ON "policies" USING btree ("member_id","expires_on");--> statement-breakpoint

@@ -5,14 +5,11 @@ import type { Database } from '../connection';
 import { definePagination } from '../pagination';
 import { equalsAny } from '../sql';
 import { members, type MemberRow } from '../tables/members';
-import { allocations, type AllocationRow } from '../tables/records';
+import { allocations, OPEN_END_DATE, type AllocationRow } from '../tables/records';
 import { buildRecordListCondition } from './records';
 import { buildScopeCondition } from './scope';
 
 export type StoredAllocation = AllocationRow & { memberName: string };
-
-/** The last date that `dateSchema` accepts. An allocation without an end sorts as ending then. */
-const OPEN_END_DATE = '2199-12-31';
 
 const loadPageByEnd = definePagination<AllocationRow>({
   columns: [sql`coalesce(${allocations.to}, ${OPEN_END_DATE})`, allocations.id],

@@ -1,7 +1,7 @@
 import type { AuditEntry, AuditQuery } from '@shiftlark/domain/schemas/audit-entries';
 import { instantInputSchema, type Page } from '@shiftlark/domain/schemas/common';
 import type { Company } from '@shiftlark/domain/schemas/company';
-import { and, eq, getTableColumns, or } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Database } from '../connection';
 import { definePagination } from '../pagination';
@@ -22,23 +22,37 @@ export async function insertAuditEntries(db: Database, rows: NewAuditEntryRow[])
   await insertInBulk(db, auditEntries, rows);
 }
 
+/**
+ * Matches the first page of what `memberId` did and of what was done to them. With a plain `or`, the
+ * planner scans the company's whole trail for a member who has few entries.
+ */
+function buildMemberCondition(db: Database, memberId: string, clauses: { condition: SQL | undefined; orderBy: SQL[]; limit: number }): SQL {
+  const pages = [auditEntries.actorId, auditEntries.memberId].map((column) =>
+    db
+      .select({ id: auditEntries.id })
+      .from(auditEntries)
+      .where(and(eq(column, memberId), clauses.condition))
+      .orderBy(...clauses.orderBy)
+      .limit(clauses.limit),
+  );
+  return sql`${auditEntries.id} = any(array(${sql.join(pages, sql` union all `)}))`;
+}
+
 export async function selectAuditPage(
   db: Database,
   company: Company,
   query: AuditQuery,
 ): Promise<Page<AuditEntry>> {
   const { entityType, memberId } = query;
-  const condition = and(
+  const filter = and(
     eq(auditEntries.companyId, company.id),
     entityType ? eq(auditEntries.entityType, entityType) : undefined,
-    memberId
-      ? or(eq(auditEntries.actorId, memberId), eq(auditEntries.memberId, memberId))
-      : undefined,
     buildLocalDateCondition(auditEntries.at, query, company.timezone),
   );
 
-  return loadPageNewestFirst(query, ({ cursorCondition, orderBy, limit }) =>
-    db
+  return loadPageNewestFirst(query, ({ cursorCondition, orderBy, limit }) => {
+    const condition = and(filter, cursorCondition);
+    return db
       .select({
         ...getTableColumns(auditEntries),
         actorName: actors.displayName,
@@ -47,8 +61,8 @@ export async function selectAuditPage(
       .from(auditEntries)
       .innerJoin(actors, eq(actors.id, auditEntries.actorId))
       .leftJoin(members, eq(members.id, auditEntries.memberId))
-      .where(and(condition, cursorCondition))
+      .where(memberId ? buildMemberCondition(db, memberId, { condition, orderBy, limit }) : condition)
       .orderBy(...orderBy)
-      .limit(limit),
-  );
+      .limit(limit);
+  });
 }

@@ -28,8 +28,8 @@ export const auditEntries = pgTable(
   (table) => [
     index().on(table.companyId, table.at, table.id),
     index().on(table.companyId, table.entityType, table.at),
-    index().on(table.actorId),
-    index().on(table.memberId),
+    index().on(table.actorId, table.at, table.id),
+    index().on(table.memberId, table.at, table.id),
   ],
 );
 export type NewAuditEntryRow = typeof auditEntries.$inferInsert;

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { date, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { files } from './files';
 import { members } from './members';
@@ -39,6 +40,9 @@ export const policies = pgTable(
 );
 export type PolicyRow = typeof policies.$inferSelect;
 
+/** The last date that `dateSchema` accepts. An allocation without an end sorts as ending then. */
+export const OPEN_END_DATE = '2199-12-31';
+
 export const allocations = pgTable(
   'allocations',
   {
@@ -48,6 +52,6 @@ export const allocations = pgTable(
     from: date().notNull(),
     to: date(),
   },
-  (table) => [index().on(table.memberId, table.from)],
+  (table) => [index().on(table.memberId, table.from), index('allocations_by_end').on(sql`coalesce(${table.to}, '${sql.raw(OPEN_END_DATE)}')`, table.id)],
 );
 export type AllocationRow = typeof allocations.$inferSelect;
