@@ -24,7 +24,9 @@ function formatCell(cell: TableCell, decimalSeparator: string): string {
   if (cell === null) return '';
   if (typeof cell === 'number') {
     const text = String(cell);
-    return decimalSeparator === '.' || Number.isInteger(cell) ? text : text.replace('.', decimalSeparator);
+    return decimalSeparator === '.' || Number.isInteger(cell)
+      ? text
+      : text.replace('.', decimalSeparator);
   }
   // The apostrophe keeps a spreadsheet from evaluating the text.
   if (FORMULA_START.test(cell)) return quoteText(`'${cell}`);

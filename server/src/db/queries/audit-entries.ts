@@ -26,7 +26,11 @@ export async function insertAuditEntries(db: Database, rows: NewAuditEntryRow[])
  * Matches the first page of what `memberId` did and of what was done to them. With a plain `or`, the
  * planner scans the company's whole trail for a member who has few entries.
  */
-function buildMemberCondition(db: Database, memberId: string, clauses: { condition: SQL | undefined; orderBy: SQL[]; limit: number }): SQL {
+function buildMemberCondition(
+  db: Database,
+  memberId: string,
+  clauses: { condition: SQL | undefined; orderBy: SQL[]; limit: number },
+): SQL {
   const pages = [auditEntries.actorId, auditEntries.memberId].map((column) =>
     db
       .select({ id: auditEntries.id })
@@ -61,7 +65,9 @@ export async function selectAuditPage(
       .from(auditEntries)
       .innerJoin(actors, eq(actors.id, auditEntries.actorId))
       .leftJoin(members, eq(members.id, auditEntries.memberId))
-      .where(memberId ? buildMemberCondition(db, memberId, { condition, orderBy, limit }) : condition)
+      .where(
+        memberId ? buildMemberCondition(db, memberId, { condition, orderBy, limit }) : condition,
+      )
       .orderBy(...orderBy)
       .limit(limit);
   });

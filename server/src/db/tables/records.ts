@@ -52,6 +52,12 @@ export const allocations = pgTable(
     from: date().notNull(),
     to: date(),
   },
-  (table) => [index().on(table.memberId, table.from), index('allocations_by_end').on(sql`coalesce(${table.to}, '${sql.raw(OPEN_END_DATE)}')`, table.id)],
+  (table) => [
+    index().on(table.memberId, table.from),
+    index('allocations_by_end').on(
+      sql`coalesce(${table.to}, '${sql.raw(OPEN_END_DATE)}')`,
+      table.id,
+    ),
+  ],
 );
 export type AllocationRow = typeof allocations.$inferSelect;
