@@ -1,6 +1,6 @@
 import type { Instant } from '@shiftlark/domain/time/units';
-import { and, eq, isNull, lt } from 'drizzle-orm';
-import type { Database } from '../connection';
+import { and, eq, isNull, lt, sql } from 'drizzle-orm';
+import { definePreparedQuery, type Database } from '../connection';
 import { equalsAny } from '../sql';
 import { files, type FileOwnerType, type FileRow } from '../tables/files';
 
@@ -10,8 +10,22 @@ export interface FileOwner {
   memberId: string;
 }
 
-export async function insertFile(db: Database, row: typeof files.$inferInsert): Promise<void> {
-  await db.insert(files).values(row);
+const prepareFileInsert = definePreparedQuery((db) =>
+  db
+    .insert(files)
+    .values({
+      path: sql.placeholder('path'),
+      name: sql.placeholder('name'),
+      mime: sql.placeholder('mime'),
+      sizeBytes: sql.placeholder('sizeBytes'),
+      uploadedBy: sql.placeholder('uploadedBy'),
+      uploadedAt: sql.placeholder('uploadedAt'),
+    })
+    .prepare('insert_file'),
+);
+
+export async function insertFile(db: Database, row: Omit<FileRow, keyof FileOwner>): Promise<void> {
+  await prepareFileInsert(db).execute(row);
 }
 
 export async function findFile(db: Database, path: string): Promise<FileRow | undefined> {
