@@ -9,6 +9,7 @@ import { loadStore } from '../src/store/store';
 
 jest.mock('@react-navigation/native', () => ({
   ...jest.requireActual('@react-navigation/native'),
+  useFocusEffect: jest.fn(),
   useIsFocused: jest.fn(),
   useNavigation: () => ({ getState: () => ({ type: 'tab' }) }),
 }));
