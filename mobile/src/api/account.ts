@@ -19,7 +19,7 @@ async function storeProfile(
   if (result) dispatch(profileReceived(result.data));
 }
 
-export const accountApi = baseApi.injectEndpoints({
+const accountApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     requestCode: build.mutation<null, { email: string }>({
       query: (body) => ({ method: 'POST', path: '/auth/otp/request', body }),

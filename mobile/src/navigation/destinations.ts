@@ -9,7 +9,7 @@ import { AvailableScreensContext } from './available-screens';
 
 /** In the side rail's order. A `general` destination has no tile. */
 export const DESTINATION_SECTIONS = ['general', 'management', 'personal'] as const;
-export type DestinationSection = (typeof DESTINATION_SECTIONS)[number];
+type DestinationSection = (typeof DESTINATION_SECTIONS)[number];
 
 interface DestinationEntry {
   name: keyof typeof en.navigation.destinations;

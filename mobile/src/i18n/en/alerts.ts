@@ -60,5 +60,7 @@ export const alerts = {
       doc_expiry: 'Expiry dates',
       key_date: 'Upcoming vacations',
     },
+    emptyTitle: 'Nothing to notify you of',
+    emptyHint: 'Your company has turned off every module that sends alerts.',
   },
 };

@@ -50,4 +50,5 @@ export const common = {
   peopleCount_other: '{{count}} people',
   crashTitle: 'This screen could not be shown',
   crashHint: 'Your saved clocks are safe. Try again.',
+  listUnavailable: 'The other choices could not be loaded.',
 };

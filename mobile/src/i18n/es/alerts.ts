@@ -64,5 +64,7 @@ export const alerts: Translation<typeof source> = {
       doc_expiry: 'Fechas de caducidad',
       key_date: 'Próximas vacaciones',
     },
+    emptyTitle: 'Nada que notificar',
+    emptyHint: 'Tu empresa ha desactivado todos los módulos que envían avisos.',
   },
 };

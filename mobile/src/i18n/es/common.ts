@@ -54,4 +54,5 @@ export const common: Translation<typeof source> = {
   peopleCount_other: '{{count}} personas',
   crashTitle: 'No se ha podido mostrar esta pantalla',
   crashHint: 'Tus fichajes guardados están a salvo. Vuelve a intentarlo.',
+  listUnavailable: 'No se han podido cargar las demás opciones.',
 };

@@ -63,5 +63,7 @@ export const alerts: Translation<typeof source> = {
       doc_expiry: 'Datas de validade',
       key_date: 'Férias em breve',
     },
+    emptyTitle: 'Nada para notificar',
+    emptyHint: 'A sua empresa desativou todos os módulos que enviam alertas.',
   },
 };

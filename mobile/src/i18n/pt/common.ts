@@ -53,4 +53,5 @@ export const common: Translation<typeof source> = {
   peopleCount_other: '{{count}} pessoas',
   crashTitle: 'Não foi possível mostrar este ecrã',
   crashHint: 'Os seus registos guardados estão a salvo. Tente de novo.',
+  listUnavailable: 'Não foi possível carregar as outras opções.',
 };

@@ -14,6 +14,7 @@ import {
 import { AppText } from '../../components/AppText';
 import { PermissionBanner } from '../../components/Banner';
 import { RowGroup } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
 import { QueryBody } from '../../components/layout/QueryBody';
 import { Screen } from '../../components/layout/Screen';
 import { SwitchRow } from '../../components/ListRow';
@@ -42,6 +43,7 @@ export function NotificationPreferencesScreen(): ReactNode {
   const gateway = usePushGateway();
   const query = useGetNotificationPreferencesQuery();
   const [changePreference] = useChangeNotificationPreferenceMutation();
+  const kinds = listReceivableKinds(member, company);
   const descriptions = {
     push: t(
       gateway ? 'alerts.preferences.pushDescription' : 'alerts.preferences.bannerDescription',
@@ -62,7 +64,7 @@ export function NotificationPreferencesScreen(): ReactNode {
         <AppText color="muted">{descriptions[channel]}</AppText>
         {channel === 'push' && gateway && <PermissionNotice />}
         <RowGroup>
-          {listReceivableKinds(member, company).map((kind) => (
+          {kinds.map((kind) => (
             <SwitchRow
               key={kind}
               {...APPEARANCE_BY_KIND[kind]}
@@ -82,14 +84,22 @@ export function NotificationPreferencesScreen(): ReactNode {
   return (
     <Screen title={t('profile.notifications')} subtitle={t('profile.notificationsHint')}>
       <QueryBody query={query}>
-        {(preferences) => (
-          <>
-            {NOTIFICATION_CHANNELS.map((channel) => renderChannel(channel, preferences))}
-            <AppText variant="hint" color="muted" isCentered>
-              {t('alerts.preferences.listNote')}
-            </AppText>
-          </>
-        )}
+        {(preferences) =>
+          kinds.length === 0 ? (
+            <EmptyState
+              icon="notifications-off"
+              title={t('alerts.preferences.emptyTitle')}
+              hint={t('alerts.preferences.emptyHint')}
+            />
+          ) : (
+            <>
+              {NOTIFICATION_CHANNELS.map((channel) => renderChannel(channel, preferences))}
+              <AppText variant="hint" color="muted" isCentered>
+                {t('alerts.preferences.listNote')}
+              </AppText>
+            </>
+          )
+        }
       </QueryBody>
     </Screen>
   );
