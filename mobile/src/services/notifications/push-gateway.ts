@@ -1,6 +1,6 @@
 import type { AlertRecord } from '@shiftlark/domain/schemas/alerts';
 
-export interface PushMessage {
+interface PushMessage {
   alerts: AlertRecord[];
 }
 
