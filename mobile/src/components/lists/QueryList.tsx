@@ -4,10 +4,10 @@ import type { QueryState } from '../../api/query-state';
 import { isNotFound } from '../../services/failure';
 import { ErrorBanner } from '../Banner';
 import { EmptyState, NoMatches, type EmptyStateProps } from '../EmptyState';
-import { useScrollContentStyle } from '../layout/content-width';
 import { Column } from '../layout/Stack';
 import { useRefreshControl } from '../layout/useRefreshControl';
 import { Skeleton } from '../Skeleton';
+import { useListSpacing } from './useListSpacing';
 
 /** About one phone screen of cards at first, then batches that are short enough not to stall a scroll. */
 const RENDER_BATCH_PROPS = {
@@ -52,7 +52,7 @@ export function QueryList<Item>({
   isTable,
   ...listProps
 }: QueryListProps<Item>): ReactNode {
-  const contentStyle = useScrollContentStyle();
+  const spacingProps = useListSpacing({ isTable });
   const refreshControl = useRefreshControl(query.refetch);
   const isGone = isNotFound(query.error);
 
@@ -76,11 +76,11 @@ export function QueryList<Item>({
         ) : null
       }
       ListEmptyComponent={renderPlaceholder()}
-      contentContainerStyle={[contentStyle, isTable && { gap: 0 }]}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
       tabIndex={0}
       {...RENDER_BATCH_PROPS}
+      {...spacingProps}
       {...listProps}
     />
   );

@@ -1,10 +1,9 @@
 import { matchesSearch } from '@shiftlark/domain/search';
 import { useState, type ReactNode } from 'react';
 import { FlatList } from 'react-native';
-import { spacing } from '../../theme/metrics';
 import { NoMatches } from '../EmptyState';
 import { SearchBox } from '../forms/SearchBox';
-import { useScrollContentStyle } from '../layout/content-width';
+import { useListSpacing } from '../lists/useListSpacing';
 import type { Option } from '../option';
 import { OptionRow } from './OptionRow';
 import { Sheet } from './Sheet';
@@ -26,7 +25,7 @@ export function OptionSheet<Value extends string>({
   onChange,
   onClose,
 }: OptionSheetProps<Value>): ReactNode {
-  const contentStyle = useScrollContentStyle();
+  const spacingProps = useListSpacing();
   const [search, setSearch] = useState('');
   const isSearchable = options.length >= MIN_SEARCHABLE_OPTION_COUNT;
 
@@ -52,7 +51,7 @@ export function OptionSheet<Value extends string>({
           />
         )}
         ListEmptyComponent={<NoMatches />}
-        contentContainerStyle={[contentStyle, { gap: spacing.sm }]}
+        {...spacingProps}
         keyboardShouldPersistTaps="handled"
         windowSize={5}
       />

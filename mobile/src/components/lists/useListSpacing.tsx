@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type FlatListProps } from 'react-native';
+import { spacing } from '../../theme/metrics';
+import { useScrollContentStyle } from '../layout/content-width';
+
+type SpacingProps = Pick<FlatListProps<unknown>, 'contentContainerStyle' | 'ItemSeparatorComponent' | 'ListHeaderComponentStyle' | 'ListFooterComponentStyle'>;
+
+function Separator(): ReactNode {
+  return <View style={styles.separator} />;
+}
+
+/**
+ * A FlatList's gutters and the space between its rows. The list measures separators but not `gap`,
+ * with which it misjudges the offsets of unmounted rows and keeps re-rendering to correct them.
+ */
+export function useListSpacing({ isTable = false } = {}): SpacingProps {
+  const contentContainerStyle = { ...useScrollContentStyle(), gap: 0 };
+  if (isTable) return { contentContainerStyle };
+  return { contentContainerStyle, ItemSeparatorComponent: Separator, ListHeaderComponentStyle: styles.header, ListFooterComponentStyle: styles.footer };
+}
+
+const styles = StyleSheet.create({
+  separator: { height: spacing.md },
+  header: { paddingBottom: spacing.md },
+  footer: { paddingTop: spacing.md },
+});
