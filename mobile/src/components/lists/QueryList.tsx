@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { FlatList, type FlatListProps } from 'react-native';
+import { FlatList, Platform, type FlatListProps } from 'react-native';
 import type { QueryState } from '../../api/query-state';
 import { isNotFound } from '../../services/failure';
 import { ErrorBanner } from '../Banner';
@@ -7,6 +7,7 @@ import { EmptyState, NoMatches, type EmptyStateProps } from '../EmptyState';
 import { Column } from '../layout/Stack';
 import { useRefreshControl } from '../layout/useRefreshControl';
 import { Skeleton } from '../Skeleton';
+import { BrowserListCell } from './BrowserListCell';
 import { useListSpacing } from './useListSpacing';
 
 /** About one phone screen of cards at first, then batches that are short enough not to stall a scroll. */
@@ -67,6 +68,7 @@ export function QueryList<Item>({
       data={isGone ? undefined : items}
       renderItem={({ item, index }) => renderItem(item, index)}
       keyExtractor={getKey}
+      CellRendererComponent={Platform.OS === 'web' ? BrowserListCell : undefined}
       ListHeaderComponent={
         header || query.error ? (
           <Column gap="md">

@@ -3,7 +3,13 @@ import { StyleSheet, View, type FlatListProps } from 'react-native';
 import { spacing } from '../../theme/metrics';
 import { useScrollContentStyle } from '../layout/content-width';
 
-type SpacingProps = Pick<FlatListProps<unknown>, 'contentContainerStyle' | 'ItemSeparatorComponent' | 'ListHeaderComponentStyle' | 'ListFooterComponentStyle'>;
+type SpacingProps = Pick<
+  FlatListProps<unknown>,
+  | 'contentContainerStyle'
+  | 'ItemSeparatorComponent'
+  | 'ListHeaderComponentStyle'
+  | 'ListFooterComponentStyle'
+>;
 
 function Separator(): ReactNode {
   return <View style={styles.separator} />;
@@ -11,12 +17,17 @@ function Separator(): ReactNode {
 
 /**
  * A FlatList's gutters and the space between its rows. The list measures separators but not `gap`,
- * with which it misjudges the offsets of unmounted rows and keeps re-rendering to correct them.
+ * with which it misjudges the offsets of its rows.
  */
 export function useListSpacing({ isTable = false } = {}): SpacingProps {
   const contentContainerStyle = { ...useScrollContentStyle(), gap: 0 };
   if (isTable) return { contentContainerStyle };
-  return { contentContainerStyle, ItemSeparatorComponent: Separator, ListHeaderComponentStyle: styles.header, ListFooterComponentStyle: styles.footer };
+  return {
+    contentContainerStyle,
+    ItemSeparatorComponent: Separator,
+    ListHeaderComponentStyle: styles.header,
+    ListFooterComponentStyle: styles.footer,
+  };
 }
 
 const styles = StyleSheet.create({
