@@ -52,7 +52,7 @@ test('a new account creates a company and lands on Home as its admin', async ({
   openApp,
   server,
 }) => {
-  const page = await openApp();
+  const page = await openApp(undefined, { path: 'schedule' });
   await signIn(page, server, createEmailAddress());
   await openTab(page, 'Create');
   await fillField(page, 'Company name', 'Padaria Sol');

@@ -8,6 +8,7 @@ import { TextField } from '../../components/forms/TextField';
 import { useFormSubmit } from '../../components/forms/useFormSubmit';
 import { useSchemaForm } from '../../components/forms/useSchemaForm';
 import { TimezoneField } from '../../components/forms/TimezoneField';
+import { resetAddress } from '../../services/address';
 import { getDeviceCurrency, getDeviceTimezone } from '../../services/device';
 import { AuthHeading } from './AuthFrame';
 
@@ -20,7 +21,11 @@ export function CreateCompanyForm(): ReactNode {
     timezone: getDeviceTimezone(),
     currency: getDeviceCurrency(),
   });
-  const { submitForm, failure } = useFormSubmit(form, (values) => createCompany(values).unwrap());
+  const { submitForm, failure } = useFormSubmit(form, (values) => {
+    // A link that led here cannot point into a new company.
+    resetAddress();
+    return createCompany(values).unwrap();
+  });
   return (
     <>
       <AuthHeading title={t('auth.createTitle')} hint={t('auth.createHint')} />
