@@ -21,6 +21,7 @@ const isApiUrl = (url) => !url.pathname.startsWith('/app');
 
 async function waitForContent(page) {
   await expect(page.getByRole('button').or(page.getByRole('tab')).first()).toBeVisible();
+  await expect(page.locator('[aria-busy=true]:not([role=button])')).toHaveCount(0);
   await page.waitForLoadState('networkidle');
   await expect(getSkeletons(page)).toHaveCount(0);
 }

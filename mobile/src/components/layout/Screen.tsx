@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radii, sizes, spacing } from '../../theme/metrics';
@@ -41,6 +41,8 @@ export function Screen({ children, footer, isWide, ...headerProps }: ScreenProps
   const insets = useSafeAreaInsets();
   // On a tab, the tab bar already clears the home indicator.
   const bottomInset = useNavigation().getState()?.type === 'tab' ? 0 : insets.bottom;
+  // The header is painted first, so the tap that opens a screen is answered before its body renders.
+  const isBodyShown = useDeferredValue(true, false);
 
   return (
     <ContentWidthContext value={isWide ? sizes.wideContent : sizes.content}>
@@ -48,15 +50,16 @@ export function Screen({ children, footer, isWide, ...headerProps }: ScreenProps
         {Platform.OS === 'web' && <DocumentTitle title={headerProps.title} />}
         <Header {...headerProps} />
         <View
+          aria-busy={!isBodyShown}
           style={[
             styles.screen,
             !headerProps.stats && styles.roundedPage,
             !footer && { paddingBottom: bottomInset },
           ]}
         >
-          {children}
+          {isBodyShown && children}
         </View>
-        {footer ? <Footer bottomInset={bottomInset}>{footer}</Footer> : null}
+        {isBodyShown && footer ? <Footer bottomInset={bottomInset}>{footer}</Footer> : null}
       </KeyboardAvoidingView>
     </ContentWidthContext>
   );
