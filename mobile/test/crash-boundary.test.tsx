@@ -3,7 +3,6 @@ import { Text } from 'react-native';
 import { CrashBoundary } from '../src/components/CrashBoundary';
 import '../src/i18n/i18n';
 
-jest.mock('../src/components/Icon', () => ({ Icon: () => null }));
 jest.useFakeTimers();
 
 test('Retry renders again what failed to render', () => {

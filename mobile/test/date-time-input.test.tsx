@@ -4,8 +4,6 @@ import { Platform } from 'react-native';
 import { DateTimeInput } from '../src/components/forms/DateTimeInput';
 import { MembershipContext } from '../src/hooks/useMembership';
 
-jest.mock('../src/components/Icon', () => ({ Icon: () => null }));
-
 /** Lisbon skips from 01:00 to 02:00 on this date. */
 const NOW = Date.parse('2026-03-29T14:00:00Z');
 const IS_ANDROID = Platform.OS === 'android';

@@ -8,7 +8,6 @@ import { HolidayDialog } from '../src/screens/leave/holidays/HolidayDialog';
 import { showToast } from '../src/services/feedback';
 import { loadStore } from '../src/store/store';
 
-jest.mock('../src/components/Icon', () => ({ Icon: () => null }));
 jest.useFakeTimers();
 
 function Page({ hasModal }) {

@@ -1,19 +1,29 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, Text } from 'react-native';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
 export const ICON_FONT_ASSETS = Ionicons.font;
 
-/** Decorative: the control or text beside it carries the accessible name. */
-export function Icon({
-  name,
-  color,
-  size = 20,
-}: {
+interface IconProps {
   name: IconName;
   color: string;
   size?: number;
-}): ReactNode {
-  return <Ionicons name={name} color={color} size={size} aria-hidden />;
 }
+
+/**
+ * Decorative: the control or text beside it carries the accessible name. It is a plain glyph, because
+ * the app loads the font once, whereas each `Ionicons` element checks and awaits it again.
+ */
+export const Icon = memo(function Icon({ name, color, size = 20 }: IconProps): ReactNode {
+  return (
+    <Text aria-hidden allowFontScaling={false} style={[styles.glyph, { color, fontSize: size }]}>
+      {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
+    </Text>
+  );
+});
+
+const styles = StyleSheet.create({
+  glyph: { fontFamily: Ionicons.getFontFamily(), userSelect: 'none' },
+});
