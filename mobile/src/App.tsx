@@ -2,7 +2,7 @@ import './i18n/i18n';
 import { useFonts } from 'expo-font';
 import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useState, type ReactNode } from 'react';
+import { memo, useEffect, useState, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
@@ -17,6 +17,7 @@ import { SessionGate } from './navigation/SessionGate';
 import { NotificationHost } from './screens/alerts/NotificationHost';
 import type { PushGateway } from './services/notifications/push-gateway';
 import { registerNotificationHandlers } from './services/notifications/system';
+import { loadClockQueue } from './store/clock-queue/entries';
 import { useAppSelector } from './store/hooks';
 import { decideFromNotification } from './store/notifications/decisions';
 import { loadStore, type AppStore } from './store/store';
@@ -32,7 +33,7 @@ interface AppProps {
   pushGateway?: PushGateway;
 }
 
-function AppContent({ pushGateway }: AppProps): ReactNode {
+const AppContent = memo(function AppContent({ pushGateway }: AppProps): ReactNode {
   const appearance = useAppSelector((state) => state.preferences.appearance);
   useLanguagePreference();
   useAppLifecycle();
@@ -51,13 +52,16 @@ function AppContent({ pushGateway }: AppProps): ReactNode {
       <ToastHost />
     </ThemeProvider>
   );
-}
+});
 
 export function App({ pushGateway }: AppProps): ReactNode {
   const [areFontsLoaded, fontError] = useFonts({ ...FONT_ASSETS, ...ICON_FONT_ASSETS });
   const [store, setStore] = useState<AppStore>();
   useEffect(() => {
-    void loadStore().then(setStore);
+    void loadStore().then((loadedStore) =>
+      // With the queue loaded, Home's first frame has the right clock button.
+      loadedStore.dispatch(loadClockQueue()).finally(() => setStore(loadedStore)),
+    );
   }, []);
 
   // A browser has to download the fonts, and swaps them in by itself. A phone needs them first.

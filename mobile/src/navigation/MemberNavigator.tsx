@@ -16,6 +16,8 @@ import {
   type ReactNode,
 } from 'react';
 import { CrashBoundary } from '../components/CrashBoundary';
+import { Deferred } from '../components/Deferred';
+import { ScreenSkeleton } from '../components/layout/Screen';
 import { Column, layoutStyles } from '../components/layout/Stack';
 import { useIsWideWindow } from '../hooks/useIsWideWindow';
 import { useMembership } from '../hooks/useMembership';
@@ -33,25 +35,33 @@ import { SCREENS } from './screens';
 import { SideRail } from './SideRail';
 import { TabBar } from './TabBar';
 import { useRemovedScreenNotice } from './useRemovedScreenNotice';
+import { useScreenPreloading } from './useScreenPreloading';
 
 const Stack = createNativeStackNavigator();
 const Tabs = createBottomTabNavigator();
 
 interface RouteConfig {
   name: string;
-  component: ComponentType;
+  getComponent: () => ComponentType;
   layout: (props: { children: ReactElement }) => ReactElement;
 }
 
-function toRouteConfig({ name, component, hue }: NamedScreen): RouteConfig {
+function toRouteConfig({ name, getComponent, hue }: NamedScreen): RouteConfig {
   return {
     name,
     // `ScreenDefinitions` has already matched each component's props to its name.
-    component: component as ComponentType,
+    getComponent: getComponent as () => ComponentType,
     layout: ({ children }) => (
       <HueContext value={hue}>
         <MountLimit>
-          <CrashBoundary isScreen>{children}</CrashBoundary>
+          <CrashBoundary isScreen>
+            {/* Home draws its clock card at once, and defers the rest itself. */}
+            {name === 'Home' ? (
+              children
+            ) : (
+              <Deferred fallback={<ScreenSkeleton />}>{children}</Deferred>
+            )}
+          </CrashBoundary>
         </MountLimit>
       </HueContext>
     ),
@@ -107,6 +117,7 @@ export const MemberNavigator = memo(function MemberNavigator({
   const screens = useMemo(() => selectAvailableScreens(SCREENS, membership), [membership]);
   const linking = useMemo(() => buildLinkingOptions(screens), [screens]);
   useRemovedScreenNotice(screens);
+  useScreenPreloading(screens);
 
   return (
     <AvailableScreensContext value={screens}>

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
 import { radii, sizes, spacing } from '../../theme/metrics';
+import { fixedColors } from '../../theme/palettes';
 import { useHue } from '../../theme/theme';
 import { AppText } from '../AppText';
 import { Gradient } from '../Gradient';
@@ -95,6 +96,19 @@ export function Header({ title, subtitle, leading, actions, stats }: HeaderProps
   );
 }
 
+export function HeaderSkeleton(): ReactNode {
+  const { gradient } = useHue();
+  const { top } = useSafeAreaInsets();
+  const widthStyle = useContentWidthStyle();
+  return (
+    <Gradient colors={gradient} style={[{ paddingTop: top + spacing.md }, styles.overlapped]}>
+      <Row style={[widthStyle, styles.titleRow]}>
+        <View style={styles.titleBlock} />
+      </Row>
+    </Gradient>
+  );
+}
+
 const styles = StyleSheet.create({
   dashboard: {
     paddingBottom: spacing.lg,
@@ -105,4 +119,10 @@ const styles = StyleSheet.create({
   // The page's rounded corners cover the extra padding.
   overlapped: { paddingBottom: spacing.lg + radii.sheet, marginBottom: -radii.sheet },
   titleRow: { minHeight: sizes.touchTarget + spacing.xs },
+  titleBlock: {
+    width: 180,
+    height: 20,
+    borderRadius: radii.full,
+    backgroundColor: fixedColors.gradientControl,
+  },
 });

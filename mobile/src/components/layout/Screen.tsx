@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radii, sizes, spacing } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
 import { ContentWidthContext, useContentWidthStyle } from './content-width';
 import { DocumentTitle } from './DocumentTitle';
-import { Header, type HeaderProps } from './Header';
+import { Header, HeaderSkeleton, type HeaderProps } from './Header';
 import { Column } from './Stack';
 
 export interface ScreenProps extends HeaderProps {
@@ -41,8 +41,6 @@ export function Screen({ children, footer, isWide, ...headerProps }: ScreenProps
   const insets = useSafeAreaInsets();
   // On a tab, the tab bar already clears the home indicator.
   const bottomInset = useNavigation().getState()?.type === 'tab' ? 0 : insets.bottom;
-  // The header is painted first, so the tap that opens a screen is answered before its body renders.
-  const isBodyShown = useDeferredValue(true, false);
 
   return (
     <ContentWidthContext value={isWide ? sizes.wideContent : sizes.content}>
@@ -50,18 +48,28 @@ export function Screen({ children, footer, isWide, ...headerProps }: ScreenProps
         {Platform.OS === 'web' && <DocumentTitle title={headerProps.title} />}
         <Header {...headerProps} />
         <View
-          aria-busy={!isBodyShown}
           style={[
             styles.screen,
             !headerProps.stats && styles.roundedPage,
             !footer && { paddingBottom: bottomInset },
           ]}
         >
-          {isBodyShown && children}
+          {children}
         </View>
-        {isBodyShown && footer ? <Footer bottomInset={bottomInset}>{footer}</Footer> : null}
+        {footer ? <Footer bottomInset={bottomInset}>{footer}</Footer> : null}
       </KeyboardAvoidingView>
     </ContentWidthContext>
+  );
+}
+
+/** The outline of a `Screen`, which is drawn while the screen renders for the first time. */
+export function ScreenSkeleton(): ReactNode {
+  const styles = useStyles();
+  return (
+    <>
+      <HeaderSkeleton />
+      <View aria-busy style={[styles.screen, styles.roundedPage]} />
+    </>
   );
 }
 

@@ -10,7 +10,7 @@ export type AccountScreenParams = {
 };
 
 export const accountScreens: ScreenDefinitions<AccountScreenParams> = {
-  Home: { component: HomeScreen, path: '', hue: 'clocks' },
-  Profile: { component: ProfileScreen, path: 'profile', hue: 'profile' },
-  NotFound: { component: NotFoundScreen, path: '*', hue: 'brand' },
+  Home: { getComponent: () => HomeScreen, path: '', hue: 'clocks' },
+  Profile: { getComponent: () => ProfileScreen, path: 'profile', hue: 'profile' },
+  NotFound: { getComponent: () => NotFoundScreen, path: '*', hue: 'brand' },
 };

@@ -8,9 +8,9 @@ export type AlertScreenParams = {
 };
 
 export const alertScreens: ScreenDefinitions<AlertScreenParams> = {
-  Alerts: { component: AlertsScreen, path: 'alerts', hue: 'alerts' },
+  Alerts: { getComponent: () => AlertsScreen, path: 'alerts', hue: 'alerts' },
   NotificationPreferences: {
-    component: NotificationPreferencesScreen,
+    getComponent: () => NotificationPreferencesScreen,
     path: 'profile/notifications',
     hue: 'profile',
   },

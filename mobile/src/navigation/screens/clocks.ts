@@ -9,15 +9,20 @@ export type ClockScreenParams = {
 };
 
 export const clockScreens: ScreenDefinitions<ClockScreenParams> = {
-  MyClocks: { component: MyClocksScreen, path: 'clocks', hue: 'clocks', modules: ['clock'] },
+  MyClocks: {
+    getComponent: () => MyClocksScreen,
+    path: 'clocks',
+    hue: 'clocks',
+    modules: ['clock'],
+  },
   MemberClocks: {
-    component: MemberClocksScreen,
+    getComponent: () => MemberClocksScreen,
     path: 'members/:memberId/clocks',
     hue: 'clocks',
     modules: ['clock'],
   },
   ClockDetail: {
-    component: ClockDetailScreen,
+    getComponent: () => ClockDetailScreen,
     path: 'clocks/:id',
     hue: 'clocks',
     modules: ['clock'],

@@ -24,13 +24,17 @@ export type CompanyScreenParams = {
 const ADMIN_SCREEN = { hue: 'brand', role: 'admin' } as const;
 
 export const companyScreens: ScreenDefinitions<CompanyScreenParams> = {
-  CompanySettings: { ...ADMIN_SCREEN, component: CompanySettingsScreen, path: 'company' },
-  CompanyDetails: { ...ADMIN_SCREEN, component: CompanyDetailsScreen, path: 'company/details' },
-  People: { ...ADMIN_SCREEN, component: PeopleScreen, path: 'people' },
-  MemberDetail: { ...ADMIN_SCREEN, component: MemberDetailScreen, path: 'people/:id' },
-  EditMember: { ...ADMIN_SCREEN, component: EditMemberScreen, path: 'people/:id/edit' },
-  Teams: { ...ADMIN_SCREEN, component: TeamsScreen, path: 'teams' },
-  TeamDetail: { ...ADMIN_SCREEN, component: TeamDetailScreen, path: 'teams/:id' },
-  Invites: { ...ADMIN_SCREEN, component: InvitesScreen, path: 'invites' },
-  NewInvite: { ...ADMIN_SCREEN, component: NewInviteScreen, path: 'invites/new' },
+  CompanySettings: { ...ADMIN_SCREEN, getComponent: () => CompanySettingsScreen, path: 'company' },
+  CompanyDetails: {
+    ...ADMIN_SCREEN,
+    getComponent: () => CompanyDetailsScreen,
+    path: 'company/details',
+  },
+  People: { ...ADMIN_SCREEN, getComponent: () => PeopleScreen, path: 'people' },
+  MemberDetail: { ...ADMIN_SCREEN, getComponent: () => MemberDetailScreen, path: 'people/:id' },
+  EditMember: { ...ADMIN_SCREEN, getComponent: () => EditMemberScreen, path: 'people/:id/edit' },
+  Teams: { ...ADMIN_SCREEN, getComponent: () => TeamsScreen, path: 'teams' },
+  TeamDetail: { ...ADMIN_SCREEN, getComponent: () => TeamDetailScreen, path: 'teams/:id' },
+  Invites: { ...ADMIN_SCREEN, getComponent: () => InvitesScreen, path: 'invites' },
+  NewInvite: { ...ADMIN_SCREEN, getComponent: () => NewInviteScreen, path: 'invites/new' },
 };

@@ -7,5 +7,5 @@ export type ImportScreenParams = {
 };
 
 export const importScreens: ScreenDefinitions<ImportScreenParams> = {
-  Import: { component: ImportScreen, path: 'import/:kind', hue: 'brand', role: 'admin' },
+  Import: { getComponent: () => ImportScreen, path: 'import/:kind', hue: 'brand', role: 'admin' },
 };

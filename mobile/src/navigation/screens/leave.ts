@@ -13,27 +13,27 @@ export type LeaveScreenParams = {
 
 export const leaveScreens: ScreenDefinitions<LeaveScreenParams> = {
   VacationBalance: {
-    component: VacationBalanceScreen,
+    getComponent: () => VacationBalanceScreen,
     path: 'vacation-balance',
     hue: 'requests',
     modules: ['requests'],
   },
   VacationSettings: {
-    component: VacationSettingsScreen,
+    getComponent: () => VacationSettingsScreen,
     path: 'vacation-settings',
     hue: 'requests',
     role: 'admin',
     modules: ['requests'],
   },
   LeaveCalendar: {
-    component: LeaveCalendarScreen,
+    getComponent: () => LeaveCalendarScreen,
     path: 'leave-calendar',
     hue: 'requests',
     role: 'manager',
     modules: ['requests'],
   },
   Holidays: {
-    component: HolidaysScreen,
+    getComponent: () => HolidaysScreen,
     path: 'holidays',
     hue: 'schedule',
     modules: ['schedule', 'requests'],

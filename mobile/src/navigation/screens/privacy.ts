@@ -8,6 +8,11 @@ export type PrivacyScreenParams = {
 };
 
 export const privacyScreens: ScreenDefinitions<PrivacyScreenParams> = {
-  Privacy: { component: PrivacyScreen, path: 'profile/privacy', hue: 'profile' },
-  AuditTrail: { component: AuditTrailScreen, path: 'audit-trail', hue: 'brand', role: 'admin' },
+  Privacy: { getComponent: () => PrivacyScreen, path: 'profile/privacy', hue: 'profile' },
+  AuditTrail: {
+    getComponent: () => AuditTrailScreen,
+    path: 'audit-trail',
+    hue: 'brand',
+    role: 'admin',
+  },
 };

@@ -19,25 +19,25 @@ const DECISION_MODULES: Module[] = [...SUBMISSION_MODULES, 'clock'];
 
 export const requestScreens: ScreenDefinitions<RequestScreenParams> = {
   MyRequests: {
-    component: MyRequestsScreen,
+    getComponent: () => MyRequestsScreen,
     path: 'requests',
     hue: 'requests',
     modules: SUBMISSION_MODULES,
   },
   NewRequest: {
-    component: NewRequestScreen,
+    getComponent: () => NewRequestScreen,
     path: 'requests/new',
     hue: 'requests',
     modules: SUBMISSION_MODULES,
   },
   RequestDetail: {
-    component: RequestDetailScreen,
+    getComponent: () => RequestDetailScreen,
     path: 'requests/:id',
     hue: 'requests',
     modules: DECISION_MODULES,
   },
   Approvals: {
-    component: ApprovalsScreen,
+    getComponent: () => ApprovalsScreen,
     path: 'approvals',
     hue: 'requests',
     role: 'manager',

@@ -23,9 +23,18 @@ const ROSTER_OPTIONS: Pick<ScreenDefinition, 'hue' | 'role' | 'modules'> = {
 };
 
 export const scheduleScreens: ScreenDefinitions<ScheduleScreenParams> = {
-  Schedule: { component: ScheduleScreen, path: 'schedule', hue: 'schedule', modules: ['schedule'] },
-  Roster: { component: RosterScreen, path: 'roster', ...ROSTER_OPTIONS },
-  RosterPattern: { component: RosterPatternScreen, path: 'roster/pattern', ...ROSTER_OPTIONS },
-  RosterCopy: { component: RosterCopyScreen, path: 'roster/copy', ...ROSTER_OPTIONS },
-  RosterClear: { component: RosterClearScreen, path: 'roster/clear', ...ROSTER_OPTIONS },
+  Schedule: {
+    getComponent: () => ScheduleScreen,
+    path: 'schedule',
+    hue: 'schedule',
+    modules: ['schedule'],
+  },
+  Roster: { getComponent: () => RosterScreen, path: 'roster', ...ROSTER_OPTIONS },
+  RosterPattern: {
+    getComponent: () => RosterPatternScreen,
+    path: 'roster/pattern',
+    ...ROSTER_OPTIONS,
+  },
+  RosterCopy: { getComponent: () => RosterCopyScreen, path: 'roster/copy', ...ROSTER_OPTIONS },
+  RosterClear: { getComponent: () => RosterClearScreen, path: 'roster/clear', ...ROSTER_OPTIONS },
 };

@@ -16,34 +16,34 @@ export type TeamScreenParams = {
 
 export const teamScreens: ScreenDefinitions<TeamScreenParams> = {
   TeamDashboard: {
-    component: TeamDashboardScreen,
+    getComponent: () => TeamDashboardScreen,
     path: 'team',
     hue: 'team',
     role: 'manager',
     modules: ['clock'],
   },
   AddClock: {
-    component: AddClockScreen,
+    getComponent: () => AddClockScreen,
     path: 'add-clock',
     hue: 'team',
     role: 'manager',
     modules: ['clock'],
   },
   Inconsistencies: {
-    component: InconsistenciesScreen,
+    getComponent: () => InconsistenciesScreen,
     path: 'inconsistencies',
     hue: 'inconsistencies',
     role: 'manager',
     modules: ['clock'],
   },
   InconsistencyDetail: {
-    component: InconsistencyDetailScreen,
+    getComponent: () => InconsistencyDetailScreen,
     path: 'inconsistencies/:id',
     hue: 'inconsistencies',
     modules: ['clock'],
   },
   NewCorrection: {
-    component: NewCorrectionScreen,
+    getComponent: () => NewCorrectionScreen,
     path: 'new-correction',
     hue: 'clocks',
     modules: ['clock'],

@@ -13,14 +13,14 @@ const PAYROLL_MODULES: Module[] = ['clock', 'requests', 'expenses'];
 
 export const timesheetScreens: ScreenDefinitions<TimesheetScreenParams> = {
   Timesheets: {
-    component: TimesheetsScreen,
+    getComponent: () => TimesheetsScreen,
     path: 'timesheets',
     hue: 'reports',
     role: 'manager',
     modules: PAYROLL_MODULES,
   },
   MemberTimesheet: {
-    component: MemberTimesheetScreen,
+    getComponent: () => MemberTimesheetScreen,
     path: 'timesheets/:memberId',
     hue: 'reports',
     modules: PAYROLL_MODULES,

@@ -2,7 +2,7 @@ import { getClockState } from '@shiftlark/domain/attendance/clock-state';
 import { createPeriod } from '@shiftlark/domain/attendance/timeline';
 import { CLOCK_TYPES } from '@shiftlark/domain/enums';
 import { formatTime } from '@shiftlark/domain/format';
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
@@ -40,7 +40,11 @@ export function ClockCard({ attendance }: { attendance: Attendance }): ReactNode
   const { t } = useTranslation();
   const { query, days, clocks, timeline } = attendance;
   const { company } = useMembership();
-  const state = getClockState(timeline, useNow(), company.timezone);
+  const now = useNow();
+  const state = useMemo(
+    () => getClockState(timeline, now, company.timezone),
+    [timeline, now, company.timezone],
+  );
   const { startClock, isBusy, blockedAttempt, captureType, closeCapture, saveClock } =
     useClockAction(clocks);
   const isKnown = days !== undefined || clocks.length > 0;

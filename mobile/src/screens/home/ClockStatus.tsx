@@ -3,7 +3,7 @@ import type { ClockState } from '@shiftlark/domain/attendance/clock-state';
 import type { ClockType } from '@shiftlark/domain/enums';
 import { formatDuration, formatTime } from '@shiftlark/domain/format';
 import type { TFunction } from 'i18next';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -61,7 +61,7 @@ function describeTotal({ openClock, workedSeconds }: ClockState<ClockEntry>, t: 
 }
 
 /** The top of the clock card. Until `isKnown`, it holds its layout and claims no state. */
-export function ClockStatus({
+export const ClockStatus = memo(function ClockStatus({
   state,
   isKnown,
 }: {
@@ -96,7 +96,7 @@ export function ClockStatus({
       </Row>
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   box: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm, borderRadius: radii.input },

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { baseApi } from '../../api/base';
 import { BrandMark } from '../../components/BrandMark';
+import { Deferred } from '../../components/Deferred';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { Column } from '../../components/layout/Stack';
@@ -65,14 +66,18 @@ function HomeLayout({
         <Column gap="md" style={hasTwoColumns && styles.columns}>
           <Column gap="md" isFlexible={hasTwoColumns}>
             {children}
-            <SetupGuide />
-            <TileLauncher section="management" />
-            <QuickRequests />
+            <Deferred>
+              <SetupGuide />
+              <TileLauncher section="management" />
+              <QuickRequests />
+            </Deferred>
           </Column>
           <Column gap="md" isFlexible={hasTwoColumns}>
-            <HomeRequests />
-            <HomeAlerts />
-            <TileLauncher section="personal" />
+            <Deferred>
+              <HomeRequests />
+              <HomeAlerts />
+              <TileLauncher section="personal" />
+            </Deferred>
           </Column>
         </Column>
       </ScrollBody>
