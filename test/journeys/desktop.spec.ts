@@ -84,3 +84,13 @@ test('Escape closes a dialog and returns the focus', async ({ openApp, organizat
   await expect(getDialog(page)).toBeHidden();
   await expect(getButton(page, /^Language/)).toBeFocused();
 });
+
+test('Tab goes from an opened sheet to its first control', async ({ openApp, organization }) => {
+  const page = await openApp(organization.employee, { path: 'profile' });
+  await getButton(page, /^Language/).press('Enter');
+  const closeButton = getButton(getDialog(page), 'Close');
+  await closeButton.waitFor();
+  await page.keyboard.press('Tab');
+
+  await expect(closeButton).toBeFocused();
+});

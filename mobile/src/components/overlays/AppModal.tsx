@@ -1,7 +1,7 @@
 import { useEffect, type ReactNode } from 'react';
-import { Modal, View } from 'react-native';
+import { Modal, StyleSheet, View } from 'react-native';
 import { restoreToast } from '../../services/feedback';
-import { layoutStyles } from '../layout/Stack';
+import { Deferred } from '../Deferred';
 import { ToastHost } from '../ToastHost';
 
 interface AppModalProps {
@@ -30,10 +30,19 @@ export function AppModal({ title, backgroundColor, onClose, children }: AppModal
       aria-label={title}
       onRequestClose={onClose}
     >
-      <View onAccessibilityEscape={onClose} style={[layoutStyles.flexible, { backgroundColor }]}>
-        {children}
+      <View
+        // A browser focuses it on opening, and so announces the title.
+        tabIndex={-1}
+        onAccessibilityEscape={onClose}
+        style={[styles.layer, { backgroundColor }]}
+      >
+        <Deferred>
+          {children}
+          <ToastHost />
+        </Deferred>
       </View>
-      <ToastHost />
     </Modal>
   );
 }
+
+const styles = StyleSheet.create({ layer: { flex: 1, outlineStyle: 'solid', outlineWidth: 0 } });

@@ -6,6 +6,7 @@ import {
   Platform,
   Pressable,
   StyleSheet,
+  type ViewProps,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsWideWindow } from '../../hooks/useIsWideWindow';
@@ -29,11 +30,8 @@ interface OverlayProps {
   children: ReactNode;
 }
 
-/** The modal surface of sheets and dialogs. It is open while it is mounted. */
-export function Overlay({ title, onClose, variant, isTall, children }: OverlayProps): ReactNode {
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
-  const isCentered = useIsWideWindow() || variant === 'dialog';
+/** The card of an overlay, which slides in when it mounts. */
+function Surface({ style, children }: Pick<ViewProps, 'style' | 'children'>): ReactNode {
   const isMotionReduced = useReducedMotion();
   const [translateY] = useState(() => new Animated.Value(isMotionReduced ? 0 : ENTRANCE_OFFSET));
 
@@ -45,6 +43,15 @@ export function Overlay({ title, onClose, variant, isTall, children }: OverlayPr
       useNativeDriver: Platform.OS !== 'web',
     }).start();
   }, [translateY]);
+
+  return <Animated.View style={[style, { transform: [{ translateY }] }]}>{children}</Animated.View>;
+}
+
+/** The modal layer of sheets and dialogs. It is open while it is mounted. */
+export function Overlay({ title, onClose, variant, isTall, children }: OverlayProps): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isCentered = useIsWideWindow() || variant === 'dialog';
 
   return (
     <AppModal title={title} backgroundColor={fixedColors.scrim} onClose={onClose}>
@@ -62,16 +69,15 @@ export function Overlay({ title, onClose, variant, isTall, children }: OverlayPr
           onPress={onClose}
           style={StyleSheet.absoluteFill}
         />
-        <Animated.View
+        <Surface
           style={[
             styles.surface,
             isCentered ? styles.dialog : { paddingBottom: insets.bottom },
             isTall && styles.tall,
-            { transform: [{ translateY }] },
           ]}
         >
           {children}
-        </Animated.View>
+        </Surface>
       </KeyboardAvoidingView>
     </AppModal>
   );
