@@ -23,6 +23,7 @@ export function Touchable({
       // iOS has no trait for a tab, so VoiceOver would read one as plain text.
       role={Platform.OS === 'ios' && role === 'tab' ? 'button' : role}
       style={({ pressed }) => [
+        styles.control,
         style,
         pressed && styles.pressed,
         pressableProps.disabled && styles.disabled,
@@ -32,4 +33,9 @@ export function Touchable({
   );
 }
 
-const styles = StyleSheet.create({ pressed: { opacity: 0.7 }, disabled: { opacity: 0.6 } });
+const styles = StyleSheet.create({
+  // A browser would otherwise place a text caret in the label at each tap.
+  control: { userSelect: 'none' } as ViewStyle,
+  pressed: { opacity: 0.7 },
+  disabled: { opacity: 0.6 },
+});

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { startTransition, useOptimistic, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { Chip } from '../Chip';
 import { Row } from '../layout/Stack';
@@ -14,6 +14,16 @@ export function ChipField<Values extends FieldValues, Output>({
   ...labelProps
 }: FieldProps<Values, Output> & { options: Option[] }): ReactNode {
   const { value, onChange, error } = useField({ form, name });
+  const [shownValue, setShownValue] = useOptimistic<string>(value);
+
+  // The form has the value at once. Fields that depend on it render after the chip shows as selected.
+  function selectOption(option: Option): void {
+    startTransition(() => {
+      setShownValue(option.value);
+      onChange(option.value);
+    });
+  }
+
   return (
     <FieldFrame {...labelProps} error={error}>
       <Row gap="sm" isWrapping role="radiogroup" aria-label={labelProps.label}>
@@ -23,8 +33,8 @@ export function ChipField<Values extends FieldValues, Output>({
             role="radio"
             label={option.label}
             icon={option.icon}
-            isSelected={option.value === value}
-            onPress={() => onChange(option.value)}
+            isSelected={option.value === shownValue}
+            onPress={() => selectOption(option)}
           />
         ))}
       </Row>

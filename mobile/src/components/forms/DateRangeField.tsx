@@ -1,6 +1,6 @@
 import { formatDateRange } from '@shiftlark/domain/format';
 import type { DateRange } from '@shiftlark/domain/time/units';
-import { useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import type { FieldPath, FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../hooks/useLanguage';
@@ -34,10 +34,13 @@ export function DateRangeField<Values extends FieldValues, Output>({
   const [isExpanded, setIsExpanded] = useState(!range);
   const error = startError ?? endError;
 
-  function handleChange(newRange: DateRange): void {
-    setFrom(newRange.from);
-    setTo(newRange.to);
-  }
+  const handleChange = useCallback(
+    (newRange: DateRange) => {
+      setFrom(newRange.from);
+      setTo(newRange.to);
+    },
+    [setFrom, setTo],
+  );
 
   return (
     <Column gap="md">

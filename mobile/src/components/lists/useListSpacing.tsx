@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View, type FlatListProps } from 'react-native';
 import { spacing } from '../../theme/metrics';
 import { useScrollContentStyle } from '../layout/content-width';
@@ -11,9 +11,9 @@ type SpacingProps = Pick<
   | 'ListFooterComponentStyle'
 >;
 
-function Separator(): ReactNode {
+const Separator = memo(function Separator(): ReactNode {
   return <View style={styles.separator} />;
-}
+});
 
 /**
  * A FlatList's gutters and the space between its rows. The list measures separators but not `gap`,

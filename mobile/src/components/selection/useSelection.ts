@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
 
@@ -29,7 +29,12 @@ export function useSelection<Item extends { id: string }>(
 
   const isActive = selectedIds !== undefined;
   const endSelection = (): void => setSelectedIds(undefined);
-  useAndroidBack(useIsFocused() && isActive, endSelection);
+  const navigation = useNavigation();
+  useAndroidBack(isActive, () => {
+    if (!navigation.isFocused()) return false;
+    endSelection();
+    return true;
+  });
 
   return {
     isActive,

@@ -22,7 +22,10 @@ export function SignInScreen(): ReactNode {
   });
 
   const changeEmail = (): void => setCodeRecipient(undefined);
-  useAndroidBack(codeRecipient !== undefined, changeEmail);
+  useAndroidBack(codeRecipient !== undefined, () => {
+    changeEmail();
+    return true;
+  });
 
   if (codeRecipient) {
     return (
