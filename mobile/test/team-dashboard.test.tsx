@@ -11,11 +11,11 @@ jest.mock('@react-navigation/native', () => ({
   ...jest.requireActual('@react-navigation/native'),
   useFocusEffect: jest.fn(),
   useIsFocused: jest.fn(),
+  useRoute: () => ({}),
   useNavigation: () => ({ getState: () => ({ type: 'tab' }) }),
 }));
 // Each row has one avatar, so its calls count the renders of rows.
 jest.mock('../src/components/Avatar', () => ({ Avatar: jest.fn(() => null) }));
-jest.mock('../src/components/Icon', () => ({ Icon: () => null }));
 
 const TIMEZONE = 'Europe/Lisbon';
 const SERVER_INSTANT = '2026-10-06T08:25:00.000Z';

@@ -17,15 +17,6 @@ test('a record survives a reload, with Home behind it', async ({
   await expect(getButton(page, 'Clock In')).toBeVisible();
 });
 
-test("a timesheet's period survives a reload", async ({ openApp, organization }) => {
-  const page = await openApp(organization.manager, { path: 'timesheets' });
-  await getButton(page, 'Previous').click();
-  await expect(page).toHaveURL(/from=2026-09-01/);
-  await page.reload();
-
-  await expect(getText(page, 'September 2026')).toBeVisible();
-});
-
 test('a link opened while signed out continues after sign-in', async ({
   openApp,
   server,

@@ -15,7 +15,10 @@ export function getDialog(page) {
 }
 
 export async function openTab(page, name) {
-  await page.getByRole('tab', { name }).click();
+  const tab = page.getByRole('tab', { name });
+  await tab.click();
+  // A tab shows as selected at once, and changes the screen from a timer that precedes this one.
+  await tab.page().evaluate(() => new Promise((resolve) => setTimeout(resolve)));
 }
 
 export async function fillField(page, name, text) {

@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { useOptimisticValue } from '../hooks/useOptimisticValue';
 import { Chip } from './Chip';
 import type { IconName } from './Icon';
 import type { Option } from './option';
@@ -23,14 +24,16 @@ export function FilterChip<Value extends string>({
   onChange,
 }: FilterChipProps<Value>): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
-  const label = options.find((option) => option.value === value)?.label ?? allLabel;
+  const [shownValue, changeValue] = useOptimisticValue(value, onChange);
+  // A value from an address can be missing from `options`, and still filters the list.
+  const selectedLabel = options.find((option) => option.value === shownValue)?.label ?? title;
   return (
     <>
       <Chip
         role="button"
         icon={icon}
-        label={label}
-        isSelected={value !== undefined}
+        label={shownValue === undefined ? allLabel : selectedLabel}
+        isSelected={shownValue !== undefined}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
@@ -38,7 +41,7 @@ export function FilterChip<Value extends string>({
           title={title}
           options={[{ value: '', label: allLabel }, ...options]}
           value={value ?? ''}
-          onChange={(newValue) => onChange(newValue || undefined)}
+          onChange={(newValue) => changeValue(newValue || undefined)}
           onClose={() => setIsOpen(false)}
         />
       )}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+import { useOptimisticValue } from '../hooks/useOptimisticValue';
 import { radii, sizes, spacing } from '../theme/metrics';
 import { createThemedStyles, useHue } from '../theme/theme';
 import { AppText } from './AppText';
@@ -20,6 +21,7 @@ export function SegmentedControl<Value extends string>({
 }: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles();
   const [selectedColor] = useHue().gradient;
+  const [shownValue, changeValue] = useOptimisticValue(value, onChange);
   return (
     <ScrollView
       horizontal
@@ -31,13 +33,13 @@ export function SegmentedControl<Value extends string>({
     >
       <View role="tablist" style={styles.track}>
         {options.map((option) => {
-          const isSelected = option.value === value;
+          const isSelected = option.value === shownValue;
           return (
             <Touchable
               key={option.value}
               role="tab"
               aria-selected={isSelected}
-              onPress={() => onChange(option.value)}
+              onPress={() => changeValue(option.value)}
               style={[styles.segment, isSelected && { backgroundColor: selectedColor }]}
             >
               <AppText

@@ -5,36 +5,26 @@ import { AppText } from '../components/AppText';
 import { CountBadge } from '../components/CountBadge';
 import { Icon, type IconName } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
+import { useOptimisticValue } from '../hooks/useOptimisticValue';
 import { radii, sizes } from '../theme/metrics';
 import { createThemedStyles, useTheme } from '../theme/theme';
 import { useDestinations, type Destination } from './destinations';
 
-interface TabProps extends Destination {
+interface TabContentProps extends Destination {
   isActive: boolean;
-  onSelect: (name: string) => void;
 }
 
-const Tab = memo(function Tab({
-  name,
+const TabContent = memo(function TabContent({
   icon,
   label,
-  accessibleName,
   count,
   isActive,
-  onSelect,
-}: TabProps): ReactNode {
+}: TabContentProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
   const color = isActive ? 'link' : 'muted';
   return (
-    <Touchable
-      key={name}
-      role="tab"
-      aria-label={accessibleName}
-      aria-selected={isActive}
-      onPress={() => onSelect(name)}
-      style={styles.tab}
-    >
+    <>
       <Icon
         name={isActive ? icon : (`${icon}-outline` as IconName)}
         size={24}
@@ -52,13 +42,18 @@ const Tab = memo(function Tab({
         {label}
       </AppText>
       <View style={[styles.underline, isActive && { backgroundColor: colors.link }]} />
-    </Touchable>
+    </>
   );
 });
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
   const tabs = useDestinations().filter((destination) => destination.isTab);
+  const focusedName = state.routes[state.index]?.name ?? '';
+  // `merge` keeps the tab's filters, which are its params.
+  const [activeName, selectTab] = useOptimisticValue(focusedName, (name) =>
+    navigation.navigate(name, undefined, { merge: true }),
+  );
 
   return (
     <View
@@ -69,12 +64,16 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
       ]}
     >
       {tabs.map((tab) => (
-        <Tab
+        <Touchable
           key={tab.name}
-          {...tab}
-          isActive={state.routes[state.index]?.name === tab.name}
-          onSelect={navigation.navigate}
-        />
+          role="tab"
+          aria-label={tab.accessibleName}
+          aria-selected={tab.name === activeName}
+          onPress={() => selectTab(tab.name)}
+          style={styles.tab}
+        >
+          <TabContent {...tab} isActive={tab.name === activeName} />
+        </Touchable>
       ))}
     </View>
   );

@@ -1,5 +1,5 @@
 import type { BadgeCounts } from '@shiftlark/domain/schemas/account';
-import { useContext } from 'react';
+import { useContext, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBadgeCounts } from '../api/account';
 import type { IconName } from '../components/Icon';
@@ -56,19 +56,23 @@ export function useDestinations(): Destination[] {
   const { tabs, stack } = useContext(AvailableScreensContext);
   const counts = useBadgeCounts();
 
-  return DESTINATIONS.flatMap((entry) => {
-    const screen = [...tabs, ...stack].find(({ name }) => name === entry.name);
-    if (!screen) return [];
-    const label = t(`navigation.destinations.${entry.name}`);
-    const count = (entry.badge && counts?.[entry.badge]) ?? 0;
-    return {
-      ...entry,
-      label,
-      accessibleName: count > 0 ? t('navigation.badgeLabel', { label, count }) : label,
-      hue: screen.hue,
-      count,
-      section: entry.section ?? (screen.role ? 'management' : 'personal'),
-      isTab: tabs.includes(screen),
-    };
-  });
+  return useMemo(
+    () =>
+      DESTINATIONS.flatMap((entry) => {
+        const screen = [...tabs, ...stack].find(({ name }) => name === entry.name);
+        if (!screen) return [];
+        const label = t(`navigation.destinations.${entry.name}`);
+        const count = (entry.badge && counts?.[entry.badge]) ?? 0;
+        return {
+          ...entry,
+          label,
+          accessibleName: count > 0 ? t('navigation.badgeLabel', { label, count }) : label,
+          hue: screen.hue,
+          count,
+          section: entry.section ?? (screen.role ? 'management' : 'personal'),
+          isTab: tabs.includes(screen),
+        };
+      }),
+    [t, tabs, stack, counts],
+  );
 }

@@ -24,9 +24,9 @@ function isStackScreen(name: ScreenName): boolean {
   return navigationRef.getRootState()?.routeNames.includes(name) ?? false;
 }
 
-function isCurrentRoute(name: ScreenName, params?: object): boolean {
+function isCurrentRoute(name: ScreenName, params: object = {}): boolean {
   const route = navigationRef.getCurrentRoute();
-  return route?.name === name && JSON.stringify(route.params) === JSON.stringify(params);
+  return route?.name === name && JSON.stringify(route.params ?? {}) === JSON.stringify(params);
 }
 
 function openTab(name: ScreenName, params?: object): void {

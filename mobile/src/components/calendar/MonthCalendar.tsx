@@ -1,16 +1,13 @@
-import { formatDate } from '@shiftlark/domain/format';
-import { getMonthRange } from '@shiftlark/domain/time/dates';
 import type { LocalDate } from '@shiftlark/domain/time/units';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useLanguage } from '../../hooks/useLanguage';
 import { createLazyModuleHook } from '../../hooks/useLazyModule';
 import { sizes } from '../../theme/metrics';
 import { ErrorBanner } from '../Banner';
 import { Column } from '../layout/Stack';
-import { PeriodStepper } from '../PeriodStepper';
 import type { RenderDay } from './MonthGrid';
+import { MonthStepper } from './MonthStepper';
 
 const useGridModule = createLazyModuleHook(() => import('./MonthGrid'));
 
@@ -23,14 +20,10 @@ interface MonthCalendarProps {
 
 export function MonthCalendar({ month, onMonthChange, renderDay }: MonthCalendarProps): ReactNode {
   const { t } = useTranslation();
-  const language = useLanguage();
   const { moduleExports, failure, retryImport } = useGridModule();
   return (
     <Column gap="md">
-      <PeriodStepper
-        title={formatDate(month, language, 'monthYear')}
-        onStep={(direction) => onMonthChange(getMonthRange(month, direction).from)}
-      />
+      <MonthStepper month={month} onChange={onMonthChange} />
       <ErrorBanner error={failure} onRetry={retryImport} />
       {moduleExports && <moduleExports.MonthGrid month={month} renderDay={renderDay} />}
       {!moduleExports && !failure && (

@@ -16,9 +16,10 @@ interface WeekStepperProps {
 export function WeekStepper({ monday, onChange }: WeekStepperProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
-  const weekOffset = countDaysBetween(getWeekRange(useToday()).from, monday) / DAYS_PER_WEEK;
+  const currentMonday = getWeekRange(useToday()).from;
 
-  function describeOffset(): string {
+  function describeOffset(date: LocalDate): string {
+    const weekOffset = countDaysBetween(currentMonday, date) / DAYS_PER_WEEK;
     if (weekOffset === 0) return t('common.thisWeek');
     const count = Math.abs(weekOffset);
     return t(weekOffset > 0 ? 'schedule.week.future' : 'schedule.week.past', { count });
@@ -26,9 +27,11 @@ export function WeekStepper({ monday, onChange }: WeekStepperProps): ReactNode {
 
   return (
     <PeriodStepper
-      title={formatDateRange(getWeekRange(monday), language)}
-      hint={describeOffset()}
-      onStep={(direction) => onChange(addDays(monday, direction * DAYS_PER_WEEK))}
+      period={monday}
+      getAdjacentPeriod={(date, direction) => addDays(date, direction * DAYS_PER_WEEK)}
+      formatTitle={(date) => formatDateRange(getWeekRange(date), language)}
+      formatHint={describeOffset}
+      onChange={onChange}
     />
   );
 }

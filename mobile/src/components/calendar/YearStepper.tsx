@@ -8,5 +8,12 @@ export function YearStepper({
   year: number;
   onChange: (year: number) => void;
 }): ReactNode {
-  return <PeriodStepper title={String(year)} onStep={(direction) => onChange(year + direction)} />;
+  return (
+    <PeriodStepper
+      period={year}
+      getAdjacentPeriod={(shownYear, direction) => shownYear + direction}
+      formatTitle={String}
+      onChange={onChange}
+    />
+  );
 }

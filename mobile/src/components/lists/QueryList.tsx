@@ -18,6 +18,8 @@ const RENDER_BATCH_PROPS = {
   windowSize: 5,
 };
 
+const TABLE_HEADER = 'table-header';
+
 export interface ListProps<Item> {
   renderItem: (item: Item, index: number) => ReactElement;
   /** Defaults to the item's `id`. */
@@ -28,8 +30,8 @@ export interface ListProps<Item> {
   isFiltered?: boolean;
   /** Scrolls with the list: filters, a search box, a summary. */
   header?: ReactNode;
-  /** Leaves no gap between the items, or between the header and the first item. */
-  isTable?: boolean;
+  /** Makes the items the rows of a table, with no gaps, under this heading row that stays in view. */
+  tableHeader?: ReactElement;
 }
 
 interface QueryListProps<Item>
@@ -50,12 +52,17 @@ export function QueryList<Item>({
   empty,
   isFiltered,
   header,
-  isTable,
+  tableHeader,
   ...listProps
 }: QueryListProps<Item>): ReactNode {
-  const spacingProps = useListSpacing({ isTable });
+  const spacingProps = useListSpacing({ isTable: Boolean(tableHeader) });
   const refreshControl = useRefreshControl(query.refetch);
   const isGone = isNotFound(query.error);
+  const listedItems = isGone ? undefined : items;
+  const hasListHeader = Boolean(header || query.error);
+  // Only an item of the list can stick, so the table's header is its first item.
+  const tableRows =
+    tableHeader && listedItems?.length ? ([TABLE_HEADER, ...listedItems] as const) : undefined;
 
   function renderPlaceholder(): ReactElement | null {
     if (query.error) return null;
@@ -64,13 +71,16 @@ export function QueryList<Item>({
   }
 
   return (
-    <FlatList
-      data={isGone ? undefined : items}
-      renderItem={({ item, index }) => renderItem(item, index)}
-      keyExtractor={getKey}
+    <FlatList<Item | typeof TABLE_HEADER>
+      data={tableRows ?? listedItems}
+      renderItem={({ item, index }) =>
+        item === TABLE_HEADER ? <>{tableHeader}</> : renderItem(item, tableRows ? index - 1 : index)
+      }
+      keyExtractor={getKey && ((item) => (item === TABLE_HEADER ? TABLE_HEADER : getKey(item)))}
+      stickyHeaderIndices={tableRows && [hasListHeader ? 1 : 0]}
       CellRendererComponent={Platform.OS === 'web' ? BrowserListCell : undefined}
       ListHeaderComponent={
-        header || query.error ? (
+        hasListHeader ? (
           <Column gap="md">
             <ErrorBanner error={query.error} onRetry={query.refetch} />
             {!isGone && header}

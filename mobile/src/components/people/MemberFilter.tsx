@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMemberName } from '../../hooks/useMemberName';
+import { useOptimisticValue } from '../../hooks/useOptimisticValue';
 import { Chip } from '../Chip';
 import { MemberSheet } from './MemberSheet';
 
@@ -13,14 +14,15 @@ export function MemberFilter({
 }): ReactNode {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
-  const label = useMemberName(memberId) ?? t('common.everyone');
+  const [shownId, changeMember] = useOptimisticValue(memberId, onChange);
+  const label = useMemberName(shownId) ?? t('common.everyone');
   return (
     <>
       <Chip
         role="button"
         icon="person-outline"
         label={label}
-        isSelected={Boolean(memberId)}
+        isSelected={Boolean(shownId)}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
@@ -28,7 +30,7 @@ export function MemberFilter({
           title={t('common.person')}
           nullLabel={t('common.everyone')}
           memberId={memberId}
-          onChange={(selectedId) => onChange(selectedId ?? undefined)}
+          onChange={(selectedId) => changeMember(selectedId ?? undefined)}
           onClose={() => setIsOpen(false)}
         />
       )}

@@ -1,5 +1,6 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
 import { useBadgeCounts } from '../../api/account';
 import { useListAlertsInfiniteQuery } from '../../api/alerts';
 import { Screen } from '../../components/layout/Screen';
@@ -7,13 +8,16 @@ import { PagedList } from '../../components/lists/PagedList';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { TimezoneNote } from '../../components/TimezoneNote';
 import { openScreen } from '../../navigation/navigate';
+import { useParam } from '../../navigation/useParam';
 import { AlertRow } from './AlertRow';
 import { useAlertActions } from './useAlertActions';
 import { useAlertHint } from './useAlertHint';
 
+const filterSchema = z.enum(['all', 'unread']);
+
 export function AlertsScreen(): ReactNode {
   const { t } = useTranslation();
-  const [filter, setFilter] = useState<'all' | 'unread'>('all');
+  const [filter = 'all', setFilter] = useParam('filter', filterSchema);
   const query = useListAlertsInfiniteQuery({ unread: filter === 'unread' });
   const unreadCount = useBadgeCounts()?.unreadAlerts ?? 0;
   const actions = useAlertActions();

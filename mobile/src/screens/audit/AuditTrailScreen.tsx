@@ -1,7 +1,8 @@
-import { AUDIT_ENTITY_TYPES, type AuditEntityType } from '@shiftlark/domain/audit';
-import type { DateRange } from '@shiftlark/domain/time/units';
-import { useState, type ReactNode } from 'react';
+import { AUDIT_ENTITY_TYPES } from '@shiftlark/domain/audit';
+import { idSchema } from '@shiftlark/domain/schemas/common';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
 import { useListAuditEntriesInfiniteQuery } from '../../api/audit-entries';
 import { FilterChip } from '../../components/FilterChip';
 import { FilterBar } from '../../components/layout/FilterBar';
@@ -9,14 +10,18 @@ import { Screen } from '../../components/layout/Screen';
 import { PagedList } from '../../components/lists/PagedList';
 import { MemberFilter } from '../../components/people/MemberFilter';
 import { TimezoneNote } from '../../components/TimezoneNote';
+import { useParam } from '../../navigation/useParam';
+import { useRangeParams } from '../../navigation/useRangeParams';
 import { APPEARANCE_BY_ENTITY_TYPE, AuditEntryCard } from './AuditEntryCard';
 import { DateRangeFilter } from './DateRangeFilter';
 
+const entityTypeSchema = z.enum(AUDIT_ENTITY_TYPES);
+
 export function AuditTrailScreen(): ReactNode {
   const { t } = useTranslation();
-  const [entityType, setEntityType] = useState<AuditEntityType>();
-  const [memberId, setMemberId] = useState<string>();
-  const [range, setRange] = useState<DateRange>();
+  const [entityType, setEntityType] = useParam('entityType', entityTypeSchema);
+  const [memberId, setMemberId] = useParam('memberId', idSchema);
+  const [range, setRange] = useRangeParams();
   const query = useListAuditEntriesInfiniteQuery({ entityType, memberId, ...range });
 
   return (

@@ -1,21 +1,16 @@
 import { sumBy } from '@shiftlark/domain/collections';
-import {
-  formatDate,
-  formatDateRange,
-  formatDuration,
-  formatShortDuration,
-} from '@shiftlark/domain/format';
+import { formatDateRange, formatDuration, formatShortDuration } from '@shiftlark/domain/format';
 import { getMonthRange } from '@shiftlark/domain/time/dates';
 import type { LocalDate } from '@shiftlark/domain/time/units';
 import { dateSchema } from '@shiftlark/domain/schemas/common';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
+import { MonthStepper } from '../../components/calendar/MonthStepper';
 import type { IconAction } from '../../components/IconButton';
 import { Screen } from '../../components/layout/Screen';
 import { Column, layoutStyles, Row } from '../../components/layout/Stack';
 import { QueryList } from '../../components/lists/QueryList';
-import { PeriodStepper } from '../../components/PeriodStepper';
 import { TimezoneNote } from '../../components/TimezoneNote';
 import { useAttendance } from '../../hooks/useAttendance';
 import { useHourStats } from '../../hooks/useHourStats';
@@ -25,6 +20,7 @@ import { useMembership } from '../../hooks/useMembership';
 import { useNow, useToday } from '../../hooks/useNow';
 import { openScreen } from '../../navigation/navigate';
 import type { ScreenComponentProps } from '../../navigation/screen-definition';
+import { useParam } from '../../navigation/useParam';
 import { listClockWeeks, type ClockDay, type ClockWeek } from './clock-days';
 import { DayCard } from './DayCard';
 import { FixClocksButton } from './FixClocksButton';
@@ -40,8 +36,8 @@ function ClocksScreen({ memberId, title, linkedDate }: ClocksScreenProps): React
   const { t } = useTranslation();
   const language = useLanguage();
   const today = useToday();
-  const [chosenDate, setChosenDate] = useState(linkedDate);
-  const month = getMonthRange(chosenDate ?? today);
+  const [chosenMonth, setChosenMonth] = useParam('month', dateSchema);
+  const month = getMonthRange(chosenMonth ?? linkedDate ?? today);
   const hourStats = useHourStats(useAttendance(memberId, today));
   const attendance = useAttendance(memberId, month.from);
   const weeks = listClockWeeks(attendance, month, useNow());
@@ -103,10 +99,14 @@ function ClocksScreen({ memberId, title, linkedDate }: ClocksScreenProps): React
         header={
           <>
             {linkedDay && renderDay(linkedDay, true)}
-            <PeriodStepper
-              title={formatDate(month.from, language, 'monthYear')}
-              hint={attendance.days ? t('clocks.worked', { duration }) : '–'}
-              onStep={(direction) => setChosenDate(getMonthRange(month.from, direction).from)}
+            <MonthStepper
+              month={month.from}
+              formatHint={(shownMonth) =>
+                attendance.days && shownMonth === month.from
+                  ? t('clocks.worked', { duration })
+                  : '–'
+              }
+              onChange={setChosenMonth}
             />
             <TimezoneNote />
           </>

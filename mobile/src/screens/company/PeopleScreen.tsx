@@ -1,6 +1,8 @@
-import { ROLES, type Role } from '@shiftlark/domain/enums';
+import { ROLES } from '@shiftlark/domain/enums';
+import { idSchema } from '@shiftlark/domain/schemas/common';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
 import { useListMembersInfiniteQuery } from '../../api/members';
 import { FilterChip } from '../../components/FilterChip';
 import { SearchBox } from '../../components/forms/SearchBox';
@@ -10,16 +12,18 @@ import { PagedList } from '../../components/lists/PagedList';
 import { TeamFilter } from '../../components/people/TeamFilter';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { openScreen } from '../../navigation/navigate';
+import { useParam } from '../../navigation/useParam';
 import { MemberCard } from './MemberCard';
 
-const STATUS_FILTERS = ['invited', 'inactive'] as const;
+const statusSchema = z.enum(['invited', 'inactive']);
+const roleSchema = z.enum(ROLES);
 
 export function PeopleScreen(): ReactNode {
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
-  const [status, setStatus] = useState<(typeof STATUS_FILTERS)[number]>();
-  const [teamId, setTeamId] = useState<string>();
-  const [role, setRole] = useState<Role>();
+  const [status, setStatus] = useParam('status', statusSchema);
+  const [teamId, setTeamId] = useParam('teamId', idSchema);
+  const [role, setRole] = useParam('role', roleSchema);
   const query = useListMembersInfiniteQuery({
     search: useDebouncedValue(search),
     status: status ?? 'active',
@@ -52,7 +56,7 @@ export function PeopleScreen(): ReactNode {
               <FilterChip
                 title={t('company.people.status')}
                 allLabel={t('company.people.filters.active')}
-                options={STATUS_FILTERS.map((value) => ({
+                options={statusSchema.options.map((value) => ({
                   value,
                   label: t(`company.people.filters.${value}`),
                 }))}

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
 import {
   useListDocumentsInfiniteQuery,
   useListDocumentSummariesInfiniteQuery,
@@ -10,12 +11,15 @@ import { PagedList, usePagedItems } from '../../components/lists/PagedList';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { openScreen } from '../../navigation/navigate';
+import { useParam } from '../../navigation/useParam';
 import { DocumentCard } from './DocumentCard';
 import { DocumentSummaryCard } from './DocumentSummaryCard';
 
+const viewSchema = z.enum(['people', 'expiring']);
+
 export function EmployeeDocumentsScreen(): ReactNode {
   const { t } = useTranslation();
-  const [view, setView] = useState<'people' | 'expiring'>('people');
+  const [view = 'people', setView] = useParam('view', viewSchema);
   const [searchText, setSearchText] = useState('');
   const search = useDebouncedValue(searchText);
   const peopleQuery = useListDocumentSummariesInfiniteQuery({ search });

@@ -1,37 +1,36 @@
-import {
-  INCONSISTENCY_KINDS,
-  INCONSISTENCY_STATUSES,
-  type InconsistencyKind,
-  type InconsistencyStatus,
-} from '@shiftlark/domain/enums';
+import { INCONSISTENCY_KINDS, INCONSISTENCY_STATUSES } from '@shiftlark/domain/enums';
+import { idSchema } from '@shiftlark/domain/schemas/common';
 import type { ListedInconsistency } from '@shiftlark/domain/schemas/inconsistencies';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
 import { useBadgeCounts } from '../../api/account';
 import { useListInconsistenciesInfiniteQuery } from '../../api/inconsistencies';
 import { FilterChip } from '../../components/FilterChip';
 import { FilterBar } from '../../components/layout/FilterBar';
 import { Screen } from '../../components/layout/Screen';
 import { PagedList, usePagedItems } from '../../components/lists/PagedList';
+import { OverlaySlot, useOverlaySlot } from '../../components/overlays/OverlaySlot';
 import { MemberFilter } from '../../components/people/MemberFilter';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { listSelectionActions } from '../../components/selection/header-actions';
 import { SelectionBar } from '../../components/selection/SelectionBar';
 import { useSelection } from '../../components/selection/useSelection';
 import { TimezoneNote } from '../../components/TimezoneNote';
-import type { ScreenComponentProps } from '../../navigation/screen-definition';
+import { useParam } from '../../navigation/useParam';
 import { ArchiveDialog } from './ArchiveDialog';
 import { InconsistencyCard, SelectableInconsistencyCard } from './InconsistencyCard';
 import { ICON_BY_KIND } from './kinds';
 
-export function InconsistenciesScreen({
-  route,
-}: ScreenComponentProps<'Inconsistencies'>): ReactNode {
+const statusSchema = z.enum(INCONSISTENCY_STATUSES);
+const kindSchema = z.enum(INCONSISTENCY_KINDS);
+
+export function InconsistenciesScreen(): ReactNode {
   const { t } = useTranslation();
-  const [status, setStatus] = useState<InconsistencyStatus>('open');
-  const [memberId, setMemberId] = useState(route.params?.memberId);
-  const [kind, setKind] = useState<InconsistencyKind>();
-  const [itemsToArchive, setItemsToArchive] = useState<ListedInconsistency[]>();
+  const [status = 'open', setStatus] = useParam('status', statusSchema);
+  const [memberId, setMemberId] = useParam('memberId', idSchema);
+  const [kind, setKind] = useParam('kind', kindSchema);
+  const [archiveDialogRef, openArchiveDialog] = useOverlaySlot<ListedInconsistency[]>();
   const openCount = useBadgeCounts()?.openInconsistencies;
   // Viewers see their own items only when they filter by themselves.
   const query = useListInconsistenciesInfiniteQuery({
@@ -45,7 +44,7 @@ export function InconsistenciesScreen({
 
   function renderItem(item: ListedInconsistency): ReactElement {
     if (!selection.isActive || !item.canArchive)
-      return <InconsistencyCard item={item} onArchive={setItemsToArchive} />;
+      return <InconsistencyCard item={item} onArchive={openArchiveDialog} />;
     return (
       <SelectableInconsistencyCard
         item={item}
@@ -69,7 +68,7 @@ export function InconsistenciesScreen({
           <SelectionBar
             selection={selection}
             label={t('inconsistencies.archive.selected', { count: selection.selectedItems.length })}
-            onPress={() => setItemsToArchive(selection.selectedItems)}
+            onPress={() => openArchiveDialog(selection.selectedItems)}
           />
         )
       }
@@ -114,13 +113,11 @@ export function InconsistenciesScreen({
           hint: t(`inconsistencies.${status}.emptyHint`),
         }}
       />
-      {itemsToArchive && (
-        <ArchiveDialog
-          items={itemsToArchive}
-          onArchived={selection.endSelection}
-          onClose={() => setItemsToArchive(undefined)}
-        />
-      )}
+      <OverlaySlot ref={archiveDialogRef}>
+        {(items, closeDialog) => (
+          <ArchiveDialog items={items} onArchived={selection.endSelection} onClose={closeDialog} />
+        )}
+      </OverlaySlot>
     </Screen>
   );
 }

@@ -1,5 +1,4 @@
 import { listEnabledRequestTypes } from '@shiftlark/domain/access';
-import type { RequestType } from '@shiftlark/domain/enums';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FilterBar } from '../../components/layout/FilterBar';
@@ -8,22 +7,12 @@ import { MemberFilter } from '../../components/people/MemberFilter';
 import { TeamFilter } from '../../components/people/TeamFilter';
 import { useMembership } from '../../hooks/useMembership';
 import { buildTypeOption } from './request-format';
+import { useApprovalFilter } from './useApprovalFilter';
 
-export interface ApprovalFilter {
-  type?: RequestType;
-  memberId?: string;
-  teamId?: string;
-}
-
-export function ApprovalFilters({
-  filter,
-  onChange,
-}: {
-  filter: ApprovalFilter;
-  onChange: (filter: ApprovalFilter) => void;
-}): ReactNode {
+export function ApprovalFilters(): ReactNode {
   const { t } = useTranslation();
   const { company } = useMembership();
+  const { filter, setType, setMemberId, setTeamId } = useApprovalFilter();
   return (
     <FilterBar>
       <FilterChip
@@ -31,13 +20,10 @@ export function ApprovalFilters({
         allLabel={t('requests.approvals.allTypes')}
         options={listEnabledRequestTypes(company).map(buildTypeOption)}
         value={filter.type}
-        onChange={(type) => onChange({ ...filter, type })}
+        onChange={setType}
       />
-      <MemberFilter
-        memberId={filter.memberId}
-        onChange={(memberId) => onChange({ ...filter, memberId })}
-      />
-      <TeamFilter teamId={filter.teamId} onChange={(teamId) => onChange({ ...filter, teamId })} />
+      <MemberFilter memberId={filter.memberId} onChange={setMemberId} />
+      <TeamFilter teamId={filter.teamId} onChange={setTeamId} />
     </FilterBar>
   );
 }

@@ -1,32 +1,36 @@
 import { listEnabledRequestTypes } from '@shiftlark/domain/access';
 import type { RequestRecord } from '@shiftlark/domain/schemas/requests';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
 import { useBadgeCounts } from '../../api/account';
 import { useListRequestsInfiniteQuery } from '../../api/requests';
 import { Screen } from '../../components/layout/Screen';
 import { PagedList, usePagedItems } from '../../components/lists/PagedList';
+import { OverlaySlot, useOverlaySlot } from '../../components/overlays/OverlaySlot';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { listSelectionActions } from '../../components/selection/header-actions';
 import { SelectionBar } from '../../components/selection/SelectionBar';
 import { useSelection } from '../../components/selection/useSelection';
 import { TimezoneNote } from '../../components/TimezoneNote';
 import { useMembership } from '../../hooks/useMembership';
+import { useParam } from '../../navigation/useParam';
 import { ApprovalCard, SelectableApprovalCard } from './ApprovalCard';
-import { ApprovalFilters, type ApprovalFilter } from './ApprovalFilters';
+import { ApprovalFilters } from './ApprovalFilters';
 import { FailedApprovalsSheet } from './FailedApprovalsSheet';
 import { RejectDialog } from './RejectDialog';
 import { RequestRow } from './RequestRow';
+import { useApprovalFilter } from './useApprovalFilter';
 import { useBulkApproval } from './useBulkApproval';
 
-const TABS = ['pending', 'decided'] as const;
+const tabSchema = z.enum(['pending', 'decided']);
 
 export function ApprovalsScreen(): ReactNode {
   const { t } = useTranslation();
   const { company } = useMembership();
-  const [tab, setTab] = useState<(typeof TABS)[number]>('pending');
-  const [filter, setFilter] = useState<ApprovalFilter>({});
-  const [requestToReject, setRequestToReject] = useState<RequestRecord>();
+  const [tab = 'pending', setTab] = useParam('tab', tabSchema);
+  const { filter } = useApprovalFilter();
+  const [rejectDialogRef, openRejectDialog] = useOverlaySlot<RequestRecord>();
   const pendingCount = useBadgeCounts()?.pendingApprovals;
   const query = useListRequestsInfiniteQuery({
     ...filter,
@@ -41,8 +45,7 @@ export function ApprovalsScreen(): ReactNode {
 
   function renderRequest(request: RequestRecord): ReactElement {
     if (tab === 'decided') return <RequestRow request={request} hasMemberName />;
-    if (!selection.isActive)
-      return <ApprovalCard request={request} onReject={setRequestToReject} />;
+    if (!selection.isActive) return <ApprovalCard request={request} onReject={openRejectDialog} />;
     return (
       <SelectableApprovalCard
         request={request}
@@ -74,7 +77,7 @@ export function ApprovalsScreen(): ReactNode {
         header={
           <>
             <SegmentedControl
-              options={TABS.map((value) => ({
+              options={tabSchema.options.map((value) => ({
                 value,
                 label: t(`requests.approvals.${value}.tab`),
               }))}
@@ -84,7 +87,7 @@ export function ApprovalsScreen(): ReactNode {
                 setTab(newTab);
               }}
             />
-            <ApprovalFilters filter={filter} onChange={setFilter} />
+            <ApprovalFilters />
             <TimezoneNote />
           </>
         }
@@ -96,9 +99,9 @@ export function ApprovalsScreen(): ReactNode {
           hint: t(`requests.approvals.${tab}.emptyHint`),
         }}
       />
-      {requestToReject && (
-        <RejectDialog request={requestToReject} onClose={() => setRequestToReject(undefined)} />
-      )}
+      <OverlaySlot ref={rejectDialogRef}>
+        {(request, closeDialog) => <RejectDialog request={request} onClose={closeDialog} />}
+      </OverlaySlot>
       {bulkApproval.failedApprovals.length > 0 && (
         <FailedApprovalsSheet
           failures={bulkApproval.failedApprovals}

@@ -1,8 +1,9 @@
 import { isModuleEnabled, listEnabledRequestTypes } from '@shiftlark/domain/access';
-import { REQUEST_STATUSES, type RequestStatus } from '@shiftlark/domain/enums';
+import { REQUEST_STATUSES } from '@shiftlark/domain/enums';
 import { formatNumber } from '@shiftlark/domain/format';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
 import { useListRequestsInfiniteQuery } from '../../api/requests';
 import { useGetVacationBalanceQuery } from '../../api/vacation-balances';
 import { RowGroup } from '../../components/Card';
@@ -13,8 +14,11 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useMembership } from '../../hooks/useMembership';
 import { openScreen } from '../../navigation/navigate';
+import { useParam } from '../../navigation/useParam';
 import { ICON_BY_REQUEST_TYPE } from './request-format';
 import { RequestRow } from './RequestRow';
+
+const statusSchema = z.enum(REQUEST_STATUSES);
 
 /** Renders nothing without an allowance. */
 function VacationBalanceLink(): ReactNode {
@@ -44,7 +48,7 @@ function VacationBalanceLink(): ReactNode {
 export function MyRequestsScreen(): ReactNode {
   const { t } = useTranslation();
   const { company } = useMembership();
-  const [status, setStatus] = useState<RequestStatus>('pending');
+  const [status = 'pending', setStatus] = useParam('status', statusSchema);
   const query = useListRequestsInfiniteQuery({
     view: 'own',
     status: [status],
@@ -53,7 +57,7 @@ export function MyRequestsScreen(): ReactNode {
 
   function openNewRequest(): void {
     // The submitted request is then in view on return.
-    setStatus('pending');
+    if (status !== 'pending') setStatus(undefined);
     openScreen('NewRequest');
   }
   const newRequestAction = { label: t('requests.form.title'), onPress: openNewRequest };

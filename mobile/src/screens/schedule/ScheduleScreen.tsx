@@ -2,7 +2,7 @@ import { sumBy } from '@shiftlark/domain/collections';
 import { formatShortDuration } from '@shiftlark/domain/format';
 import type { MemberWeek } from '@shiftlark/domain/schemas/roster-week';
 import type { TFunction } from 'i18next';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGetMemberWeekQuery } from '../../api/roster';
 import { Banner } from '../../components/Banner';
@@ -12,6 +12,7 @@ import { QueryBody } from '../../components/layout/QueryBody';
 import { Screen } from '../../components/layout/Screen';
 import type { Stat } from '../../components/layout/StatStrip';
 import { Toolbar } from '../../components/layout/Toolbar';
+import { OverlaySlot, useOverlaySlot } from '../../components/overlays/OverlaySlot';
 import { TimezoneNote } from '../../components/TimezoneNote';
 import { useToday } from '../../hooks/useNow';
 import type { ScreenComponentProps } from '../../navigation/screen-definition';
@@ -41,9 +42,9 @@ export function ScheduleScreen({ route }: ScreenComponentProps<'Schedule'>): Rea
   const { t } = useTranslation();
   const today = useToday();
   const memberId = route.params?.memberId;
-  const { monday, setMonday, currentWeekAction } = useWeekParam(route.params?.date);
+  const { monday, setMonday, currentWeekAction } = useWeekParam();
   const query = useGetMemberWeekQuery({ memberId, date: monday });
-  const [shiftTarget, setShiftTarget] = useState<ShiftTarget>();
+  const [shiftDialogRef, openShiftDialog] = useOverlaySlot<ShiftTarget>();
   const stats = buildWeekStats(query.currentData, t);
 
   return (
@@ -75,7 +76,7 @@ export function ScheduleScreen({ route }: ScreenComponentProps<'Schedule'>): Rea
                   key={day.date}
                   day={day}
                   isToday={day.date === today}
-                  onEditShift={(shift) => setShiftTarget({ week, date: day.date, shift })}
+                  onEditShift={(shift) => openShiftDialog({ week, date: day.date, shift })}
                 />
               ))}
             </RowGroup>
@@ -83,9 +84,9 @@ export function ScheduleScreen({ route }: ScreenComponentProps<'Schedule'>): Rea
           </>
         )}
       </QueryBody>
-      {shiftTarget && (
-        <ShiftDialog target={shiftTarget} onClose={() => setShiftTarget(undefined)} />
-      )}
+      <OverlaySlot ref={shiftDialogRef}>
+        {(target, closeDialog) => <ShiftDialog target={target} onClose={closeDialog} />}
+      </OverlaySlot>
     </Screen>
   );
 }

@@ -1,10 +1,10 @@
-import { useNavigation, type NavigationProp, type ParamListBase } from '@react-navigation/native';
 import { dateSchema } from '@shiftlark/domain/schemas/common';
 import { getWeekRange } from '@shiftlark/domain/time/dates';
 import type { DateRange, LocalDate } from '@shiftlark/domain/time/units';
 import { useTranslation } from 'react-i18next';
 import type { IconAction } from '../../components/IconButton';
 import { useToday } from '../../hooks/useNow';
+import { useParam } from '../../navigation/useParam';
 
 interface WeekParam {
   monday: LocalDate;
@@ -16,14 +16,13 @@ interface WeekParam {
 }
 
 /** The week of the screen's `date` param, or the current week if that is missing or invalid. */
-export function useWeekParam(dateParam: string | undefined): WeekParam {
+export function useWeekParam(): WeekParam {
   const { t } = useTranslation();
-  const navigation = useNavigation<NavigationProp<ParamListBase>>();
+  const [date, setMonday] = useParam('date', dateSchema);
   const today = useToday();
   const currentMonday = getWeekRange(today).from;
-  const { from: monday, to: sunday } = getWeekRange(dateSchema.safeParse(dateParam).data ?? today);
+  const { from: monday, to: sunday } = getWeekRange(date ?? today);
   const isCurrentWeek = monday === currentMonday;
-  const setMonday = (date: LocalDate): void => navigation.setParams({ date });
 
   return {
     monday,

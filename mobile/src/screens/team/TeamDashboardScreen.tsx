@@ -1,20 +1,26 @@
-import { MEMBER_STATES, type MemberState } from '@shiftlark/domain/attendance/member-status';
+import { MEMBER_STATES } from '@shiftlark/domain/attendance/member-status';
 import { isOverdue, sortByState } from '@shiftlark/domain/attendance/team-status';
 import { memoize } from '@shiftlark/domain/memoize';
+import { idSchema } from '@shiftlark/domain/schemas/common';
 import { normalizeSearchText } from '@shiftlark/domain/search';
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
 import { Banner } from '../../components/Banner';
 import { Screen } from '../../components/layout/Screen';
 import { QueryList } from '../../components/lists/QueryList';
 import { PeopleSearch } from '../../components/people/PeopleSearch';
 import { TimezoneNote } from '../../components/TimezoneNote';
 import { EmptyState, type EmptyStateProps } from '../../components/EmptyState';
+import { useOptimisticValue } from '../../hooks/useOptimisticValue';
 import { useCanOpenScreen } from '../../navigation/available-screens';
 import { openScreen } from '../../navigation/navigate';
+import { useParam } from '../../navigation/useParam';
 import { socket } from '../../services/socket';
 import { MemberStatusRow } from './MemberStatusRow';
 import { useLiveTeamStatus } from './useLiveTeamStatus';
+
+const stateSchema = z.enum(MEMBER_STATES);
 
 function useEmptyState(): EmptyStateProps {
   const { t } = useTranslation();
@@ -33,18 +39,25 @@ export function TeamDashboardScreen(): ReactNode {
   const { t } = useTranslation();
   const { query, items, now, isSocketDown } = useLiveTeamStatus();
   const emptyState = useEmptyState();
-  const [selectedState, setSelectedState] = useState<MemberState>();
-  const [teamId, setTeamId] = useState<string>();
+  const [listedState, setListedState] = useParam('status', stateSchema);
+  const [selectedState, selectState] = useOptimisticValue(listedState, setListedState);
+  const [teamId, setTeamId] = useParam('teamId', idSchema);
   const [search, setSearch] = useState('');
   const [normalizeName] = useState(() => memoize(normalizeSearchText));
 
-  // Deferred, so that a tap or a keystroke shows before the list's new rows are rendered.
+  // Deferred, so that a keystroke shows before the list's new rows are rendered.
   const searchText = useDeferredValue(normalizeSearchText(search));
-  const listedState = useDeferredValue(selectedState);
-  const teamItems = items?.filter((item) => !teamId || item.teamId === teamId);
-  const visibleItems = teamItems
-    ?.filter((item) => !listedState || item.state === listedState)
-    .filter((item) => !searchText || normalizeName(item.displayName).includes(searchText));
+  const teamItems = useMemo(
+    () => items && sortByState(items.filter((item) => !teamId || item.teamId === teamId)),
+    [items, teamId],
+  );
+  const visibleItems = useMemo(
+    () =>
+      teamItems
+        ?.filter((item) => !listedState || item.state === listedState)
+        .filter((item) => !searchText || normalizeName(item.displayName).includes(searchText)),
+    [teamItems, listedState, searchText, normalizeName],
+  );
   const isFiltered = Boolean(listedState || teamId || searchText);
 
   function getSummary(): string {
@@ -80,12 +93,12 @@ export function TeamDashboardScreen(): ReactNode {
         label: t(`terms.memberStates.${state}`),
         value: teamItems?.filter((item) => item.state === state).length,
         isSelected: state === selectedState,
-        onPress: () => setSelectedState(state === selectedState ? undefined : state),
+        onPress: () => selectState(state === selectedState ? undefined : state),
       }))}
     >
       <QueryList
         query={query}
-        items={visibleItems && sortByState(visibleItems)}
+        items={visibleItems}
         getKey={(item) => item.memberId}
         renderItem={(item) => <MemberStatusRow item={item} now={now} />}
         isFiltered={isFiltered}

@@ -27,7 +27,7 @@ export function MemberTimesheetScreen({
   const today = useToday();
   const { memberId } = route.params;
   const memberName = useMemberName(memberId) ?? '';
-  const [period, setPeriod] = usePeriodParams(route.params);
+  const [period, setPeriod] = usePeriodParams();
   const filter = { ...period, memberId };
   const query = useGetTimesheetQuery(filter);
   const timesheet = query.currentData;

@@ -106,8 +106,10 @@ export function PeriodBar({
   return (
     <>
       <PeriodStepper
-        title={formatPeriod(period, language)}
-        onStep={(direction) => onChange(getAdjacentPeriod(period, direction))}
+        period={period}
+        getAdjacentPeriod={getAdjacentPeriod}
+        formatTitle={(shownPeriod) => formatPeriod(shownPeriod, language)}
+        onChange={onChange}
       />
       <FilterBar>
         <Chip

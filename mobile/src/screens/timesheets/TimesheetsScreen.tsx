@@ -1,3 +1,4 @@
+import { idSchema } from '@shiftlark/domain/schemas/common';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -11,7 +12,7 @@ import { Section } from '../../components/Section';
 import { Skeleton } from '../../components/Skeleton';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useIsWideWindow } from '../../hooks/useIsWideWindow';
-import type { ScreenComponentProps } from '../../navigation/screen-definition';
+import { useParam } from '../../navigation/useParam';
 import { PayrollWarnings } from './PayrollWarnings';
 import { PeriodBar } from './PeriodBar';
 import { TimesheetCard } from './TimesheetCard';
@@ -20,11 +21,11 @@ import { TimesheetTableHeader, TimesheetTableRow } from './TimesheetTable';
 import { TotalsCard } from './TotalsCard';
 import { usePeriodParams } from './usePeriodParams';
 
-export function TimesheetsScreen({ route }: ScreenComponentProps<'Timesheets'>): ReactNode {
+export function TimesheetsScreen(): ReactNode {
   const { t } = useTranslation();
   const isWide = useIsWideWindow();
-  const [period, setPeriod] = usePeriodParams(route.params);
-  const [teamId, setTeamId] = useState<string>();
+  const [period, setPeriod] = usePeriodParams();
+  const [teamId, setTeamId] = useParam('teamId', idSchema);
   const [search, setSearch] = useState('');
   const teamName = useTeamOptions().find(({ value }) => value === teamId)?.label;
   // The search narrows only the list, so that a forgotten one cannot leave people out of payroll.
@@ -63,13 +64,13 @@ export function TimesheetsScreen({ route }: ScreenComponentProps<'Timesheets'>):
     <TimesheetFrame
       isWide={isWide}
       title={t('navigation.destinations.Timesheets')}
-      subjectName={teamName ?? t('common.everyone')}
+      subjectName={teamName ?? t(teamId ? 'common.team' : 'common.everyone')}
       filter={filter}
       summary={summary}
     >
       <PagedList
         query={{ ...listQuery, refetch }}
-        isTable={isWide}
+        tableHeader={isWide ? <TimesheetTableHeader /> : undefined}
         header={
           <>
             {!listQuery.error && <ErrorBanner error={summaryQuery.error} onRetry={refetch} />}
@@ -80,7 +81,6 @@ export function TimesheetsScreen({ route }: ScreenComponentProps<'Timesheets'>):
             <Section title={t('timesheets.people')}>
               <SearchBox value={search} onChange={setSearch} />
             </Section>
-            {isWide && <TimesheetTableHeader />}
           </>
         }
         getKey={({ memberId }) => memberId}

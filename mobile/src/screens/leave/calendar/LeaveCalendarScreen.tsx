@@ -1,5 +1,6 @@
 import { formatDate, formatDateRange } from '@shiftlark/domain/format';
 import { getLeaveRange } from '@shiftlark/domain/leave/leave-days';
+import { dateSchema, idSchema } from '@shiftlark/domain/schemas/common';
 import type { CalendarLeave } from '@shiftlark/domain/schemas/leave-calendar';
 import { getMonthRange } from '@shiftlark/domain/time/dates';
 import type { LocalDate } from '@shiftlark/domain/time/units';
@@ -19,6 +20,7 @@ import { Section } from '../../../components/Section';
 import { useLanguage } from '../../../hooks/useLanguage';
 import { useToday } from '../../../hooks/useNow';
 import { openScreen } from '../../../navigation/navigate';
+import { useParam } from '../../../navigation/useParam';
 import { LeaveDay, LeaveLegend } from './LeaveDay';
 
 const LeaveRow = memo(function LeaveRow({ leave }: { leave: CalendarLeave }): ReactNode {
@@ -45,9 +47,9 @@ export function LeaveCalendarScreen(): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const today = useToday();
-  const [month, setMonth] = useState(today);
+  const [month = today, setMonth] = useParam('month', dateSchema);
   const [selectedDate, setSelectedDate] = useState<LocalDate>();
-  const [teamId, setTeamId] = useState<string>();
+  const [teamId, setTeamId] = useParam('teamId', idSchema);
   const monthRange = getMonthRange(month);
   const listRange = selectedDate ? { from: selectedDate, to: selectedDate } : monthRange;
   const monthQuery = useGetLeaveCalendarInfiniteQuery({ ...monthRange, teamId });
@@ -65,14 +67,13 @@ export function LeaveCalendarScreen(): ReactNode {
   }
 
   function renderDay(date: LocalDate): ReactNode {
-    const isSelected = date === selectedDate;
     return (
       <LeaveDay
         date={date}
         calendar={calendar}
         isToday={date === today}
-        isSelected={isSelected}
-        onPress={() => setSelectedDate(isSelected ? undefined : date)}
+        isSelected={date === selectedDate}
+        onSelect={setSelectedDate}
       />
     );
   }

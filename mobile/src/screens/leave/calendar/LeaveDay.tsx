@@ -1,7 +1,7 @@
 import { formatDate } from '@shiftlark/domain/format';
 import type { LeaveCalendar } from '@shiftlark/domain/schemas/leave-calendar';
 import type { LocalDate } from '@shiftlark/domain/time/units';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
@@ -10,6 +10,7 @@ import { HolidayMark } from '../../../components/calendar/HolidayMark';
 import { Row } from '../../../components/layout/Stack';
 import { Touchable } from '../../../components/Touchable';
 import { useLanguage } from '../../../hooks/useLanguage';
+import { useOptimisticValue } from '../../../hooks/useOptimisticValue';
 import { radii, sizes } from '../../../theme/metrics';
 import { useHue, useTheme, useTint } from '../../../theme/theme';
 
@@ -32,20 +33,24 @@ interface LeaveDayProps {
   calendar: LeaveCalendar | undefined;
   isToday: boolean;
   isSelected: boolean;
-  onPress: () => void;
+  /** Receives undefined when the selected day is tapped again. */
+  onSelect: (date: LocalDate | undefined) => void;
 }
 
-export function LeaveDay({
+export const LeaveDay = memo(function LeaveDay({
   date,
   calendar,
   isToday,
   isSelected,
-  onPress,
+  onSelect,
 }: LeaveDayProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const hue = useHue();
   const { colors } = useTheme();
+  const [isChecked, setIsChecked] = useOptimisticValue(isSelected, (shouldSelect) =>
+    onSelect(shouldSelect ? date : undefined),
+  );
   const day = calendar?.days.find((item) => item.date === date);
   const holiday = calendar?.holidays.find((item) => item.date === date);
   const awayCount = day?.awayCount ?? 0;
@@ -62,18 +67,18 @@ export function LeaveDay({
   return (
     <Touchable
       role="checkbox"
-      aria-checked={isSelected}
+      aria-checked={isChecked}
       aria-label={accessibleName}
-      onPress={onPress}
+      onPress={() => setIsChecked(!isChecked)}
       style={[
         styles.day,
         { backgroundColor: isToday ? hue.fill : colors.page },
-        isSelected && { borderColor: hue.text },
+        isChecked && { borderColor: hue.text },
       ]}
     >
       <Row style={styles.line}>
         <GridText
-          variant={isToday || isSelected ? 'row' : 'body'}
+          variant={isToday || isChecked ? 'row' : 'body'}
           style={isToday && { color: hue.text }}
         >
           {formatDate(date, language, 'day')}
@@ -86,7 +91,7 @@ export function LeaveDay({
       </Row>
     </Touchable>
   );
-}
+});
 
 export function LeaveLegend(): ReactNode {
   const { t } = useTranslation();

@@ -1,5 +1,6 @@
 import { hasRole } from '@shiftlark/domain/access';
 import { formatDate } from '@shiftlark/domain/format';
+import { yearSchema } from '@shiftlark/domain/schemas/common';
 import type { Holiday } from '@shiftlark/domain/schemas/holidays';
 import { getYear } from '@shiftlark/domain/time/dates';
 import { useState, type ReactNode } from 'react';
@@ -17,6 +18,7 @@ import { QueryList } from '../../../components/lists/QueryList';
 import { useLanguage } from '../../../hooks/useLanguage';
 import { useMembership } from '../../../hooks/useMembership';
 import { useToday } from '../../../hooks/useNow';
+import { useParam } from '../../../navigation/useParam';
 import { HolidayDialog } from './HolidayDialog';
 import { HolidayFillDialog } from './HolidayFillDialog';
 
@@ -25,7 +27,7 @@ export function HolidaysScreen(): ReactNode {
   const language = useLanguage();
   const today = useToday();
   const { member, company } = useMembership();
-  const [year, setYear] = useState(getYear(today));
+  const [year = getYear(today), setYear] = useParam('year', yearSchema);
   const [isFilling, setIsFilling] = useState(false);
   const [editTarget, setEditTarget] = useState<{ holiday?: Holiday }>();
   const query = useListHolidaysQuery(year);

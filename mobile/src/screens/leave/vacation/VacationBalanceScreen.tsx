@@ -19,6 +19,7 @@ import { useMembership } from '../../../hooks/useMembership';
 import { useToday } from '../../../hooks/useNow';
 import { openScreen } from '../../../navigation/navigate';
 import type { ScreenComponentProps } from '../../../navigation/screen-definition';
+import { useParam } from '../../../navigation/useParam';
 import { AdjustmentSection } from './AdjustmentSection';
 import { AllowanceDialog } from './AllowanceDialog';
 import { BalanceCard } from './BalanceCard';
@@ -79,7 +80,7 @@ export function VacationBalanceScreen({
   const { t } = useTranslation();
   const { member } = useMembership();
   const currentYear = getYear(useToday());
-  const [year, setYear] = useState(yearSchema.safeParse(route.params?.year).data ?? currentYear);
+  const [year = currentYear, setYear] = useParam('year', yearSchema);
   const memberId = route.params?.memberId ?? member.id;
   const query = useGetVacationBalanceQuery({ memberId, year });
 

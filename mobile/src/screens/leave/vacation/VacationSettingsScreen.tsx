@@ -1,3 +1,4 @@
+import { idSchema, yearSchema } from '@shiftlark/domain/schemas/common';
 import type { VacationBalance, VacationTotals } from '@shiftlark/domain/schemas/vacation-balance';
 import { getYear } from '@shiftlark/domain/time/dates';
 import { memo, useState, type ReactNode } from 'react';
@@ -16,6 +17,7 @@ import { Section } from '../../../components/Section';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { useToday } from '../../../hooks/useNow';
 import { openScreen } from '../../../navigation/navigate';
+import { useParam } from '../../../navigation/useParam';
 import { describeLeftDays } from './BalanceCard';
 import { VacationPolicy } from './VacationPolicy';
 
@@ -59,9 +61,10 @@ const BalanceRow = memo(function BalanceRow({ balance }: { balance: VacationBala
 
 export function VacationSettingsScreen(): ReactNode {
   const { t } = useTranslation();
-  const [year, setYear] = useState(getYear(useToday()));
+  const today = useToday();
+  const [year = getYear(today), setYear] = useParam('year', yearSchema);
   const [search, setSearch] = useState('');
-  const [teamId, setTeamId] = useState<string>();
+  const [teamId, setTeamId] = useParam('teamId', idSchema);
   const query = useListVacationBalancesInfiniteQuery({
     year,
     teamId,

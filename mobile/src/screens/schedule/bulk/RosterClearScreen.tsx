@@ -4,15 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { useClearRangeMutation } from '../../../api/roster';
 import { FormCard } from '../../../components/forms/FormScreen';
 import { useSchemaForm } from '../../../components/forms/useSchemaForm';
-import type { ScreenComponentProps } from '../../../navigation/screen-definition';
 import { useWeekParam } from '../useWeekParam';
 import { BulkChangeForm } from './BulkChangeForm';
 import { PeopleField } from './PeopleField';
 import { PresetRangeField } from './PresetRangeField';
 
-export function RosterClearScreen({ route }: ScreenComponentProps<'RosterClear'>): ReactNode {
+export function RosterClearScreen(): ReactNode {
   const { t } = useTranslation();
-  const { defaultRange } = useWeekParam(route.params?.date);
+  const { defaultRange } = useWeekParam();
   const [clearRange] = useClearRangeMutation();
   const form = useSchemaForm(rosterRangeSchema, { memberIds: [], ...defaultRange });
 

@@ -16,7 +16,6 @@ import { FormCard } from '../../../components/forms/FormScreen';
 import { NumberField } from '../../../components/forms/NumberField';
 import { useField, type FieldProps } from '../../../components/forms/useField';
 import { useSchemaForm } from '../../../components/forms/useSchemaForm';
-import type { ScreenComponentProps } from '../../../navigation/screen-definition';
 import { useWeekParam } from '../useWeekParam';
 import { BulkChangeForm } from './BulkChangeForm';
 import { PeopleField } from './PeopleField';
@@ -37,9 +36,9 @@ function WeekField<Values extends FieldValues, Output>({
   );
 }
 
-export function RosterCopyScreen({ route }: ScreenComponentProps<'RosterCopy'>): ReactNode {
+export function RosterCopyScreen(): ReactNode {
   const { t } = useTranslation();
-  const { monday } = useWeekParam(route.params?.date);
+  const { monday } = useWeekParam();
   const [copyWeek] = useCopyWeekMutation();
   const form = useSchemaForm(weekCopyDraftSchema, {
     memberIds: [],

@@ -14,7 +14,6 @@ import { useSchemaForm } from '../../../components/forms/useSchemaForm';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { TimezoneNote } from '../../../components/TimezoneNote';
 import { useMembership } from '../../../hooks/useMembership';
-import type { ScreenComponentProps } from '../../../navigation/screen-definition';
 import { DEFAULT_SHIFT } from '../ShiftTimeFields';
 import { useWeekParam } from '../useWeekParam';
 import { BulkChangeForm } from './BulkChangeForm';
@@ -26,10 +25,10 @@ import { SkipHolidaysField } from './SkipHolidaysField';
 
 const PATTERN_KINDS = ['weekly', 'rotation'] as const;
 
-export function RosterPatternScreen({ route }: ScreenComponentProps<'RosterPattern'>): ReactNode {
+export function RosterPatternScreen(): ReactNode {
   const { t } = useTranslation();
   const { company } = useMembership();
-  const { defaultRange } = useWeekParam(route.params?.date);
+  const { defaultRange } = useWeekParam();
   const [applyPattern] = useApplyPatternMutation();
   const newShift = { ...DEFAULT_SHIFT, weekdays: company.workingWeekdays, daysOn: 4, daysOff: 4 };
   const initialValues: PatternValues = {

@@ -70,8 +70,8 @@ export const RosterDayHeader = memo(function RosterDayHeader({
   return (
     <View style={[gridStyles.columns, gridStyles.inset]}>
       {isWide && <View style={gridStyles.nameColumn} />}
-      {listDates(getWeekRange(monday)).map((date) => (
-        <DayHeading key={date} date={date} teamWeek={teamWeek} />
+      {listDates(getWeekRange(monday)).map((date, weekdayIndex) => (
+        <DayHeading key={weekdayIndex} date={date} teamWeek={teamWeek} />
       ))}
     </View>
   );

@@ -1,4 +1,5 @@
 import { formatDate } from '@shiftlark/domain/format';
+import { idSchema } from '@shiftlark/domain/schemas/common';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGetTeamWeekInfiniteQuery } from '../../../api/roster';
@@ -9,28 +10,29 @@ import { Screen } from '../../../components/layout/Screen';
 import { Column, layoutStyles, Row } from '../../../components/layout/Stack';
 import { Toolbar } from '../../../components/layout/Toolbar';
 import { PagedList } from '../../../components/lists/PagedList';
+import { OverlaySlot, useOverlaySlot } from '../../../components/overlays/OverlaySlot';
 import { PeopleSearch } from '../../../components/people/PeopleSearch';
 import { Pill } from '../../../components/Pill';
 import { TimezoneNote } from '../../../components/TimezoneNote';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { useIsWideWindow } from '../../../hooks/useIsWideWindow';
 import { useLanguage } from '../../../hooks/useLanguage';
-import type { ScreenComponentProps } from '../../../navigation/screen-definition';
+import { useParam } from '../../../navigation/useParam';
 import { ShiftDialog, type ShiftTarget } from '../ShiftDialog';
 import { useWeekParam } from '../useWeekParam';
 import { RosterDayHeader } from './RosterDayHeader';
 import { RosterRow } from './RosterRow';
 import { RosterTools } from './RosterTools';
 
-export function RosterScreen({ route }: ScreenComponentProps<'Roster'>): ReactNode {
+export function RosterScreen(): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const isWide = useIsWideWindow();
-  const { monday, setMonday, currentWeekAction } = useWeekParam(route.params?.date);
+  const { monday, setMonday, currentWeekAction } = useWeekParam();
   const [isFilterOpen, setIsFilterOpen] = useState(false);
   const [search, setSearch] = useState('');
-  const [teamId, setTeamId] = useState<string>();
-  const [shiftTarget, setShiftTarget] = useState<ShiftTarget>();
+  const [teamId, setTeamId] = useParam('teamId', idSchema);
+  const [shiftDialogRef, openShiftDialog] = useOverlaySlot<ShiftTarget>();
   const query = useGetTeamWeekInfiniteQuery({
     date: monday,
     teamId,
@@ -97,7 +99,7 @@ export function RosterScreen({ route }: ScreenComponentProps<'Roster'>): ReactNo
         }
         getKey={(week) => week.memberId}
         renderItem={(week) => (
-          <RosterRow week={week} isWide={isWide} onEditShift={setShiftTarget} />
+          <RosterRow week={week} isWide={isWide} onEditShift={openShiftDialog} />
         )}
         empty={{
           icon: 'people',
@@ -105,9 +107,9 @@ export function RosterScreen({ route }: ScreenComponentProps<'Roster'>): ReactNo
           hint: t('schedule.roster.emptyHint'),
         }}
       />
-      {shiftTarget && (
-        <ShiftDialog target={shiftTarget} onClose={() => setShiftTarget(undefined)} />
-      )}
+      <OverlaySlot ref={shiftDialogRef}>
+        {(target, closeDialog) => <ShiftDialog target={target} onClose={closeDialog} />}
+      </OverlaySlot>
     </Screen>
   );
 }
