@@ -8,6 +8,22 @@ function buildRequestPath(query, prefix = 'requests/') {
   return async ({ employee }) => prefix + (await listRequests(employee, query))[0].id;
 }
 
+/** Answers the thread's request itself, since a scene must not add records. */
+async function showLongThread(page, { demo: { manager } }) {
+  const items = Array.from({ length: 25 }, (_, index) => ({
+    id: `comment-${index}`,
+    authorId: manager.id,
+    authorName: manager.displayName,
+    body: 'Could you send the receipt as well?',
+    at: '2026-10-05T09:00:00.000Z',
+  }));
+  await page.route('**/comments?*', (route) =>
+    route.fulfill({ json: { items, nextCursor: null } }),
+  );
+  await page.reload();
+  await getButton(page, 'Show earlier comments').scrollIntoViewIfNeeded();
+}
+
 defineScenes([
   { name: 'my-requests', persona: 'employee', path: 'requests', hasStates: true },
   { name: 'new-request', persona: 'employee', path: 'requests/new' },
@@ -16,6 +32,22 @@ defineScenes([
     persona: 'employee',
     path: 'requests/new?type=expense',
     prepareScreen: (page) => getButton(page, /^Currency:/).click(),
+  },
+  {
+    name: 'new-request-currency-failed',
+    persona: 'employee',
+    path: 'requests/new',
+    async prepareScreen(page) {
+      await page.route('**/currencies*', (route) => route.abort());
+      await page.getByRole('radio', { name: 'Expense' }).click();
+      await getText(page, 'The other choices could not be loaded.').waitFor();
+    },
+  },
+  {
+    name: 'request-long-thread',
+    persona: 'employee',
+    path: buildRequestPath('status=pending'),
+    prepareScreen: showLongThread,
   },
   {
     name: 'new-request-vacation',

@@ -1,5 +1,5 @@
 import type { CommentRecord, CommentTarget } from '@shiftlark/domain/schemas/comments';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useListCommentsInfiniteQuery } from '../../api/comments';
@@ -9,11 +9,14 @@ import { spacing } from '../../theme/metrics';
 import { AppText } from '../AppText';
 import { Avatar } from '../Avatar';
 import { ErrorBanner } from '../Banner';
+import { Button } from '../Button';
 import { RowGroup } from '../Card';
 import { Column, Row } from '../layout/Stack';
 import { usePagedItems } from '../lists/PagedList';
 import { Section } from '../Section';
 import { Skeleton } from '../Skeleton';
+
+const ROWS_PER_STEP = 20;
 
 function CommentRow({ comment }: { comment: CommentRecord }): ReactNode {
   const { formatCompanyDateTime } = useCompanyTime();
@@ -40,6 +43,10 @@ export function CommentThread({ target }: { target: CommentTarget }): ReactNode 
   const query = useListCommentsInfiniteQuery(target);
   const comments = usePagedItems(query);
   const { hasNextPage, isFetching, error, fetchNextPage } = query;
+  // Fixed once the thread has loaded, so that a new comment does not push an old one out of view.
+  const [hiddenCount, setHiddenCount] = useState<number>();
+  if (comments && !hasNextPage && hiddenCount === undefined)
+    setHiddenCount(Math.max(comments.length - ROWS_PER_STEP, 0));
 
   // The newest comment is on the last page.
   useEffect(() => {
@@ -49,11 +56,19 @@ export function CommentThread({ target }: { target: CommentTarget }): ReactNode 
   return (
     <Section title={t('requests.comments.title')}>
       <ErrorBanner error={error} onRetry={query.refetch} />
-      {!comments && !error && <Skeleton rowCount={1} />}
+      {hiddenCount === undefined && !error && <Skeleton rowCount={1} />}
       {comments?.length === 0 && <AppText color="muted">{t('requests.comments.empty')}</AppText>}
-      {comments && comments.length > 0 && (
+      {hiddenCount ? (
+        <Button
+          variant="text"
+          size="small"
+          label={t('requests.comments.showEarlier')}
+          onPress={() => setHiddenCount(Math.max(hiddenCount - ROWS_PER_STEP, 0))}
+        />
+      ) : null}
+      {hiddenCount !== undefined && comments && comments.length > 0 && (
         <RowGroup>
-          {comments.map((comment) => (
+          {comments.slice(hiddenCount).map((comment) => (
             <CommentRow key={comment.id} comment={comment} />
           ))}
         </RowGroup>

@@ -2,6 +2,7 @@ export const requests = {
   comments: {
     title: 'Comments',
     empty: 'No comments yet.',
+    showEarlier: 'Show earlier comments',
     request: {
       inputLabel: 'Reply',
       placeholder: 'Write a reply',

@@ -5,6 +5,7 @@ export const requests: Translation<typeof source> = {
   comments: {
     title: 'Comentarios',
     empty: 'Aún no hay comentarios.',
+    showEarlier: 'Mostrar comentarios anteriores',
     request: {
       inputLabel: 'Respuesta',
       placeholder: 'Escribe una respuesta',

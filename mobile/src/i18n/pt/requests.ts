@@ -5,6 +5,7 @@ export const requests: Translation<typeof source> = {
   comments: {
     title: 'Comentários',
     empty: 'Ainda não há comentários.',
+    showEarlier: 'Mostrar comentários anteriores',
     request: {
       inputLabel: 'Resposta',
       placeholder: 'Escreva uma resposta',
