@@ -52,3 +52,13 @@ test("a person's open clocks are hidden from a manager who no longer has them", 
   await expect(getText(page, 'This item no longer exists, or you cannot see it.')).toBeVisible();
   await expect(getButton(page, /5 October/)).toBeHidden();
 });
+
+test('notification preferences say when no module sends alerts', async ({
+  openApp,
+  organization: { admin, employee },
+}) => {
+  await admin.api.patch('/company', { modules: [] });
+  const page = await openApp(employee, { path: 'profile/notifications' });
+
+  await expect(getText(page, 'Nothing to notify you of')).toBeVisible();
+});

@@ -1,17 +1,17 @@
 import { countTaps, fillField, getButton, getDialog, getText, openTab } from '../support/actions';
-import { postSelfClock } from '../support/clock-actions';
+import { seedClock } from '../support/clock-actions';
 import { expect, test } from '../support/fixtures';
 
 test("one tap shows the month's hours, and a night counts in the month it began", async ({
   openApp,
   organization: { employee },
 }) => {
-  await postSelfClock(employee, 'in', '2026-09-30T22:00');
-  await postSelfClock(employee, 'out', '2026-10-01T06:00');
-  await postSelfClock(employee, 'in', '2026-10-02T09:00');
-  await postSelfClock(employee, 'out', '2026-10-02T13:00');
-  await postSelfClock(employee, 'in', '2026-10-05T09:00');
-  await postSelfClock(employee, 'out', '2026-10-05T16:30');
+  await seedClock(employee, 'in', '2026-09-30T22:00');
+  await seedClock(employee, 'out', '2026-10-01T06:00');
+  await seedClock(employee, 'in', '2026-10-02T09:00');
+  await seedClock(employee, 'out', '2026-10-02T13:00');
+  await seedClock(employee, 'in', '2026-10-05T09:00');
+  await seedClock(employee, 'out', '2026-10-05T16:30');
   const page = await openApp(employee);
 
   const tapCount = await countTaps(page, async () => {
@@ -27,7 +27,7 @@ test('a manager voids a clock, and its owner sees who did it and why', async ({
   openApp,
   organization: { employee, manager },
 }) => {
-  await postSelfClock(employee, 'in', '2026-10-06T07:00');
+  await seedClock(employee, 'in', '2026-10-06T07:00');
   const employeePage = await openApp(employee, { path: 'clocks' });
   const page = await openApp(manager, { path: `members/${employee.id}/clocks` });
   await getButton(page, 'In at 07:00 Synced later').click();
@@ -44,7 +44,7 @@ test('a manager confirms a clock from a phone whose time was off', async ({
   organization: { employee, manager },
 }) => {
   const sentAt = '2026-10-06T08:30:00+01:00';
-  const clock = await postSelfClock(employee, 'in', '2026-10-06T08:30', { sentAt });
+  const clock = await seedClock(employee, 'in', '2026-10-06T08:30', { sentAt });
   const page = await openApp(manager, { path: `clocks/${clock.id}` });
   await expect(getText(page, 'confirm or void this clock')).toBeVisible();
   await getButton(page, 'Confirm').click();

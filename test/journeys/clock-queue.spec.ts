@@ -4,7 +4,7 @@ import {
   blockApi,
   getHeading,
   listClocks,
-  postSelfClock,
+  seedClock,
   queueClockIn,
 } from '../support/clock-actions';
 import { expect, test } from '../support/fixtures';
@@ -17,7 +17,7 @@ test('acceptance check 4: an offline clock is pending sync, then saved with its 
   setTime,
   organization: { employee },
 }) => {
-  await postSelfClock(employee, 'in', '2026-10-06T06:00');
+  await seedClock(employee, 'in', '2026-10-06T06:00');
   const page = await openApp(employee);
   await expect(getHeading(page, 'In since 06:00')).toBeVisible();
 
@@ -83,7 +83,7 @@ test('the state and a photo clock survive restarts while the server is unreachab
   server,
 }) => {
   const { employee, company } = await createOrganization(server);
-  await postSelfClock(employee, 'in', '2026-10-06T06:00');
+  await seedClock(employee, 'in', '2026-10-06T06:00');
   await overwriteCompany(server, company, { photoRequired: true });
   const page = await openApp(employee);
   await expect(getHeading(page, 'In since 06:00')).toBeVisible();

@@ -1,6 +1,6 @@
 import { createOrganization } from '@shiftlark/dev/factories';
 import { countTaps, getButton, getText, openTab } from '../support/actions';
-import { getHeading, listClocks, postSelfClock } from '../support/clock-actions';
+import { getHeading, listClocks, seedClock } from '../support/clock-actions';
 import { expect, test } from '../support/fixtures';
 
 function addNightShift({ manager, employee }) {
@@ -80,7 +80,7 @@ test('a clock-in past its deadline leaves a notice and makes the next clock an i
   openApp,
   organization: { employee },
 }) => {
-  await postSelfClock(employee, 'in', '2026-10-05T13:55');
+  await seedClock(employee, 'in', '2026-10-05T13:55');
   const page = await openApp(employee);
   await expect(getText(page, 'No clock-out since 13:55')).toBeVisible();
   await expect(getButton(page, 'Clock In')).toBeEnabled();
@@ -93,7 +93,7 @@ test('Home follows a clock made on another device', async ({
   const page = await openApp(employee);
   await expect(getHeading(page, 'Not clocked in')).toBeVisible();
   await page.waitForLoadState('networkidle');
-  await postSelfClock(employee, 'in', '2026-10-06T09:00');
+  await seedClock(employee, 'in', '2026-10-06T09:00');
   await expect(getHeading(page, 'In since 09:00')).toBeVisible();
 });
 

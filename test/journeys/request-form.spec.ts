@@ -106,3 +106,14 @@ test('a calendar that fails to download can be retried', async ({ openApp, organ
 
   await expect(page.getByRole('checkbox', { name: '19 October' })).toBeVisible();
 });
+
+test('the currency field says when its list cannot be loaded', async ({
+  openApp,
+  organization,
+}) => {
+  const page = await openApp(organization.employee);
+  await page.route('**/currencies*', (route) => route.abort());
+  await getButton(page, /expense/i).click();
+
+  await expect(getText(page, 'The other choices could not be loaded.')).toBeVisible();
+});

@@ -1,7 +1,7 @@
 import { createSignedInMember } from '@shiftlark/dev/factories';
 import { countTaps, fillField, getButton, getDialog, getText, openTab } from '../support/actions';
 import { expect, test } from '../support/fixtures';
-import { listShifts, seedShift } from '../support/shift-actions';
+import { listShifts, postShift } from '../support/shift-actions';
 
 const listShiftDays = async (member) =>
   (await listShifts(member)).map(({ date }) => Number(date.slice(-2)));
@@ -39,7 +39,7 @@ test('a staggered rotation previews its clash and holiday, and saves the rest', 
   openApp,
   organization: { admin, manager, employee, colleague },
 }) => {
-  await seedShift(manager, employee, { date: '2026-10-11', start: '22:00', end: '10:00' });
+  await postShift(manager, employee, { date: '2026-10-11', start: '22:00', end: '10:00' });
   await admin.api.post('/holidays', { date: '2026-10-14', name: 'Town festival' });
   const page = await openApp(manager, { path: 'roster/pattern?date=2026-10-12' });
   await getButton(page, 'People: Choose').click();
@@ -69,7 +69,7 @@ test('a week is copied to the next two, and the first copy is cleared', async ({
   openApp,
   organization: { manager, employee },
 }) => {
-  await seedShift(manager, employee);
+  await postShift(manager, employee);
   const page = await openApp(manager, { path: 'roster' });
   await getButton(page, 'Copy').click();
   await selectGroup(page, 'Everyone', 3);

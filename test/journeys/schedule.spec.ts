@@ -1,7 +1,7 @@
 import { fillField, getButton, getDialog, getText } from '../support/actions';
 import { expect, test } from '../support/fixtures';
 import { seedRequest, VACATION } from '../support/request-actions';
-import { fillShiftTimes, listShifts, seedShift } from '../support/shift-actions';
+import { fillShiftTimes, listShifts, postShift } from '../support/shift-actions';
 
 test('an open week shows split and overnight shifts, leave and holidays as they are added', async ({
   openApp,
@@ -13,10 +13,10 @@ test('an open week shows split and overnight shifts, leave and holidays as they 
   await expect(getText(page, '19–25 Oct 2026')).toBeVisible();
   await expect(getText(page, 'No shifts this week')).toBeVisible();
 
-  await seedShift(manager, employee, { date: '2026-10-19', start: '08:00', end: '12:00' });
-  await seedShift(manager, employee, { date: '2026-10-19', start: '18:00', end: '21:00' });
+  await postShift(manager, employee, { date: '2026-10-19', start: '08:00', end: '12:00' });
+  await postShift(manager, employee, { date: '2026-10-19', start: '18:00', end: '21:00' });
   // The clocks go back during this night.
-  await seedShift(manager, employee, {
+  await postShift(manager, employee, {
     date: '2026-10-24',
     start: '22:00',
     end: '08:00',
@@ -35,7 +35,7 @@ test('an overlapping shift is refused with its cause, and the form keeps its inp
   openApp,
   organization: { manager, employee },
 }) => {
-  await seedShift(manager, employee, { start: '22:00', end: '08:00' });
+  await postShift(manager, employee, { start: '22:00', end: '08:00' });
   const page = await openApp(manager, { path: 'roster' });
   await getButton(page, 'Eva Pinto, Thu, 8 Oct, No shift').click();
   await fillShiftTimes(page, '07:00', '15:00');
@@ -53,7 +53,7 @@ test('a manager shortens a shift, splits the day and removes the first part', as
   openApp,
   organization: { manager, employee },
 }) => {
-  await seedShift(manager, employee);
+  await postShift(manager, employee);
   const page = await openApp(manager, { path: 'roster' });
   await getButton(page, /09:00–17:00/).click();
   await fillShiftTimes(page, '09:00', '13:00');
@@ -76,8 +76,8 @@ test('a manager finds their own week in the roster, where only later shifts are 
   openApp,
   organization: { admin, manager },
 }) => {
-  await seedShift(admin, manager, { date: '2026-10-06', start: '08:00' });
-  await seedShift(admin, manager);
+  await postShift(admin, manager, { date: '2026-10-06', start: '08:00' });
+  await postShift(admin, manager);
   const page = await openApp(manager, { path: 'roster' });
   await getButton(page, 'Search and filter').click();
   await page.getByRole('searchbox').fill('marta');

@@ -24,10 +24,25 @@ async function showRequestNotification(page, { demo: { manager } }) {
   await expect(getButton(getNotification(page), /^Approve/)).toBeVisible();
 }
 
+/** Changes only the profile that this page receives, since a scene must not change the demo. */
+async function turnModulesOff(page, { demo: { employee } }) {
+  const profile = (await employee.api.get('/me')).body;
+  const json = { ...profile, company: { ...profile.company, modules: [] } };
+  await page.route('**/me', (route) => route.fulfill({ json }));
+  await page.reload();
+  await page.getByText('Nothing to notify you of').waitFor();
+}
+
 defineScenes([
   { name: 'alerts', persona: 'manager', path: 'alerts', hasStates: true },
   { name: 'notification-banner', persona: 'manager', prepareScreen: showRequestNotification },
   { name: 'notification-preferences', persona: 'employee', path: 'profile/notifications' },
+  {
+    name: 'notification-preferences-empty',
+    persona: 'employee',
+    path: 'profile/notifications',
+    prepareScreen: turnModulesOff,
+  },
   { name: 'privacy', persona: 'employee', path: 'profile/privacy' },
   {
     name: 'delete-account',

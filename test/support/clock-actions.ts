@@ -1,19 +1,10 @@
-import { randomUUID } from 'node:crypto';
 import { expect } from '@playwright/test';
 import { getButton, getText } from './actions';
+import { postSelfClock } from './attendance-actions';
 
 /** Stores a self clock at `localTime`, which is Lisbon summer time such as "2026-10-06T08:00". */
-export async function postSelfClock(member, type, localTime, values = {}) {
-  const { status, body } = await member.api.post('/clock-events', {
-    id: randomUUID(),
-    memberId: member.id,
-    source: 'self',
-    type,
-    at: `${localTime}:00+01:00`,
-    lat: 38.7,
-    lng: -9.1,
-    ...values,
-  });
+export async function seedClock(member, type, localTime, values) {
+  const { status, body } = await postSelfClock(member, type, `${localTime}:00+01:00`, values);
   expect(status).toBe(201);
   return body;
 }

@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 import { getDialog } from './actions';
 
 /** Adds a shift through the API, by default on the Wednesday after the journeys' start. */
-export async function seedShift(manager, member, fields) {
+export async function postShift(manager, member, fields) {
   const shift = {
     memberId: member.id,
     date: '2026-10-07',
