@@ -1,12 +1,12 @@
 // These files evaluate each of the app's modules at its first use, so Home starts without the
 // code of the other screens and of the forms.
-const LAZY_IMPORTERS = /navigation.screens.\w+\.ts$|(SessionGate|NotificationHost)\.tsx$/;
+const LAZY_IMPORTER_PATTERN = /navigation.screens.[\w-]+\.ts$|(SessionGate|NotificationHost)\.tsx$/;
 
 module.exports = {
   presets: ['babel-preset-expo'],
   overrides: [
     {
-      test: (filename = '') => LAZY_IMPORTERS.test(filename),
+      test: (filename = '') => LAZY_IMPORTER_PATTERN.test(filename),
       plugins: [
         ['@babel/plugin-transform-modules-commonjs', { lazy: (path) => path.startsWith('.') }],
       ],

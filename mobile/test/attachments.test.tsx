@@ -17,6 +17,9 @@ jest.mock('../src/services/files/transfer', () => ({
   postFile: async (_url, { file }) => ({ status: 201, text: JSON.stringify({ path: file.name }) }),
 }));
 
+// The dialog's and the toast's animations would otherwise update outside `act`.
+jest.useFakeTimers();
+
 const createPdf = (name) => ({ uri: `file:///${name}`, name, mime: 'application/pdf' });
 const pressButton = (name) =>
   act(async () => void fireEvent.press(screen.getByRole('button', { name })));

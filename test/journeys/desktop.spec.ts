@@ -94,3 +94,32 @@ test('Tab goes from an opened sheet to its first control', async ({ openApp, org
 
   await expect(closeButton).toBeFocused();
 });
+
+test('the side rail does not open a filtered screen twice', async ({ openApp, organization }) => {
+  const page = await openApp(organization.manager, {
+    ...DESKTOP_OPTIONS,
+    path: 'approvals?tab=decided',
+  });
+  await openTab(page.getByRole('navigation'), 'Approvals');
+  await getButton(page, 'Back').click();
+
+  await expectScreen(page, 'Hello, Marta');
+});
+
+test("the side rail keeps a tab's filter", async ({ openApp, organization }) => {
+  const page = await openApp(organization.manager, { ...DESKTOP_OPTIONS, path: 'team?status=in' });
+  await openTab(page.getByRole('navigation'), 'Home');
+  await openTab(page.getByRole('navigation'), 'Team');
+
+  await expect(page.getByRole('checkbox', { name: '0 In' })).toBeChecked();
+});
+
+test('the side rail does not select Home for a screen opened by its URL', async ({
+  openApp,
+  organization,
+}) => {
+  const page = await openApp(organization.admin, { ...DESKTOP_OPTIONS, path: 'people' });
+  await expectScreen(page, 'People');
+
+  await expect(page.getByRole('navigation').getByRole('tab', { selected: true })).toHaveCount(0);
+});

@@ -56,6 +56,12 @@ test.describe('a thread of 55 comments', () => {
   let page;
   let comments;
 
+  async function sendReply(text) {
+    await fillField(page, 'Reply', text);
+    await getButton(page, 'Send reply').click();
+    await expect(page.getByRole('textbox', { name: 'Reply' })).toBeEmpty();
+  }
+
   test.beforeEach(async ({ openApp, server, organization: { employee } }) => {
     const targetId = await seedRequest(employee, EXPENSE);
     for (let number = 1; number <= 55; number++) {
@@ -81,10 +87,24 @@ test.describe('a thread of 55 comments', () => {
     await expect(comments.first()).toHaveText('Note 16');
   });
 
+  test('does not scroll to its end when earlier ones are shown', async () => {
+    await page.getByRole('textbox', { name: 'Reply' }).focus();
+    await expect(comments.last()).toBeInViewport({ ratio: 1 });
+    await getButton(page, 'Show earlier comments').click();
+    // Longer than a smooth scroll.
+    await page.waitForTimeout(1000);
+
+    await expect(comments.last()).not.toBeInViewport();
+  });
+
+  test('scrolls to a comment that is added', async () => {
+    await sendReply('Note 56');
+
+    await expect(getText(page, 'Note 56')).toBeInViewport();
+  });
+
   test('hides none when one is added', async () => {
-    await fillField(page, 'Reply', 'Note 56');
-    await getButton(page, 'Send reply').click();
-    await expect(page.getByRole('textbox', { name: 'Reply' })).toBeEmpty();
+    await sendReply('Note 56');
 
     await expect(comments).toHaveCount(21);
   });

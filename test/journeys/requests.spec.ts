@@ -67,7 +67,7 @@ test('a vacation over the allowance warns the employee and the manager', async (
   organization: { employee, manager, admin },
 }) => {
   await admin.api.patch('/company', { vacationAllowanceDays: 3 });
-  const warning = 'Costs 5 days. That is 2 days over the 2026 allowance.';
+  const warning = 'Costs 5 working days. That is 2 days over the 2026 allowance.';
   const page = await openApp(employee, { path: 'requests/new?type=vacation' });
   await tapCalendarDays(page, '19 October', '25 October');
   await expect(getText(page, warning)).toBeInViewport();

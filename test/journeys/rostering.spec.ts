@@ -85,3 +85,18 @@ test('a week is copied to the next two, and the first copy is cleared', async ({
   await expect(getButton(page, 'Eva Pinto, Wed, 14 Oct, No shift')).toBeVisible();
   expect(await listShiftDays(employee)).toEqual([7, 21]);
 });
+
+test('the roster keeps its team filter after a bulk change', async ({
+  openApp,
+  organization: { admin, employee, team },
+}) => {
+  await postShift(admin, employee);
+  const page = await openApp(admin, { path: `roster?teamId=${team.id}` });
+  await getButton(page, 'Clear').click();
+  await selectGroup(page, 'Everyone', 6);
+  await getButton(page, 'Preview').click();
+  await getButton(page, 'Remove 1 shift').click();
+
+  await expect(page.getByRole('heading', { name: 'Roster' })).toBeVisible();
+  await expect(getButton(page, team.name)).toBeVisible();
+});

@@ -109,7 +109,7 @@ test('a payroll warning is mentioned before an export, and opens its fix', async
   await insertRequest({ type: 'absence', startDate: '2026-10-02', endDate: '2026-10-02' });
   const page = await openApp(manager, { path: 'timesheets' });
   await expect(
-    getButton(page, /^Eva Pinto.* 1 to check .*Scheduled 16 h 8 h due Difference −8 h/),
+    getButton(page, /^Eva Pinto.* 1 to check .*Scheduled 16 h 8 h expected Difference −8 h/),
   ).toBeVisible();
 
   await getButton(page, 'Export').click();

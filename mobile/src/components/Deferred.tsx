@@ -9,6 +9,6 @@ interface DeferredProps {
 
 /** Mounts `children` in an interruptible render, so that the current frame does not wait for them. */
 export function Deferred({ fallback = <View aria-busy />, children }: DeferredProps): ReactNode {
-  const isMounted = useDeferredValue(true, false);
-  return isMounted ? children : fallback;
+  const shouldRenderChildren = useDeferredValue(true, false);
+  return shouldRenderChildren ? children : fallback;
 }

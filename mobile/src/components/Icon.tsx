@@ -17,9 +17,11 @@ interface IconProps {
  * the app loads the font once, whereas each `Ionicons` element checks and awaits it again.
  */
 export const Icon = memo(function Icon({ name, color, size = 20 }: IconProps): ReactNode {
+  // A name that is looked up by a value from a newer server can be undefined.
+  const codePoint = Ionicons.glyphMap[name] ?? Ionicons.glyphMap.help;
   return (
     <Text aria-hidden allowFontScaling={false} style={[styles.glyph, { color, fontSize: size }]}>
-      {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
+      {String.fromCodePoint(Number(codePoint))}
     </Text>
   );
 });

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 /**
  * For a control whose `onChange` renders a list or a screen. The control shows its new value at once,
- * and `onChange` is called in a later task. Not for a form's field, which could be submitted in between.
+ * and `onChange` is called in a later task. Not for a value that one more tap can save.
  */
 export function useOptimisticValue<Value>(
   value: Value,

@@ -28,7 +28,7 @@ function RailItem({
       role="tab"
       aria-label={destination.accessibleName}
       aria-selected={isActive}
-      onPress={() => switchToScreen(destination.name)}
+      onPress={() => switchToScreen(destination.name, { keepsTabFilters: true })}
       style={[styles.item, isActive && { backgroundColor: hue.fill }]}
     >
       <Icon name={destination.icon} color={hue.text} />
@@ -53,9 +53,11 @@ export function SideRail({ openRouteNames }: { openRouteNames: string[] }): Reac
   const destinations = useDestinations();
   const destinationsBySection = groupBy(destinations, (destination) => destination.section);
   const sections = DESTINATION_SECTIONS.filter((section) => destinationsBySection.has(section));
-  const activeName = openRouteNames
+  const topDestinationName = openRouteNames
     .filter((routeName) => destinations.some(({ name }) => name === routeName))
     .at(-1);
+  // Home is behind every screen that was opened by its URL, so it is active only while it is on top.
+  const activeName = topDestinationName === 'Home' ? openRouteNames.at(-1) : topDestinationName;
 
   return (
     <View role="navigation" aria-label={t('navigation.menu')} style={styles.rail}>

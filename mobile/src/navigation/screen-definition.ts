@@ -9,7 +9,7 @@ export interface ScreenComponentProps<Name extends ScreenName> {
 }
 
 export interface ScreenDefinition<Props = never> {
-  /** The first call evaluates the screen's module: see `LAZY_IMPORTERS` in babel.config.js. */
+  /** The first call evaluates the screen's module: see babel.config.js. */
   getComponent: () => (props: Props) => ReactNode;
   /** The screen's address. Params that it does not name go in the query, so params are strings. */
   path: string;

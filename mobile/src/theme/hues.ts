@@ -8,6 +8,8 @@ interface HueDefinition {
   /** Defaults to the gradient's first color. */
   lightIcon?: string;
   darkIcon: string;
+  /** Defaults to a faint `darkIcon`. */
+  darkWell?: string;
 }
 
 const HUES = {
@@ -28,6 +30,7 @@ const HUES = {
     well: '#fee2e2',
     lightIcon: '#b91c1c',
     darkIcon: '#fca5a5',
+    darkWell: '#5f1f26',
   },
 } as const;
 
@@ -44,8 +47,8 @@ export const SIGN_IN_GRADIENT: Gradient = [...HUES.brand.gradient, '#f093fb'];
 const DARK_WELL_ALPHA = '1f';
 
 export function getHue(name: HueName, scheme: ColorScheme): Hue {
-  const { gradient, well, darkIcon, lightIcon = gradient[0] }: HueDefinition = HUES[name];
+  const { gradient, well, darkIcon, darkWell, lightIcon = gradient[0] }: HueDefinition = HUES[name];
   return scheme === 'light'
     ? { gradient, fill: well, text: lightIcon }
-    : { gradient, fill: darkIcon + DARK_WELL_ALPHA, text: darkIcon };
+    : { gradient, fill: darkWell ?? darkIcon + DARK_WELL_ALPHA, text: darkIcon };
 }

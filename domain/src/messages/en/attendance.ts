@@ -19,8 +19,8 @@ export const attendance = {
   terms: {
     clockMarks: {
       synced_later: 'Synced later',
-      clock_skew: 'Phone time was off',
-      future_dated: 'Dated ahead',
+      clock_skew: 'Wrong phone time',
+      future_dated: 'Time in the future',
       past_deadline: 'Very late clock-out',
     },
     memberStates: {

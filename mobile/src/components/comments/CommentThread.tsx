@@ -18,12 +18,18 @@ import { Skeleton } from '../Skeleton';
 
 const ROWS_PER_STEP = 20;
 
-function CommentRow({ comment }: { comment: CommentRecord }): ReactNode {
+function CommentRow({
+  comment,
+  onLayout,
+}: {
+  comment: CommentRecord;
+  onLayout?: () => void;
+}): ReactNode {
   const { formatCompanyDateTime } = useCompanyTime();
   const { member } = useMembership();
   const isOwn = comment.authorId === member.id;
   return (
-    <Row style={styles.row}>
+    <Row onLayout={onLayout} style={styles.row}>
       <Avatar name={comment.authorName} size={36} tone={isOwn ? undefined : 'neutral'} />
       <Column gap="xs" isFlexible>
         <Row isWrapping style={styles.byline}>
@@ -38,14 +44,20 @@ function CommentRow({ comment }: { comment: CommentRecord }): ReactNode {
   );
 }
 
-export function CommentThread({ target }: { target: CommentTarget }): ReactNode {
+interface CommentThreadProps {
+  target: CommentTarget;
+  /** Called whenever a new last comment has been laid out. */
+  onLastCommentLayout: () => void;
+}
+
+export function CommentThread({ target, onLastCommentLayout }: CommentThreadProps): ReactNode {
   const { t } = useTranslation();
   const query = useListCommentsInfiniteQuery(target);
   const comments = usePagedItems(query);
   const { hasNextPage, isFetching, error, fetchNextPage } = query;
   // Fixed once the thread has loaded, so that a new comment does not push an old one out of view.
   const [hiddenCount, setHiddenCount] = useState<number>();
-  if (comments && !hasNextPage && hiddenCount === undefined)
+  if (comments && (!hasNextPage || error) && hiddenCount === undefined)
     setHiddenCount(Math.max(comments.length - ROWS_PER_STEP, 0));
 
   // The newest comment is on the last page.
@@ -69,7 +81,11 @@ export function CommentThread({ target }: { target: CommentTarget }): ReactNode 
       {hiddenCount !== undefined && comments && comments.length > 0 && (
         <RowGroup>
           {comments.slice(hiddenCount).map((comment) => (
-            <CommentRow key={comment.id} comment={comment} />
+            <CommentRow
+              key={comment.id}
+              comment={comment}
+              onLayout={comment === comments.at(-1) ? onLastCommentLayout : undefined}
+            />
           ))}
         </RowGroup>
       )}

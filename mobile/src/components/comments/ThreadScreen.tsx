@@ -1,6 +1,6 @@
 import type { CommentTarget } from '@shiftlark/domain/schemas/comments';
 import { useRef, type ReactNode } from 'react';
-import { View, type ScrollView } from 'react-native';
+import type { ScrollView } from 'react-native';
 import type { QueryState } from '../../api/query-state';
 import { QueryBody } from '../layout/QueryBody';
 import { Screen, type ScreenProps } from '../layout/Screen';
@@ -51,9 +51,7 @@ export function ThreadScreen<Data>({
         {(data) => (
           <>
             {children(data)}
-            <View onLayout={scrollToLastComment}>
-              <CommentThread target={target} />
-            </View>
+            <CommentThread target={target} onLastCommentLayout={scrollToLastComment} />
           </>
         )}
       </QueryBody>

@@ -6,18 +6,25 @@ import type { Option } from '../option';
 import { FieldFrame } from './FieldFrame';
 import { useField, type FieldProps } from './useField';
 
+interface ChipFieldProps<Values extends FieldValues, Output> extends FieldProps<Values, Output> {
+  options: Option[];
+  /** The chip is drawn first, and the fields that the choice replaces follow in a transition. */
+  replacesFields?: boolean;
+}
+
 /** One choice among a few, all visible, in one tap. */
 export function ChipField<Values extends FieldValues, Output>({
   form,
   name,
   options,
+  replacesFields,
   ...labelProps
-}: FieldProps<Values, Output> & { options: Option[] }): ReactNode {
+}: ChipFieldProps<Values, Output>): ReactNode {
   const { value, onChange, error } = useField({ form, name });
   const [shownValue, setShownValue] = useOptimistic<string>(value);
 
-  // The form has the value at once. Fields that depend on it render after the chip shows as selected.
   function selectOption(option: Option): void {
+    if (!replacesFields) return onChange(option.value);
     startTransition(() => {
       setShownValue(option.value);
       onChange(option.value);
@@ -26,7 +33,13 @@ export function ChipField<Values extends FieldValues, Output>({
 
   return (
     <FieldFrame {...labelProps} error={error}>
-      <Row gap="sm" isWrapping role="radiogroup" aria-label={labelProps.label}>
+      <Row
+        gap="sm"
+        isWrapping
+        role="radiogroup"
+        aria-busy={shownValue !== value}
+        aria-label={labelProps.label}
+      >
         {options.map((option) => (
           <Chip
             key={option.value}

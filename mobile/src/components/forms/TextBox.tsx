@@ -75,5 +75,6 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
   },
   compactBox: { minHeight: sizes.touchTarget, paddingRight: spacing.xs, borderRadius: radii.full },
-  compactInput: { minHeight: sizes.touchTarget, paddingVertical: spacing.sm },
+  // With the box's borders, this is a chip's height.
+  compactInput: { minHeight: sizes.touchTarget - 2, paddingVertical: spacing.sm },
 });

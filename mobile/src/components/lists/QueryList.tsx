@@ -16,6 +16,8 @@ const RENDER_BATCH_PROPS = {
   maxToRenderPerBatch: 2,
   updateCellsBatchingPeriod: 16,
   windowSize: 5,
+  // Android clips by default, except with a sticky row, and crashes if that changes as rows are added.
+  removeClippedSubviews: false,
 };
 
 const TABLE_HEADER = 'table-header';

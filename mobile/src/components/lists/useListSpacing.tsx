@@ -21,7 +21,7 @@ const Separator = memo(function Separator(): ReactNode {
  */
 export function useListSpacing({ isTable = false } = {}): SpacingProps {
   const contentContainerStyle = { ...useScrollContentStyle(), gap: 0 };
-  if (isTable) return { contentContainerStyle };
+  if (isTable) return { contentContainerStyle, ListHeaderComponentStyle: styles.header };
   return {
     contentContainerStyle,
     ItemSeparatorComponent: Separator,

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { spacing } from '../../theme/metrics';
+import { createThemedStyles } from '../../theme/theme';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { Column, layoutStyles, Row } from '../layout/Stack';
@@ -19,6 +19,7 @@ export interface SheetProps {
 
 export function Sheet({ title, onClose, header, footer, children }: SheetProps): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
   return (
     <Overlay variant="sheet" title={title} onClose={onClose} isTall={Boolean(header)}>
       <Column gap="sm" style={styles.header}>
@@ -40,7 +41,12 @@ export function Sheet({ title, onClose, header, footer, children }: SheetProps):
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   header: { paddingHorizontal: spacing.lg, paddingTop: spacing.lg },
-  footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.lg },
-});
+  footer: {
+    padding: spacing.lg,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+}));

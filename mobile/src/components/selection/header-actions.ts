@@ -13,5 +13,5 @@ export function listSelectionActions(
       { icon: 'close', label: i18n.t('common.cancelSelection'), onPress: selection.endSelection },
     ];
   if (selectableCount < 2) return [];
-  return [{ icon: 'checkmark-done', label: startLabel, onPress: selection.startSelection }];
+  return [{ icon: 'checkbox-outline', label: startLabel, onPress: selection.startSelection }];
 }

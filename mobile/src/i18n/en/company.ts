@@ -66,7 +66,7 @@ export const company = {
   locationRequired: {
     title: 'Require location',
     onHint: 'A clock without it is blocked',
-    offHint: 'A clock without it is only flagged',
+    offHint: 'Off: a clock without it is flagged, not blocked',
   },
   modules: {
     disable: 'Turn off',

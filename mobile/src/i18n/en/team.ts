@@ -6,6 +6,7 @@ export const team = {
   dayOff: 'Day off',
   due: 'Due {{time}}',
   overdue: '{{duration}} overdue',
+  stateCounts: { in: 'In', out: 'Out', absent: 'Absent', not_yet_clocked: 'Not yet clocked' },
   socketDown: 'Live updates are interrupted. Refreshing every 5 seconds.',
   empty: {
     title: 'Just you so far',

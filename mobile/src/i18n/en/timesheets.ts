@@ -5,8 +5,9 @@ export const timesheets = {
   difference: 'Difference',
   onLeave: 'On leave',
   upcoming: 'Still to come',
+  secondsNote: 'Hours include seconds, so they can differ by a minute from the times shown.',
   differenceNote:
-    'The difference is against the hours due, which exclude leave and shifts still to come.',
+    'The difference is against the hours expected, which exclude leave and shifts still to come.',
   allowances: 'Allowances',
   totals: 'Totals',
   people: 'People',
@@ -56,9 +57,9 @@ export const timesheets = {
     perPerson: 'Row per person',
     perDay: 'Row per day',
   },
-  due: '{{duration}} due',
+  due: '{{duration}} expected',
   leave: 'Leave',
-  vacationCount: '{{count}} on vacation',
+  vacationCount: '{{count}} of them vacation',
   openCount_one: '{{count}} open',
   openCount_other: '{{count}} open',
 };

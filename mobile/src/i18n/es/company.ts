@@ -69,7 +69,7 @@ export const company: Translation<typeof source> = {
   locationRequired: {
     title: 'Exigir ubicación',
     onHint: 'Sin ella, el fichaje se bloquea',
-    offHint: 'Sin ella, el fichaje solo se señala',
+    offHint: 'Desactivado: sin ella, el fichaje solo se señala',
   },
   modules: {
     disable: 'Desactivar',

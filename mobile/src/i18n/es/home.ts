@@ -39,7 +39,7 @@ export const home: Translation<typeof source> = {
   },
   counts: {
     pendingApprovals: 'Por aprobar',
-    pendingRequests: 'Solicitudes',
+    pendingRequests: 'Pendientes',
     unreadAlerts: 'Avisos sin leer',
   },
 };

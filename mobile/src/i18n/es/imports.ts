@@ -57,8 +57,8 @@ export const imports: Translation<typeof source> = {
   sheet: 'Hoja',
   dateOrder: 'Orden en las fechas',
   dateOrders: {
-    day_first: 'Día primero',
-    month_first: 'Mes primero',
+    day_first: 'Primero el día',
+    month_first: 'Primero el mes',
   },
   changes: 'Qué se guardará',
   line: 'Línea {{line}}',

@@ -4,7 +4,7 @@ import type { leave as source } from '../en/leave';
 export const leave: Translation<typeof source> = {
   calendar: {
     subtitle: 'Quién está ausente cada día',
-    away: 'Ausentes',
+    away: 'Ausente',
     holiday: 'Festivo',
     showMonth: 'Todo el mes',
     monthTitle: 'Ausencias en {{month}}',

@@ -14,7 +14,7 @@ export const schedule: Translation<typeof source> = {
     scheduled: 'Previsto',
     shifts: 'Turnos',
     daysOff: 'Libres',
-    leaveDays: 'Ausente',
+    leaveDays: 'Ausencias',
   },
   week: {
     showCurrent: 'Ir a esta semana',
@@ -49,7 +49,7 @@ export const schedule: Translation<typeof source> = {
     count_one: '{{count, number}} persona',
     count_other: '{{count, number}} personas',
     selectAll: 'Marcar todas',
-    selectNone: 'Borrar',
+    selectNone: 'Desmarcar',
   },
   range: {
     nextWeek: 'Próxima semana',

@@ -9,6 +9,7 @@ export const team: Translation<typeof source> = {
   dayOff: 'Día libre',
   due: 'Entra a las {{time}}',
   overdue: '{{duration}} de retraso',
+  stateCounts: { in: 'Dentro', out: 'Fuera', absent: 'Ausentes', not_yet_clocked: 'Sin fichar' },
   socketDown: 'Se ha cortado la conexión en directo. La lista se actualiza cada 5 segundos.',
   empty: {
     title: 'De momento, solo tú',

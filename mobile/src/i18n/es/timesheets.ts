@@ -8,6 +8,8 @@ export const timesheets: Translation<typeof source> = {
   difference: 'Diferencia',
   onLeave: 'Vacaciones y ausencias',
   upcoming: 'Por llegar',
+  secondsNote:
+    'Las duraciones incluyen los segundos, por lo que pueden diferir un minuto de las horas indicadas.',
   differenceNote:
     'La diferencia es respecto a las horas debidas, sin vacaciones, ausencias ni turnos por llegar.',
   allowances: 'Dietas',

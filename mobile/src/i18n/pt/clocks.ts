@@ -78,7 +78,8 @@ export const clocks: Translation<typeof source> = {
       future_dated: 'A hora do registo é mais de 2 minutos posterior à da receção.',
       past_deadline: 'Foi feito muito depois do fim previsto da jornada.',
     },
-    needsConfirmation: 'Um gestor deve confirmar ou anular este registo antes dos salários.',
+    needsConfirmation:
+      'Um gestor deve confirmar ou anular este registo antes de processar os salários.',
     confirm: 'Confirmar',
     confirmed: 'Registo confirmado',
     void: 'Anular',

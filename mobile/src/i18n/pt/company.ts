@@ -13,7 +13,7 @@ export const company: Translation<typeof source> = {
   links: {
     people: {
       title: 'Pessoas',
-      hint: 'Perfis, gestores e saídas',
+      hint: 'Perfis, gestores e ex-colaboradores',
     },
     teams: {
       title: 'Equipas',
@@ -70,7 +70,7 @@ export const company: Translation<typeof source> = {
   locationRequired: {
     title: 'Exigir localização',
     onHint: 'Sem ela, o registo é bloqueado',
-    offHint: 'Sem ela, o registo é só assinalado',
+    offHint: 'Desligado: sem ela, o registo é só assinalado',
   },
   modules: {
     disable: 'Desativar',

@@ -38,7 +38,7 @@ export const home: Translation<typeof source> = {
   },
   counts: {
     pendingApprovals: 'Por aprovar',
-    pendingRequests: 'Pedidos',
+    pendingRequests: 'Pendentes',
     unreadAlerts: 'Alertas por ler',
   },
 };

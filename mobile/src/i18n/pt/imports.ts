@@ -57,8 +57,8 @@ export const imports: Translation<typeof source> = {
   sheet: 'Folha',
   dateOrder: 'Ordem nas datas',
   dateOrders: {
-    day_first: 'Dia primeiro',
-    month_first: 'Mês primeiro',
+    day_first: 'Primeiro o dia',
+    month_first: 'Primeiro o mês',
   },
   changes: 'O que será guardado',
   line: 'Linha {{line}}',

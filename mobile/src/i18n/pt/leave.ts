@@ -4,7 +4,7 @@ import type { leave as source } from '../en/leave';
 export const leave: Translation<typeof source> = {
   calendar: {
     subtitle: 'Quem está ausente, dia a dia',
-    away: 'Ausentes',
+    away: 'Ausente',
     holiday: 'Feriado',
     showMonth: 'Todo o mês',
     monthTitle: 'Ausências em {{month}}',

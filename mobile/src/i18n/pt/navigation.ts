@@ -31,7 +31,7 @@ export const navigation: Translation<typeof source> = {
   notFound: {
     title: 'Página indisponível',
     heading: 'Não é possível abrir esta ligação',
-    hint: 'Está incompleta, destina-se a outra função ou é de uma funcionalidade que a sua empresa desativou.',
+    hint: 'Está incompleta, destina-se a outro perfil ou é de uma funcionalidade que a sua empresa desativou.',
     goHome: 'Ir para o Início',
   },
   screenRemoved: 'O ecrã fechou porque um administrador alterou o seu acesso.',

@@ -4,7 +4,7 @@ import type { privacy as source } from '../en/privacy';
 export const privacy: Translation<typeof source> = {
   collected: {
     title: 'O que é recolhido',
-    profileHint: 'O seu nome, e-mail, perfil, equipa e número de colaborador.',
+    profileHint: 'O seu nome, e-mail, perfil de acesso, equipa e número de colaborador.',
     photoRequired: 'A hora de cada registo, com uma selfie. Não é usado reconhecimento facial.',
     noPhoto: 'A hora de cada registo. A sua empresa não exige selfie.',
     location: 'Localização',

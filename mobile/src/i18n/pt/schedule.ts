@@ -14,7 +14,7 @@ export const schedule: Translation<typeof source> = {
     scheduled: 'Previsto',
     shifts: 'Turnos',
     daysOff: 'Folgas',
-    leaveDays: 'Ausente',
+    leaveDays: 'Ausências',
   },
   week: {
     showCurrent: 'Ir para esta semana',

@@ -9,6 +9,12 @@ export const team: Translation<typeof source> = {
   dayOff: 'Folga',
   due: 'Entra às {{time}}',
   overdue: '{{duration}} de atraso',
+  stateCounts: {
+    in: 'Presentes',
+    out: 'Saíram',
+    absent: 'Ausentes',
+    not_yet_clocked: 'Sem registo',
+  },
   socketDown: 'A ligação em direto caiu. A lista atualiza a cada 5 segundos.',
   empty: {
     title: 'Ainda não há mais ninguém',

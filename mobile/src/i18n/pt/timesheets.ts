@@ -8,6 +8,8 @@ export const timesheets: Translation<typeof source> = {
   difference: 'Diferença',
   onLeave: 'Férias e ausências',
   upcoming: 'Por decorrer',
+  secondsNote:
+    'As durações incluem os segundos, por isso podem diferir um minuto das horas indicadas.',
   differenceNote:
     'A diferença é face às horas devidas, que excluem férias, ausências e turnos por decorrer.',
   allowances: 'Ajudas de custo',
@@ -32,10 +34,10 @@ export const timesheets: Translation<typeof source> = {
     apply: 'Mostrar estas datas',
   },
   warnings: {
-    title: 'Por rever antes dos salários ({{count}})',
+    title: 'Por rever antes de processar os salários ({{count}})',
     count: '{{count}} por rever',
     undecided: '{{type}} por decidir',
-    none: 'Nada por rever antes dos salários.',
+    none: 'Nada por rever antes de processar os salários.',
     truncated: 'Estes são os mais antigos. Os restantes aparecem à medida que os resolver.',
   },
   export: {

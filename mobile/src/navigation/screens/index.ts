@@ -12,6 +12,7 @@ import { scheduleScreens, type ScheduleScreenParams } from './schedule';
 import { teamScreens, type TeamScreenParams } from './team';
 import { timesheetScreens, type TimesheetScreenParams } from './timesheets';
 
+/** The params that a caller can pass. A screen's own filters are further params: see `useParam`. */
 export type ScreenParams = AccountScreenParams &
   AlertScreenParams &
   ClockScreenParams &

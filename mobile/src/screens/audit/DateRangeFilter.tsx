@@ -2,6 +2,7 @@ import { formatDateRange } from '@shiftlark/domain/format';
 import type { DateRange } from '@shiftlark/domain/time/units';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { RangeCalendar } from '../../components/calendar/RangeCalendar';
@@ -41,7 +42,7 @@ export function DateRangeFilter({ range, onChange }: DateRangeFilterProps): Reac
           title={t('common.dates')}
           onClose={closeSheet}
           footer={
-            <Row>
+            <Row style={styles.buttons}>
               <Button
                 variant="neutral"
                 label={t('audit.filters.allDates')}
@@ -63,3 +64,5 @@ export function DateRangeFilter({ range, onChange }: DateRangeFilterProps): Reac
     </>
   );
 }
+
+const styles = StyleSheet.create({ buttons: { alignItems: 'stretch' } });

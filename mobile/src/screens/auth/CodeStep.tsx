@@ -3,13 +3,14 @@ import { codeVerificationSchema } from '@shiftlark/domain/schemas/account';
 import { SECOND_MS } from '@shiftlark/domain/time/units';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useRequestCodeMutation, useVerifyCodeMutation } from '../../api/account';
 import { ErrorBanner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { useField } from '../../components/forms/useField';
 import { useFormSubmit } from '../../components/forms/useFormSubmit';
 import { useSchemaForm } from '../../components/forms/useSchemaForm';
-import { layoutStyles, Row } from '../../components/layout/Stack';
+import { Row } from '../../components/layout/Stack';
 import { useNow } from '../../hooks/useNow';
 import { showErrorToast, showToast } from '../../services/feedback';
 import { useAppDispatch } from '../../store/hooks';
@@ -41,7 +42,7 @@ function ResendButton({ email }: { email: string }): ReactNode {
       isDisabled={seconds > 0}
       isBusy={isLoading}
       onPress={resendCode}
-      style={layoutStyles.flexible}
+      style={styles.link}
     />
   );
 }
@@ -74,16 +75,18 @@ export function CodeStep({
       <CodeInput error={error} onChange={handleCodeChange} />
       <ErrorBanner error={failure} onRetry={submitForm} />
       <Button label={t('auth.signIn')} isBusy={isLoading} onPress={submitForm} />
-      <Row gap="xs">
+      <Row gap="xs" isWrapping>
         <ResendButton email={email} />
         <Button
           variant="text"
           size="small"
           label={t('auth.changeEmail')}
           onPress={onChangeEmail}
-          style={layoutStyles.flexible}
+          style={styles.link}
         />
       </Row>
     </>
   );
 }
+
+const styles = StyleSheet.create({ link: { flexGrow: 1 } });

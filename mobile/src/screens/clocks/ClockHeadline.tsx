@@ -1,4 +1,4 @@
-import { formatInstantDate, formatTime } from '@shiftlark/domain/format';
+import { capitalize, formatInstantDate, formatTime } from '@shiftlark/domain/format';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -52,7 +52,9 @@ export function ClockHeadline({ clock }: { clock: ClockEntry }): ReactNode {
           <AppText role="heading" variant="headline" style={isVoided && clockStyles.voided}>
             {t(`clocks.clockAt.${type}`, { time: formatTime(at, timezone) })}
           </AppText>
-          <AppText color="muted">{formatInstantDate(at, timezone, language, 'full')}</AppText>
+          <AppText color="muted">
+            {capitalize(formatInstantDate(at, timezone, language, 'full'))}
+          </AppText>
         </Column>
       </Row>
       {/* `ClockFacts` lists the marks, with their explanations. */}

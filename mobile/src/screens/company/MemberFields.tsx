@@ -20,7 +20,7 @@ interface MemberFieldsProps {
 export function MemberFields({ form, member }: MemberFieldsProps): ReactNode {
   const { t } = useTranslation();
   const teamOptions = useTeamOptions();
-  const role = useWatch({ control: form.control, name: 'role' });
+  const [role, teamId] = useWatch({ control: form.control, name: ['role', 'teamId'] });
   return (
     <>
       <FormCard>
@@ -64,7 +64,7 @@ export function MemberFields({ form, member }: MemberFieldsProps): ReactNode {
           form={form}
           name="managerId"
           label={t('profile.manager')}
-          nullLabel={t('company.member.followTeam')}
+          nullLabel={t(teamId ? 'company.member.followTeam' : 'company.teams.noManager')}
           excludedId={member?.id}
         />
         <TextField

@@ -1,4 +1,4 @@
-import { formatDate } from '@shiftlark/domain/format';
+import { capitalize, formatDate } from '@shiftlark/domain/format';
 import { DATE_ORDERS } from '@shiftlark/domain/imports/fields';
 import type { ImportQuestion } from '@shiftlark/domain/schemas/imports';
 import { useState, type ReactNode } from 'react';
@@ -43,7 +43,7 @@ function useAnswerChoices(
         answers: question.options.map(({ dateOrder, date }) => ({
           value: dateOrder,
           label: t(`imports.dateOrders.${dateOrder}`),
-          hint: formatDate(date, language, 'full'),
+          hint: capitalize(formatDate(date, language, 'full')),
         })),
         applyAnswer: (value) => ({
           ...options,

@@ -48,7 +48,7 @@ export function AccountActions(): ReactNode {
           onPress={downloadData}
         />
         <ListRow
-          icon="log-out"
+          icon="power"
           title={t('privacy.signOut.action')}
           hint={t('privacy.signOut.hint')}
           onPress={() => setDialogName('signOut')}
@@ -64,7 +64,7 @@ export function AccountActions(): ReactNode {
       {dialogName === 'signOut' && (
         <ConfirmDialog
           isDestructive
-          icon="log-out"
+          icon="power"
           title={t('privacy.signOut.title')}
           message={t('privacy.signOut.message')}
           confirmLabel={t('profile.signOut')}

@@ -14,11 +14,11 @@ export function SignOutButton(): ReactNode {
     <ConfirmButton
       variant="tinted"
       hue="negative"
-      icon="log-out-outline"
+      icon="power-outline"
       label={t('profile.signOut')}
       dialog={{
         isDestructive: true,
-        icon: 'log-out',
+        icon: 'power',
         title: t('profile.signOutTitle'),
         message: t('profile.signOutMessage'),
       }}

@@ -78,6 +78,7 @@ export function NewRequestScreen({ route }: ScreenComponentProps<'NewRequest'>):
           <ChipField
             form={form}
             name="type"
+            replacesFields
             label={t('requests.type')}
             options={selectableTypes.map(buildTypeOption)}
           />

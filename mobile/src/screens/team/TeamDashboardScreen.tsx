@@ -90,7 +90,7 @@ export function TeamDashboardScreen(): ReactNode {
         },
       ]}
       stats={MEMBER_STATES.map((state) => ({
-        label: t(`terms.memberStates.${state}`),
+        label: t(`team.stateCounts.${state}`),
         value: teamItems?.filter((item) => item.state === state).length,
         isSelected: state === selectedState,
         onPress: () => selectState(state === selectedState ? undefined : state),

@@ -4,6 +4,7 @@ import { getMonthRange } from '@shiftlark/domain/time/dates';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGetTimesheetQuery } from '../../api/timesheets';
+import { AppText } from '../../components/AppText';
 import { QueryList } from '../../components/lists/QueryList';
 import { Section } from '../../components/Section';
 import { TimezoneNote } from '../../components/TimezoneNote';
@@ -65,6 +66,9 @@ export function MemberTimesheetScreen({
               <>
                 <TotalsCard totals={timesheet.totals} days={timesheet.days} period={period} />
                 <Section title={t('timesheets.days')}>
+                  <AppText variant="hint" color="muted">
+                    {t('timesheets.secondsNote')}
+                  </AppText>
                   <TimezoneNote />
                 </Section>
               </>

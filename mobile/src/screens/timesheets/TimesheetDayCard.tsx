@@ -1,3 +1,4 @@
+import { sumBy } from '@shiftlark/domain/collections';
 import {
   formatDifference,
   formatMoney,
@@ -70,6 +71,7 @@ export const TimesheetDayCard = memo(function TimesheetDayCard({
   const { date, shifts, firstIn, lastOut, workedSeconds, differenceSeconds, upcomingSeconds } = day;
   const hasClocks = Boolean(firstIn ?? lastOut) || workedSeconds > 0;
   const placeholder = t(upcomingSeconds > 0 ? 'timesheets.upcoming' : 'clocks.noClocks');
+  const breakSeconds = sumBy(shifts, (shift) => shift.breakMinutes * 60);
   const openClocks = (): void => openScreen('MemberClocks', { memberId, date });
 
   return (
@@ -91,6 +93,8 @@ export const TimesheetDayCard = memo(function TimesheetDayCard({
             <Row gap="xs" isWrapping style={styles.line}>
               <AppText variant="hint" color="muted">
                 {t('clocks.shift', { times: shifts.map(formatShiftTimes).join(', ') })}
+                {breakSeconds > 0 &&
+                  ` · ${t('schedule.breakDuration', { duration: formatShortDuration(breakSeconds) })}`}
               </AppText>
               {Math.round(differenceSeconds / 60) !== 0 && (
                 <AppText

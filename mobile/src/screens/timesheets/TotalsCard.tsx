@@ -24,7 +24,10 @@ export const TotalsCard = memo(function TotalsCard({
     <Section title={t('timesheets.totals')}>
       <Card>
         <HoursChart days={days} period={period} />
-        <TotalsGrid totals={totals} />
+        <TotalsGrid
+          totals={totals}
+          hasDivider={totals.workedSeconds + totals.leaveSeconds + totals.upcomingSeconds > 0}
+        />
         {totals.leaveSeconds + totals.upcomingSeconds > 0 && (
           <AppText variant="hint" color="muted">
             {t('timesheets.differenceNote')}

@@ -10,12 +10,18 @@ import { useFigures } from './useFigures';
 const MIN_CELL_WIDTH = 96;
 
 /** The figures of `totals` that have a value, up to three across, below a card's heading. */
-export function TotalsGrid({ totals }: { totals: TimesheetTotals }): ReactNode {
+export function TotalsGrid({
+  totals,
+  hasDivider = true,
+}: {
+  totals: TimesheetTotals;
+  hasDivider?: boolean;
+}): ReactNode {
   const styles = useStyles();
   const minWidth = MIN_CELL_WIDTH * useWindowDimensions().fontScale;
   const figures = useFigures(totals).filter(({ value }) => value !== '');
   return (
-    <View style={styles.grid}>
+    <View style={[styles.grid, hasDivider && styles.divider]}>
       {figures.map(({ key, label, value, note, color }) => (
         <Column key={key} style={styles.cell}>
           <AppText variant="hint" color="muted" style={{ minWidth }}>
@@ -40,6 +46,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     rowGap: spacing.md,
+  },
+  divider: {
     paddingTop: spacing.md,
     borderTopWidth: 1,
     borderTopColor: colors.border,

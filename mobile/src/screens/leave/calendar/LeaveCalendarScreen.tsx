@@ -94,11 +94,11 @@ export function LeaveCalendarScreen(): ReactNode {
         query={listQuery}
         header={
           <>
-            <TeamFilter teamId={teamId} onChange={setTeamId} />
             <Card>
               <MonthCalendar month={month} onMonthChange={changeMonth} renderDay={renderDay} />
               <LeaveLegend />
             </Card>
+            <TeamFilter teamId={teamId} onChange={setTeamId} />
             {selectedDate ? (
               <Section title={formatDate(selectedDate, language)} action={showMonthAction}>
                 {selectedHoliday && (

@@ -1,5 +1,5 @@
 import { hasRole } from '@shiftlark/domain/access';
-import { formatDate } from '@shiftlark/domain/format';
+import { capitalize, formatDate } from '@shiftlark/domain/format';
 import { yearSchema } from '@shiftlark/domain/schemas/common';
 import type { Holiday } from '@shiftlark/domain/schemas/holidays';
 import { getYear } from '@shiftlark/domain/time/dates';
@@ -62,7 +62,7 @@ export function HolidaysScreen(): ReactNode {
                 <DateBlock date={holiday.date} isToday={holiday.date === today} caption="month" />
               }
               title={holiday.name}
-              hint={formatDate(holiday.date, language, 'weekdayLong')}
+              hint={capitalize(formatDate(holiday.date, language, 'weekdayLong'))}
               onPress={canEdit ? () => setEditTarget({ holiday }) : undefined}
             />
           </RowGroup>

@@ -56,18 +56,20 @@ export function PeopleSheet({
           <SearchBox value={search} onChange={setSearch} />
           <Row gap="xs" isWrapping>
             <TeamFilter teamId={teamId} onChange={setTeamId} />
-            <Button
-              variant="text"
-              size="small"
-              label={t('schedule.people.selectAll')}
-              onPress={() => loadMemberIds(addMembers)}
-            />
-            <Button
-              variant="text"
-              size="small"
-              label={t('schedule.people.selectNone')}
-              onPress={() => onChange([])}
-            />
+            <Row gap="xs">
+              <Button
+                variant="text"
+                size="small"
+                label={t('schedule.people.selectAll')}
+                onPress={() => loadMemberIds(addMembers)}
+              />
+              <Button
+                variant="text"
+                size="small"
+                label={t('schedule.people.selectNone')}
+                onPress={() => onChange([])}
+              />
+            </Row>
           </Row>
         </>
       }
