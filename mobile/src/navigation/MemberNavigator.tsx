@@ -7,32 +7,24 @@ import {
   type NavigationState,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import {
-  memo,
-  useContext,
-  useMemo,
-  type ComponentType,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
-import { CrashBoundary } from '../components/CrashBoundary';
-import { Deferred } from '../components/Deferred';
-import { ScreenSkeleton } from '../components/layout/Screen';
+import { memo, useContext, useMemo, type ComponentType, type ReactNode } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Column, layoutStyles } from '../components/layout/Stack';
 import { useIsWideWindow } from '../hooks/useIsWideWindow';
 import { useMembership } from '../hooks/useMembership';
-import { HueContext, useTheme } from '../theme/theme';
-import { Platform, StyleSheet, View } from 'react-native';
+import { useTheme } from '../theme/theme';
 import {
   AvailableScreensContext,
   selectAvailableScreens,
   type NamedScreen,
 } from './available-screens';
 import { buildLinkingOptions } from './linking';
-import { MountLimit, StackRoutesContext } from './MountLimit';
+import { StackRoutesContext } from './MountLimit';
 import { navigationRef, TABS_ROUTE_NAME } from './navigate';
+import { ScreenLayout } from './ScreenLayout';
 import { SCREENS } from './screens';
 import { SideRail } from './SideRail';
+import { STACK_PRESENTATION, StackScene } from './StackScene';
 import { TabBar } from './TabBar';
 import { useRemovedScreenNotice } from './useRemovedScreenNotice';
 import { useScreenPreloading } from './useScreenPreloading';
@@ -40,32 +32,9 @@ import { useScreenPreloading } from './useScreenPreloading';
 const Stack = createNativeStackNavigator();
 const Tabs = createBottomTabNavigator();
 
-interface RouteConfig {
-  name: string;
-  getComponent: () => ComponentType;
-  layout: (props: { children: ReactElement }) => ReactElement;
-}
-
-function toRouteConfig({ name, getComponent, hue }: NamedScreen): RouteConfig {
-  return {
-    name,
-    // `ScreenDefinitions` has already matched each component's props to its name.
-    getComponent: getComponent as () => ComponentType,
-    layout: ({ children }) => (
-      <HueContext value={hue}>
-        <MountLimit>
-          <CrashBoundary isScreen>
-            {/* Home draws its clock card at once, and defers the rest itself. */}
-            {name === 'Home' ? (
-              children
-            ) : (
-              <Deferred fallback={<ScreenSkeleton />}>{children}</Deferred>
-            )}
-          </CrashBoundary>
-        </MountLimit>
-      </HueContext>
-    ),
-  };
+function getComponentLoader({ getComponent }: NamedScreen): () => ComponentType {
+  // `ScreenDefinitions` has already matched each component's props to its name.
+  return getComponent as () => ComponentType;
 }
 
 function TabNavigator(): ReactNode {
@@ -79,7 +48,12 @@ function TabNavigator(): ReactNode {
       tabBar={(props) => !isWideWindow && <TabBar {...props} />}
     >
       {tabs.map((screen) => (
-        <Tabs.Screen key={screen.name} {...toRouteConfig(screen)} />
+        <Tabs.Screen
+          key={screen.name}
+          name={screen.name}
+          getComponent={getComponentLoader(screen)}
+          layout={({ children }) => <ScreenLayout screen={screen}>{children}</ScreenLayout>}
+        />
       ))}
     </Tabs.Navigator>
   );
@@ -128,12 +102,29 @@ export const MemberNavigator = memo(function MemberNavigator({
         documentTitle={{ enabled: false }}
       >
         <Stack.Navigator
-          screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.page } }}
+          screenOptions={{
+            headerShown: false,
+            presentation: STACK_PRESENTATION,
+            contentStyle: { backgroundColor: colors.page },
+          }}
           layout={(props) => <WindowLayout {...props} />}
         >
-          <Stack.Screen name={TABS_ROUTE_NAME} component={TabNavigator} />
+          <Stack.Screen
+            name={TABS_ROUTE_NAME}
+            component={TabNavigator}
+            layout={({ children }) => <StackScene>{children}</StackScene>}
+          />
           {screens.stack.map((screen) => (
-            <Stack.Screen key={screen.name} {...toRouteConfig(screen)} />
+            <Stack.Screen
+              key={screen.name}
+              name={screen.name}
+              getComponent={getComponentLoader(screen)}
+              layout={({ children }) => (
+                <StackScene>
+                  <ScreenLayout screen={screen}>{children}</ScreenLayout>
+                </StackScene>
+              )}
+            />
           ))}
         </Stack.Navigator>
         {children}
