@@ -21,6 +21,14 @@ interface FormScreenProps<Values extends FieldValues, Output>
   summary?: ReactNode;
 }
 
+/** A component of its own, so that the first edit does not render the whole screen again. */
+function FormDiscardGuard<Values extends FieldValues, Output>({
+  form,
+}: Pick<SubmitProps<Values, Output>, 'form'>): ReactNode {
+  const { isDirty, isSubmitting } = useFormState({ control: form.control });
+  return <DiscardGuard hasUnsavedInput={isDirty && !isSubmitting} />;
+}
+
 /** A screen of `FormCard`s with a pinned submit button. `onSubmit` may leave the screen once it has saved. */
 export function FormScreen<Values extends FieldValues, Output>({
   form,
@@ -32,7 +40,7 @@ export function FormScreen<Values extends FieldValues, Output>({
   ...screenProps
 }: FormScreenProps<Values, Output>): ReactNode {
   const { t } = useTranslation();
-  const { errors, isDirty, isSubmitting } = useFormState({ control: form.control });
+  const { errors } = useFormState({ control: form.control });
   const { submitForm, isBusy, failure } = useFormSubmit(form, onSubmit);
   // The invalid field can be scrolled out of view.
   const hasFieldErrors = !failure && Object.keys(errors).length > 0;
@@ -54,7 +62,7 @@ export function FormScreen<Values extends FieldValues, Output>({
       }
     >
       <ScrollBody>{children}</ScrollBody>
-      <DiscardGuard hasUnsavedInput={isDirty && !isSubmitting} />
+      <FormDiscardGuard form={form} />
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { listEnabledRequestTypes } from '@shiftlark/domain/access';
 import type { NewRequest } from '@shiftlark/domain/schemas/new-request';
-import { useEffect, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useCreateRequestMutation, useGetRequestQuery } from '../../api/requests';
@@ -30,7 +30,9 @@ function LinkedLeave({ id }: { id: string }): ReactNode {
 }
 
 function VacationCostPreview({ form }: { form: RequestForm }): ReactNode {
-  const [from, to] = useWatch({ control: form.control, name: ['startDate', 'endDate'] });
+  const [from, to] = useDeferredValue(
+    useWatch({ control: form.control, name: ['startDate', 'endDate'] }),
+  );
   // `data` keeps the previous range's cost while the next loads, which holds the layout still.
   const { data: cost, isError } = useGetVacationCostQuery(from && to ? { from, to } : skipToken);
   return !isError && <VacationCostNote cost={cost} />;
