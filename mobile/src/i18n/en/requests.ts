@@ -30,8 +30,8 @@ export const requests = {
   cost: {
     days_one: 'Costs {{count}} working day.',
     days_other: 'Costs {{count}} working days.',
-    left_one: 'That leaves {{days}} day in {{year}}.',
-    left_other: 'That leaves {{days}} days in {{year}}.',
+    left_one: '{{days}} day left in {{year}}.',
+    left_other: '{{days}} days left in {{year}}.',
     over_one: 'That is {{days}} day over the {{year}} allowance.',
     over_other: 'That is {{days}} days over the {{year}} allowance.',
   },

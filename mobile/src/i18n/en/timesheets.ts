@@ -59,7 +59,7 @@ export const timesheets = {
   },
   due: '{{duration}} expected',
   leave: 'Leave',
-  vacationCount: '{{count}} of them vacation',
+  vacationCount: 'Vacation: {{count}}',
   openCount_one: '{{count}} open',
   openCount_other: '{{count}} open',
 };

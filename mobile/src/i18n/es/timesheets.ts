@@ -11,7 +11,7 @@ export const timesheets: Translation<typeof source> = {
   secondsNote:
     'Las duraciones incluyen los segundos, por lo que pueden diferir un minuto de las horas indicadas.',
   differenceNote:
-    'La diferencia es respecto a las horas debidas, sin vacaciones, ausencias ni turnos por llegar.',
+    'La diferencia es respecto a las horas esperadas, sin vacaciones, ausencias ni turnos por llegar.',
   allowances: 'Dietas',
   totals: 'Totales',
   people: 'Personas',
@@ -61,7 +61,7 @@ export const timesheets: Translation<typeof source> = {
     perPerson: 'Fila por persona',
     perDay: 'Fila por día',
   },
-  due: '{{duration}} debidas',
+  due: '{{duration}} esperadas',
   leave: 'Ausencias',
   vacationCount: '{{count}} de vacaciones',
   openCount_one: '{{count}} abierta',

@@ -11,7 +11,7 @@ export const timesheets: Translation<typeof source> = {
   secondsNote:
     'As durações incluem os segundos, por isso podem diferir um minuto das horas indicadas.',
   differenceNote:
-    'A diferença é face às horas devidas, que excluem férias, ausências e turnos por decorrer.',
+    'A diferença é face às horas esperadas, que excluem férias, ausências e turnos por decorrer.',
   allowances: 'Ajudas de custo',
   totals: 'Totais',
   people: 'Pessoas',
@@ -61,7 +61,7 @@ export const timesheets: Translation<typeof source> = {
     perPerson: 'Linha por pessoa',
     perDay: 'Linha por dia',
   },
-  due: '{{duration}} devidas',
+  due: '{{duration}} esperadas',
   leave: 'Ausências',
   vacationCount: '{{count}} de férias',
   openCount_one: '{{count}} aberta',

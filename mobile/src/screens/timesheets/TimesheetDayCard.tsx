@@ -13,7 +13,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { DateBlock } from '../../components/DateBlock';
-import { Column, Row } from '../../components/layout/Stack';
+import { Column, layoutStyles, Row } from '../../components/layout/Stack';
 import { Pill } from '../../components/Pill';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useCanOpenScreen } from '../../navigation/available-screens';
@@ -90,8 +90,8 @@ export const TimesheetDayCard = memo(function TimesheetDayCard({
             )}
           </Row>
           {shifts.length > 0 && (
-            <Row gap="xs" isWrapping style={styles.line}>
-              <AppText variant="hint" color="muted">
+            <Row gap="sm">
+              <AppText variant="hint" color="muted" style={layoutStyles.flexible}>
                 {t('clocks.shift', { times: shifts.map(formatShiftTimes).join(', ') })}
                 {breakSeconds > 0 &&
                   ` · ${t('schedule.breakDuration', { duration: formatShortDuration(breakSeconds) })}`}
