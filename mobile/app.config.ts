@@ -9,7 +9,7 @@ const config: ExpoConfig = {
   name: 'Shiftlark',
   slug: 'shiftlark',
   scheme: 'shiftlark',
-  version: '1.0.0',
+  version: '1.1.0',
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
   ios: {
