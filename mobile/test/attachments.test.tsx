@@ -59,9 +59,6 @@ async function submitBeforePickerResolves() {
   return () => act(async () => resolvePicker([createPdf('receipt.pdf')]));
 }
 
-// The store notifies its subscribers in the next frame, which must come before Jest's teardown.
-afterAll(() => new Promise((resolve) => requestAnimationFrame(resolve)));
-
 test('a denied camera offers Settings', async () => {
   await renderForm();
   takePhoto.mockResolvedValue('denied');
