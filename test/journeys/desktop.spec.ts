@@ -75,6 +75,14 @@ test('Tab does not stop in an inactive tab', async ({ openApp, organization }) =
   await expect(page.locator('[aria-hidden="true"] :focus')).toHaveCount(0);
 });
 
+test('Tab does not stop in a covered screen', async ({ openApp, organization }) => {
+  const page = await openApp(organization.employee);
+  await getButton(page, 'Schedule').click();
+  await getButton(page, 'Back').press('Shift+Tab');
+
+  await expect(page.locator('[aria-hidden="true"] :focus')).toHaveCount(0);
+});
+
 test('Escape closes a dialog and returns the focus', async ({ openApp, organization }) => {
   const page = await openApp(organization.employee, { path: 'profile' });
   await getButton(page, /^Language/).press('Enter');

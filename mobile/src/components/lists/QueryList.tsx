@@ -16,7 +16,7 @@ const RENDER_BATCH_PROPS = {
   maxToRenderPerBatch: 2,
   updateCellsBatchingPeriod: 16,
   windowSize: 5,
-  // Android clips by default, except with a sticky row, and crashes if that changes as rows are added.
+  // Android clips by default, except with a sticky row, and can crash if that changes as rows are added.
   removeClippedSubviews: false,
 };
 
