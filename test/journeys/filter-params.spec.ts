@@ -6,36 +6,36 @@ function getSelectedTab(page, name) {
   return page.getByRole('tab', { name, selected: true });
 }
 
-for (const { path, title } of [
-  { path: 'clocks', title: 'September 2026' },
-  { path: 'leave-calendar', title: 'September 2026' },
-  { path: 'timesheets', title: 'September 2026' },
-  { path: 'roster', title: '28 Sep – 4 Oct 2026' },
-  { path: 'holidays', title: '2025' },
-  { path: 'vacation-balance', title: '2025' },
-  { path: 'vacation-settings', title: '2025' },
+for (const { path, query, title } of [
+  { path: 'clocks', query: 'month=2026-09-01', title: 'September 2026' },
+  { path: 'leave-calendar', query: 'month=2026-09-01', title: 'September 2026' },
+  { path: 'timesheets', query: 'from=2026-09-01&to=2026-09-30', title: 'September 2026' },
+  { path: 'roster', query: 'date=2026-09-28', title: '28 Sep – 4 Oct 2026' },
+  { path: 'holidays', query: 'year=2025', title: '2025' },
+  { path: 'vacation-balance', query: 'year=2025', title: '2025' },
+  { path: 'vacation-settings', query: 'year=2025', title: '2025' },
 ]) {
   test(`the period of /${path} survives a reload`, async ({ openApp, organization }) => {
     const page = await openApp(organization.admin, { path });
     await getButton(page, 'Previous').click();
-    await expect(page).toHaveURL(/\?/);
+    await expect(page).toHaveURL(({ search }) => search === `?${query}`);
     await page.reload();
 
     await expect(getText(page, title, { exact: true })).toBeVisible();
   });
 }
 
-for (const { path, view } of [
-  { path: 'requests', view: 'Rejected' },
-  { path: 'alerts', view: 'Unread' },
-  { path: 'approvals', view: 'Decided' },
-  { path: 'inconsistencies', view: 'Archived' },
-  { path: 'employee-documents', view: 'To renew' },
+for (const { path, query, view } of [
+  { path: 'requests', query: 'status=rejected', view: 'Rejected' },
+  { path: 'alerts', query: 'filter=unread', view: 'Unread' },
+  { path: 'approvals', query: 'tab=decided', view: 'Decided' },
+  { path: 'inconsistencies', query: 'status=archived', view: 'Archived' },
+  { path: 'employee-documents', query: 'view=expiring', view: 'To renew' },
 ]) {
   test(`the view of /${path} survives a reload`, async ({ openApp, organization }) => {
     const page = await openApp(organization.admin, { path });
     await openTab(page, view);
-    await expect(page).toHaveURL(/\?/);
+    await expect(page).toHaveURL(({ search }) => search === `?${query}`);
     await page.reload();
 
     await expect(getSelectedTab(page, view)).toBeVisible();
