@@ -9,7 +9,6 @@ import { loadStore } from '../src/store/store';
 
 jest.mock('@react-navigation/native', () => ({
   ...jest.requireActual('@react-navigation/native'),
-  useFocusEffect: jest.fn(),
   useIsFocused: jest.fn(),
   useRoute: () => ({}),
   useNavigation: () => ({ getState: () => ({ type: 'tab' }) }),

@@ -21,11 +21,11 @@ const Separator = memo(function Separator(): ReactNode {
  */
 export function useListSpacing({ isTable = false } = {}): SpacingProps {
   const contentContainerStyle = { ...useScrollContentStyle(), gap: 0 };
-  if (isTable) return { contentContainerStyle, ListHeaderComponentStyle: styles.header };
+  const tableProps = { contentContainerStyle, ListHeaderComponentStyle: styles.header };
+  if (isTable) return tableProps;
   return {
-    contentContainerStyle,
+    ...tableProps,
     ItemSeparatorComponent: Separator,
-    ListHeaderComponentStyle: styles.header,
     ListFooterComponentStyle: styles.footer,
   };
 }

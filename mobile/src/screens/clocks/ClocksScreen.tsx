@@ -122,12 +122,13 @@ export function MyClocksScreen(): ReactNode {
 }
 
 export function MemberClocksScreen({ route }: ScreenComponentProps<'MemberClocks'>): ReactNode {
-  const { memberId, date } = route.params;
+  const { memberId } = route.params;
+  const [linkedDate] = useParam('date', dateSchema);
   return (
     <ClocksScreen
       memberId={memberId}
       title={useMemberName(memberId) ?? ''}
-      linkedDate={dateSchema.safeParse(date).data}
+      linkedDate={linkedDate}
     />
   );
 }

@@ -7,12 +7,16 @@ import { MemberFilter } from '../../components/people/MemberFilter';
 import { TeamFilter } from '../../components/people/TeamFilter';
 import { useMembership } from '../../hooks/useMembership';
 import { buildTypeOption } from './request-format';
-import { useApprovalFilter } from './useApprovalFilter';
+import type { ApprovalFilterState } from './useApprovalFilter';
 
-export function ApprovalFilters(): ReactNode {
+export function ApprovalFilters({
+  filter,
+  setType,
+  setMemberId,
+  setTeamId,
+}: ApprovalFilterState): ReactNode {
   const { t } = useTranslation();
   const { company } = useMembership();
-  const { filter, setType, setMemberId, setTeamId } = useApprovalFilter();
   return (
     <FilterBar>
       <FilterChip

@@ -29,7 +29,7 @@ export function ApprovalsScreen(): ReactNode {
   const { t } = useTranslation();
   const { company } = useMembership();
   const [tab = 'pending', setTab] = useParam('tab', tabSchema);
-  const { filter } = useApprovalFilter();
+  const { filter, ...filterSetters } = useApprovalFilter();
   const [rejectDialogRef, openRejectDialog] = useOverlaySlot<RequestRecord>();
   const pendingCount = useBadgeCounts()?.pendingApprovals;
   const query = useListRequestsInfiniteQuery({
@@ -87,7 +87,7 @@ export function ApprovalsScreen(): ReactNode {
                 setTab(newTab);
               }}
             />
-            <ApprovalFilters />
+            <ApprovalFilters filter={filter} {...filterSetters} />
             <TimezoneNote />
           </>
         }

@@ -5,7 +5,7 @@ import { useParam } from '../../navigation/useParam';
 
 const typeSchema = z.enum(REQUEST_TYPES);
 
-interface ApprovalFilterState {
+export interface ApprovalFilterState {
   filter: { type?: RequestType; memberId?: string; teamId?: string };
   setType: (type: RequestType | undefined) => void;
   setMemberId: (memberId: string | undefined) => void;

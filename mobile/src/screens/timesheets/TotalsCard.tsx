@@ -20,15 +20,13 @@ export const TotalsCard = memo(function TotalsCard({
   period,
 }: TotalsCardProps): ReactNode {
   const { t } = useTranslation();
+  const excludedSeconds = totals.leaveSeconds + totals.upcomingSeconds;
   return (
     <Section title={t('timesheets.totals')}>
       <Card>
         <HoursChart days={days} period={period} />
-        <TotalsGrid
-          totals={totals}
-          hasDivider={totals.workedSeconds + totals.leaveSeconds + totals.upcomingSeconds > 0}
-        />
-        {totals.leaveSeconds + totals.upcomingSeconds > 0 && (
+        <TotalsGrid totals={totals} hasDivider={totals.workedSeconds + excludedSeconds > 0} />
+        {excludedSeconds > 0 && (
           <AppText variant="hint" color="muted">
             {t('timesheets.differenceNote')}
           </AppText>
